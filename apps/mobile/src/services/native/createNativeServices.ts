@@ -1,0 +1,39 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import DateTimePicker from 'react-native-modal-datetime-picker';
+
+import type { Services } from '../types';
+import { camera } from './camera';
+import { connectivity } from './connectivity';
+import { createCrashReporter } from './crashReporter';
+import { documents } from './documents';
+import { files } from './files';
+import { GeofenceMap } from './GeofenceMap';
+import { haptics } from './haptics';
+import { location } from './location';
+import { secureStore } from './secureStore';
+import { system } from './system';
+
+export function createNativeServices(apiUrl: string | undefined): Services {
+  if (!apiUrl) {
+    throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bundled, for example https://api.example.com');
+  }
+  // Set by app.config.ts.
+  const { hasFirebase, hasGoogleMapsKey } = Constants.expoConfig?.extra ?? {};
+  return {
+    apiUrl,
+    secureStore,
+    connectivity,
+    crashReporter: createCrashReporter(hasFirebase?.[Platform.OS] === true),
+    haptics,
+    camera,
+    location,
+    system,
+    files,
+    documents,
+    DateTimePicker,
+    SheetTextInput: BottomSheetTextInput as Services['SheetTextInput'],
+    GeofenceMap: Platform.OS === 'android' && hasGoogleMapsKey !== true ? null : GeofenceMap,
+  };
+}

@@ -1,0 +1,40 @@
+import type { Services } from '@crewfold/mobile/src/services/types';
+
+import { createFakeCameraService } from '../fakes/createFakeCameraService';
+import { createFakeServices } from '../fakes/createFakeServices';
+import type { DeviceStore } from '../fakes/deviceState';
+import { createBrowserDocuments } from './browserDocuments';
+import { drawPortrait } from './drawPortrait';
+
+const SECURE_STORE_PREFIX = 'fake-secure-store/';
+
+interface BrowserServicesOptions {
+  apiUrl: string;
+  device: DeviceStore;
+  onOpenSettings: () => void;
+  onOpenUrl: (url: string) => void;
+}
+
+export function createBrowserServices({ apiUrl, device, onOpenSettings, onOpenUrl }: BrowserServicesOptions): Services {
+  async function openUrl(url: string) {
+    onOpenUrl(url);
+    return true;
+  }
+
+  return {
+    ...createFakeServices(apiUrl, device),
+    secureStore: {
+      getItem: async (key) => localStorage.getItem(SECURE_STORE_PREFIX + key),
+      setItem: async (key, value) => localStorage.setItem(SECURE_STORE_PREFIX + key, value),
+      deleteItem: async (key) => localStorage.removeItem(SECURE_STORE_PREFIX + key),
+    },
+    crashReporter: { setUserId: () => undefined, recordError: (error) => console.warn('Crash report:', error) },
+    camera: createFakeCameraService(device, drawPortrait()),
+    system: {
+      openSettings: async () => onOpenSettings(),
+      openUrl,
+      dialPhoneNumber: (phoneNumber) => openUrl(`tel:${phoneNumber}`),
+    },
+    documents: createBrowserDocuments(),
+  };
+}
