@@ -17,7 +17,12 @@ function PickerDialog({ date, mode, minimumDate, maximumDate, onConfirm, onCance
       <View style={styles.backdrop}>
         <View style={styles.dialog}>
           <Text style={styles.title}>{mode === 'time' ? 'Select a time' : 'Select a date'}</Text>
-          <TextInput accessibilityLabel={getPickerLabel(mode)} value={value} onChangeText={setValue} style={styles.input} />
+          <TextInput
+            accessibilityLabel={getPickerLabel(mode)}
+            value={value}
+            onChangeText={setValue}
+            style={styles.input}
+          />
           <View style={styles.actions}>
             <Button title="Cancel" color="#5B6472" onPress={onCancel} />
             <Button
@@ -42,6 +47,13 @@ const styles = StyleSheet.create({
   backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: '#00000066' },
   dialog: { width: 280, gap: 16, padding: 24, borderRadius: 24, backgroundColor: '#FFFFFF' },
   title: { fontSize: 17, fontWeight: '700' },
-  input: { minHeight: 48, paddingHorizontal: 12, borderWidth: 1, borderColor: '#CBD5E1', borderRadius: 12, fontSize: 16 },
+  input: {
+    minHeight: 48,
+    paddingHorizontal: 12,
+    borderWidth: 1,
+    borderColor: '#CBD5E1',
+    borderRadius: 12,
+    fontSize: 16,
+  },
   actions: { flexDirection: 'row', justifyContent: 'flex-end', gap: 8 },
 });

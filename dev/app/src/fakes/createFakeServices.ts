@@ -45,7 +45,11 @@ export function createFakeServices(apiUrl: string, device: DeviceStore = createD
     files: createFakeFileService(),
     documents: {
       pickSpreadsheet: async () => null,
-      printToPdf: async ({ name }) => ({ uri: createDataUrl('application/pdf', '%PDF-1.4'), name, mimeType: 'application/pdf' }),
+      printToPdf: async ({ name }) => ({
+        uri: createDataUrl('application/pdf', '%PDF-1.4'),
+        name,
+        mimeType: 'application/pdf',
+      }),
       saveBytes: async ({ bytes, name, mimeType }) => {
         const content = Array.from(new Uint8Array(bytes), (byte) => String.fromCharCode(byte)).join('');
         return { uri: createDataUrl(mimeType, content), name, mimeType };

@@ -63,7 +63,10 @@ export function DevPanel({ device, logins, onSignIn }: DevPanelProps) {
   return (
     <View style={StyleSheet.absoluteFill}>
       <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
-        <OptionGroup title="Sign in as" options={logins.map((login) => ({ label: login.label, onPress: () => signIn(login) }))} />
+        <OptionGroup
+          title="Sign in as"
+          options={logins.map((login) => ({ label: login.label, onPress: () => signIn(login) }))}
+        />
         {signInError && <Text style={styles.error}>{signInError}</Text>}
         <OptionGroup title="Connection" options={createOptions('isOnline', { Online: true, Offline: false })} />
         <OptionGroup
@@ -78,7 +81,11 @@ export function DevPanel({ device, logins, onSignIn }: DevPanelProps) {
         />
         <OptionGroup
           title="Location permission"
-          options={createOptions('locationPermission', { ...permissionByLabel, Approximate: 'approximate', 'Location off': 'disabled' })}
+          options={createOptions('locationPermission', {
+            ...permissionByLabel,
+            Approximate: 'approximate',
+            'Location off': 'disabled',
+          })}
         />
         <OptionGroup title="Camera permission" options={createOptions('cameraPermission', permissionByLabel)} />
         <OptionGroup

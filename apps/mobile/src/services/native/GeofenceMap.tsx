@@ -1,10 +1,11 @@
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import MapView, { Circle, Marker, type LatLng, type Region } from 'react-native-maps';
+import MapView, { Circle, Marker, PROVIDER_GOOGLE, type LatLng, type Region } from 'react-native-maps';
 import { useTheme } from 'react-native-paper';
 
 import { calculateViewport } from '../geometry';
 import type { Coordinate, GeofenceMapProps } from '../types';
+import { isFeatureConfigured } from './buildFeatures';
 
 /** Appended to a six-digit hex colour. */
 const FILL_ALPHA_HEX = '24';
@@ -21,7 +22,7 @@ function getRegion(props: GeofenceMapProps): Region | undefined {
     : undefined;
 }
 
-/** Google Maps on Android and Apple Maps on iOS. */
+/** Google Maps, or Apple Maps on an iOS build without a Google key. */
 export function GeofenceMap(props: GeofenceMapProps) {
   const { circles, position, onSelectCoordinate, accessibilityLabel, style } = props;
   const { colors, dark: isDark } = useTheme();
@@ -48,6 +49,7 @@ export function GeofenceMap(props: GeofenceMapProps) {
       <MapView
         ref={mapRef}
         style={StyleSheet.absoluteFill}
+        provider={isFeatureConfigured('hasGoogleMapsKey') ? PROVIDER_GOOGLE : undefined}
         initialRegion={region}
         userInterfaceStyle={isDark ? 'dark' : 'light'}
         pitchEnabled={false}

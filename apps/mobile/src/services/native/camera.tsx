@@ -60,7 +60,12 @@ function BarcodeScannerView({ style, onScan }: BarcodeScannerViewProps) {
   }
 
   return (
-    <CameraView style={style} facing="back" barcodeScannerSettings={BARCODE_SETTINGS} onBarcodeScanned={handleBarcode} />
+    <CameraView
+      style={style}
+      facing="back"
+      barcodeScannerSettings={BARCODE_SETTINGS}
+      onBarcodeScanned={handleBarcode}
+    />
   );
 }
 

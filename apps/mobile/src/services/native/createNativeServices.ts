@@ -1,9 +1,9 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import DateTimePicker from 'react-native-modal-datetime-picker';
 
 import type { Services } from '../types';
+import { isFeatureConfigured } from './buildFeatures';
 import { camera } from './camera';
 import { connectivity } from './connectivity';
 import { createCrashReporter } from './crashReporter';
@@ -19,13 +19,11 @@ export function createNativeServices(apiUrl: string | undefined): Services {
   if (!apiUrl) {
     throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bundled, for example https://api.example.com');
   }
-  // Set by app.config.ts.
-  const { hasFirebase, hasGoogleMapsKey } = Constants.expoConfig?.extra ?? {};
   return {
     apiUrl,
     secureStore,
     connectivity,
-    crashReporter: createCrashReporter(hasFirebase?.[Platform.OS] === true),
+    crashReporter: createCrashReporter(isFeatureConfigured('hasFirebase')),
     haptics,
     camera,
     location,
@@ -34,6 +32,6 @@ export function createNativeServices(apiUrl: string | undefined): Services {
     documents,
     DateTimePicker,
     SheetTextInput: BottomSheetTextInput as Services['SheetTextInput'],
-    GeofenceMap: Platform.OS === 'android' && hasGoogleMapsKey !== true ? null : GeofenceMap,
+    GeofenceMap: Platform.OS === 'android' && !isFeatureConfigured('hasGoogleMapsKey') ? null : GeofenceMap,
   };
 }
