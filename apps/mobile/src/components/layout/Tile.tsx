@@ -1,0 +1,62 @@
+import { Children, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { radius, spacing, type Accent } from '../../constants/theme';
+import { createStyles, useTheme } from '../../hooks/useTheme';
+import type { IconName } from '../primitives/Icon';
+import { IconBadge } from '../primitives/IconBadge';
+import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
+
+const SINGLE_COLUMN_FONT_SCALE = 1.5;
+
+interface TileProps {
+  title: string;
+  caption: string;
+  icon: IconName;
+  accent: Accent;
+  onPress: () => void;
+}
+
+export function Tile({ title, caption, icon, accent, onPress }: TileProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <Touchable label={`${title}, ${caption}`} onPress={() => onPress()} style={styles.tile}>
+      <View style={[styles.strip, { backgroundColor: colors[accent] }]} />
+      <IconBadge icon={icon} accent={accent} />
+      <View style={styles.text}>
+        <Text variant="title">{title}</Text>
+        <Text variant="caption">{caption}</Text>
+      </View>
+    </Touchable>
+  );
+}
+
+/** Two columns, or one when the system text size is large. */
+export function TileGrid({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const width = useWindowDimensions().fontScale >= SINGLE_COLUMN_FONT_SCALE ? '100%' : '50%';
+  return (
+    <View style={styles.grid}>
+      {Children.map(children, (child) => child && <View style={[styles.cell, { width }]}>{child}</View>)}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.md / 2 },
+  cell: { padding: spacing.md / 2 },
+  tile: {
+    flexGrow: 1,
+    padding: 14,
+    gap: 10,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  strip: { position: 'absolute', top: 0, start: 0, end: 0, height: 3 },
+  text: { gap: 1 },
+}));

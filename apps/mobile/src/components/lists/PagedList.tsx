@@ -1,0 +1,110 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { RefreshControl, ScrollView, View } from 'react-native';
+
+import { radius, spacing } from '../../constants/theme';
+import type { PagedQuery } from '../../hooks/usePagedQuery';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { createStyles } from '../../hooks/useTheme';
+import type { EmptyStateProps } from '../feedback/EmptyState';
+import { Divider } from '../layout/Card';
+import { Section } from '../layout/Section';
+import { ListFooter, ListPlaceholder } from './ListStates';
+
+interface PagedListProps<Item> {
+  query: PagedQuery<Item>;
+  renderItem: (item: Item) => ReactElement;
+  empty: EmptyStateProps;
+  /** True while a search or filter applies, so that an empty result reads "No results". */
+  isFiltered?: boolean;
+  /** `rows` joins the items into one card. `cards` spaces items that draw their own surface. */
+  variant?: 'rows' | 'cards';
+  /** Starts a titled group wherever the title differs from the previous item's. */
+  getGroupTitle?: (item: Item) => string;
+  /** Defaults to the item's `id`. */
+  getKey?: (item: Item) => string;
+  /** Scrolls with the list. Pinned controls belong in the screen's `toolbar`. */
+  header?: ReactNode;
+}
+
+function getItemId(item: object, index: number): string {
+  return String('id' in item ? item.id : index);
+}
+
+/** A virtualised, endless list with all its states. Put it in a `Screen` with `isScrollable={false}`. */
+export function PagedList<Item extends object>(props: PagedListProps<Item>) {
+  const { query, renderItem, empty, isFiltered, variant = 'rows', getGroupTitle, getKey = getItemId, header } = props;
+  const styles = useStyles();
+  const refreshControl = <RefreshControl {...usePullToRefresh(query.refetch)} />;
+  const headerView = header ? <View style={styles.header}>{header}</View> : null;
+  const { items } = query;
+
+  function isGroupBoundary(before: Item | undefined, after: Item | undefined): boolean {
+    return !before || !after || getGroupTitle?.(before) !== getGroupTitle?.(after);
+  }
+
+  function renderCell({ item, index }: { item: Item; index: number }) {
+    const isFirst = isGroupBoundary(items[index - 1], item);
+    const isLast = isGroupBoundary(item, items[index + 1]);
+    return (
+      <View>
+        {isFirst && getGroupTitle && (
+          <View style={styles.spaced}>
+            <Section title={getGroupTitle(item)} />
+          </View>
+        )}
+        <View
+          style={variant === 'cards' ? styles.spaced : [styles.row, isFirst && styles.first, isLast && styles.last]}
+        >
+          {variant === 'rows' && !isFirst && <Divider isInset />}
+          {renderItem(item)}
+        </View>
+      </View>
+    );
+  }
+
+  if (items.length === 0) {
+    return (
+      <ScrollView
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, styles.placeholder]}
+      >
+        {headerView}
+        <ListPlaceholder query={query} empty={empty} isFiltered={isFiltered} />
+      </ScrollView>
+    );
+  }
+  return (
+    <FlashList
+      data={items}
+      renderItem={renderCell}
+      keyExtractor={getKey}
+      ListHeaderComponent={headerView}
+      ListFooterComponent={<ListFooter query={query} />}
+      onEndReached={query.loadNextPage}
+      onEndReachedThreshold={0.6}
+      refreshControl={refreshControl}
+      // FlashList otherwise holds the scroll position, and hides a record that was just added at the top.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  placeholder: { flexGrow: 1 },
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+  spaced: { paddingBottom: spacing.md },
+  row: { borderLeftWidth: 1, borderRightWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+  first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  last: {
+    marginBottom: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+}));

@@ -1,0 +1,10 @@
+export { useAccess } from './useAccess';
+export { useApiAction } from './useApiAction';
+export { useApiForm, type ApiForm } from './useApiForm';
+export { useDisclosure } from './useDisclosure';
+export { useFormat, type Format } from './useFormat';
+export { useIsOnline } from './useIsOnline';
+export { usePagedQuery, type PagedQuery } from './usePagedQuery';
+export { usePullToRefresh } from './usePullToRefresh';
+export { useShareDownload } from './useShareDownload';
+export { createStyles, useTheme } from './useTheme';

@@ -1,0 +1,75 @@
+import { toApiError } from '@crewfold/api-client';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import { removeOldestQuery, type PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
+
+import { matchesPathPrefix } from '../utils/queries';
+import { useSessionStore } from './sessionStore';
+
+const STORAGE_KEY = 'crewfold.queryCache';
+const MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
+const STALE_TIME_MS = 30_000;
+const MAX_RETRY_COUNT = 1;
+
+/** The API paths that are kept on the phone for offline use. Never add one whose response contains pay. */
+const PERSISTED_PATHS = [
+  '/attendance',
+  '/geofences',
+  '/holidays',
+  '/home',
+  '/leave',
+  '/meetings',
+  '/projects',
+  '/tasks',
+  '/timesheets',
+  '/todos',
+];
+
+export function isPersistedKey(queryKey: QueryKey): boolean {
+  return matchesPathPrefix(queryKey, PERSISTED_PATHS) && !String(queryKey[0]).includes('selfie');
+}
+
+function shouldRetry(failureCount: number, error: unknown): boolean {
+  const { status } = toApiError(error);
+  return failureCount < MAX_RETRY_COUNT && (status === null || status >= 500);
+}
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // A query that is garbage-collected also leaves the persisted cache.
+      queries: { staleTime: STALE_TIME_MS, gcTime: MAX_AGE_MS, retry: shouldRetry },
+      // By default an offline mutation pauses and fires on reconnect, which a decision or a posting must not do.
+      mutations: { networkMode: 'always', retry: 0, gcTime: 0 },
+    },
+  });
+}
+
+export function createPersistOptions(userId: string | null): Omit<PersistQueryClientOptions, 'queryClient'> {
+  const isActiveUser = () => userId !== null && useSessionStore.getState().user?.id === userId;
+  return {
+    maxAge: MAX_AGE_MS,
+    buster: `${userId}:${Constants.expoConfig?.version}`,
+    dehydrateOptions: {
+      shouldDehydrateMutation: () => false,
+      // Tests for data, not for success, so that a failed refetch does not erase what is stored.
+      shouldDehydrateQuery: ({ queryKey, state }) => state.data !== undefined && isPersistedKey(queryKey),
+    },
+    persister: createAsyncStoragePersister({
+      key: STORAGE_KEY,
+      retry: removeOldestQuery,
+      storage: {
+        getItem: (key) => AsyncStorage.getItem(key),
+        removeItem: (key) => AsyncStorage.removeItem(key),
+        // Writes are throttled, and one that fires after sign-out must not restore the data.
+        setItem: (key, value) => (isActiveUser() ? AsyncStorage.setItem(key, value) : undefined),
+      },
+    }),
+  };
+}
+
+export function deletePersistedQueries(): Promise<void> {
+  return AsyncStorage.removeItem(STORAGE_KEY);
+}
