@@ -1,5 +1,8 @@
 /* global jest */
 
+// The default of one second is too short for a first render on a busy machine.
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

@@ -5,6 +5,7 @@ export { QueryView } from './feedback/QueryView';
 export { Skeleton, SkeletonRows } from './feedback/Skeleton';
 export { ChoiceField, MultiChoiceField, SelectField } from './forms/ChoiceField';
 export { DateField, DatePicker, TimeField } from './forms/DateField';
+export { createColleagueSource, EmployeeField, EmployeesField } from './forms/EmployeeField';
 export { FieldShell, type FieldProps } from './forms/FieldShell';
 export { FormScreen } from './forms/FormScreen';
 export { FormSheet } from './forms/FormSheet';

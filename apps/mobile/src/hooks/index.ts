@@ -4,6 +4,7 @@ export { useApiForm, type ApiForm } from './useApiForm';
 export { useDisclosure } from './useDisclosure';
 export { useFormat, type Format } from './useFormat';
 export { useIsOnline } from './useIsOnline';
+export { useNow } from './useNow';
 export { usePagedQuery, type PagedQuery } from './usePagedQuery';
 export { usePullToRefresh } from './usePullToRefresh';
 export { useShareDownload } from './useShareDownload';

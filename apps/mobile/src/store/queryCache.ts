@@ -39,8 +39,8 @@ function shouldRetry(failureCount: number, error: unknown): boolean {
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
-      // A query that is garbage-collected also leaves the persisted cache.
-      queries: { staleTime: STALE_TIME_MS, gcTime: MAX_AGE_MS, retry: shouldRetry },
+      // A garbage-collected query would also leave the persisted cache.
+      queries: { staleTime: STALE_TIME_MS, gcTime: Infinity, retry: shouldRetry },
       // By default an offline mutation pauses and fires on reconnect, which a decision or a posting must not do.
       mutations: { networkMode: 'always', retry: 0, gcTime: 0 },
     },
@@ -55,7 +55,8 @@ export function createPersistOptions(userId: string | null): Omit<PersistQueryCl
     dehydrateOptions: {
       shouldDehydrateMutation: () => false,
       // Tests for data, not for success, so that a failed refetch does not erase what is stored.
-      shouldDehydrateQuery: ({ queryKey, state }) => state.data !== undefined && isPersistedKey(queryKey),
+      shouldDehydrateQuery: ({ queryKey, state }) =>
+        state.data !== undefined && Date.now() - state.dataUpdatedAt < MAX_AGE_MS && isPersistedKey(queryKey),
     },
     persister: createAsyncStoragePersister({
       key: STORAGE_KEY,

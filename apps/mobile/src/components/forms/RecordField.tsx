@@ -23,7 +23,7 @@ export function RecordField<Values extends FieldValues, Output, Item>(props: Rec
   const { control, name, hint, source, isClearable, excludedIds, onPicked, ...buttonProps } = props;
   const { field, fieldState } = useController({ control, name });
   const sheet = useDisclosure();
-  const record: PickedRecord | null = field.value ?? null;
+  const record = field.value as PickedRecord | null;
   return (
     <FieldShell label={props.label} hint={hint} error={fieldState.error?.message}>
       <PickerButton

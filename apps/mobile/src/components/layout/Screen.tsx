@@ -14,6 +14,9 @@ import { Gradient } from '../primitives/Gradient';
 import { Header } from './Header';
 import { Hero, type HeroProps } from './Hero';
 
+/** Leaves room for a field's error. */
+const KEYBOARD_CLEARANCE = 48;
+
 export interface ScreenProps {
   /** Without a title, the screen has no header. */
   title?: string;
@@ -28,6 +31,8 @@ export interface ScreenProps {
   footer?: ReactNode;
   /** Pass false when the child scrolls by itself, as `PagedList` does. The child then gets no padding. */
   isScrollable?: boolean;
+  /** The space to keep visible between a focused input and the keyboard or footer. */
+  keyboardClearance?: number;
   onRefresh?: () => Promise<unknown>;
   children: ReactNode;
 }
@@ -62,7 +67,7 @@ export function Screen(props: ScreenProps) {
       {isScrollable ? (
         <KeyboardAwareScrollView
           enabled={isFocused}
-          bottomOffset={(footer ? footerHeight : 0) + spacing.xl}
+          bottomOffset={(footer ? footerHeight : 0) + (props.keyboardClearance ?? KEYBOARD_CLEARANCE)}
           keyboardShouldPersistTaps="handled"
           refreshControl={onRefresh && <RefreshControl {...refreshControlProps} />}
           style={styles.body}

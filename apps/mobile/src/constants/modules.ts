@@ -1,0 +1,34 @@
+import type { Home, Me } from '@crewfold/api-client';
+
+import type { IconName } from '../components';
+import type { Format } from '../hooks';
+import type { RootNavigation } from '../navigation/types';
+import { ACCESS, isAllowed, type AccessRule } from './access';
+import type { Accent } from './theme';
+
+export interface ModuleTile {
+  title: string;
+  icon: IconName;
+  accent: Accent;
+  access: AccessRule;
+  /** The caption while `getCaption` has no figure to show. */
+  description: string;
+  getCaption?: (home: Home, format: Format) => string | null;
+  open: (navigation: RootNavigation) => void;
+}
+
+/** Home's tiles, in order. */
+export const MODULE_TILES: readonly ModuleTile[] = [
+  {
+    title: 'Settings',
+    icon: 'cog-outline',
+    accent: 'slate',
+    access: ACCESS.everyone,
+    description: 'Profile and password',
+    open: (navigation) => navigation.navigate('Settings', { screen: 'SettingsHome' }),
+  },
+];
+
+export function getVisibleTiles(user: Me): ModuleTile[] {
+  return MODULE_TILES.filter((tile) => isAllowed(user, tile.access));
+}

@@ -1,0 +1,25 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- An inline require defers a stack until it is opened. */
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { ComponentType } from 'react';
+
+import { ACCESS, type AccessRule } from '../constants/access';
+
+interface StackDefinition<ParamList extends object> {
+  access: AccessRule;
+  getComponent: () => ComponentType;
+  /** Never set: it carries the type of the stack's routes. */
+  params?: NavigatorScreenParams<ParamList>;
+}
+
+function defineStack<ParamList extends object>(
+  access: AccessRule,
+  getComponent: () => ComponentType,
+): StackDefinition<ParamList> {
+  return { access, getComponent };
+}
+
+/** One entry per domain, in alphabetical order. The key is the route: `navigate('Settings', { screen: … })`. */
+// prettier-ignore
+export const STACKS = {
+  Settings: defineStack<import('./SettingsStack').SettingsStackParamList>(ACCESS.everyone, () => require('./SettingsStack').SettingsStack),
+};

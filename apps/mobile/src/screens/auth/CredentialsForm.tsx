@@ -1,0 +1,53 @@
+import type { OrganisationName } from '@crewfold/api-client';
+import { z } from 'zod';
+
+import { Button, PasswordField, SubmitButton, TextField } from '../../components';
+import { useApiForm } from '../../hooks';
+import { useServices } from '../../services';
+import { signIn } from '../../store/session';
+import { requireText } from '../../utils/fieldSchemas';
+import { AuthCard } from './AuthLayout';
+
+const schema = z.object({
+  username: requireText('Enter your username', 64),
+  password: z.string().min(1, 'Enter your password'),
+});
+
+interface CredentialsFormProps {
+  organisation: OrganisationName;
+  onChangeOrganisation: () => void;
+}
+
+export function CredentialsForm({ organisation, onChangeOrganisation }: CredentialsFormProps) {
+  const services = useServices();
+  const form = useApiForm({
+    schema,
+    defaultValues: { username: '', password: '' },
+    send: (values) => signIn(services, { ...values, organisationCode: organisation.code }),
+  });
+  return (
+    <>
+      <AuthCard title={organisation.name} message="Use the login that your HR team gave you.">
+        <TextField
+          control={form.control}
+          name="username"
+          label="Username"
+          icon="account-outline"
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoComplete="username"
+          returnKeyType="next"
+        />
+        <PasswordField
+          control={form.control}
+          name="password"
+          label="Password"
+          returnKeyType="go"
+          onSubmitEditing={form.submit}
+        />
+        <SubmitButton form={form} label="Sign in" trailingIcon="arrow-right" />
+      </AuthCard>
+      <Button variant="text" label="Change organisation" onPress={onChangeOrganisation} />
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+import { useApiForm } from '../../hooks';
+import { useServices } from '../../services';
+import { changePassword } from '../../store/session';
+
+export const MIN_PASSWORD_LENGTH = 8;
+
+const schema = z
+  .object({
+    currentPassword: z.string().min(1, 'Enter the password that you signed in with'),
+    newPassword: z.string().min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters`),
+    repeatedPassword: z.string(),
+  })
+  .refine((values) => values.newPassword === values.repeatedPassword, {
+    path: ['repeatedPassword'],
+    message: "The two passwords don't match",
+  });
+
+export function usePasswordForm(onSuccess?: () => void) {
+  const services = useServices();
+  return useApiForm({
+    schema,
+    defaultValues: { currentPassword: '', newPassword: '', repeatedPassword: '' },
+    send: ({ currentPassword, newPassword }) => changePassword(services, { currentPassword, newPassword }),
+    invalidates: ['/me'],
+    successMessage: 'Password changed',
+    onSuccess,
+  });
+}

@@ -1,0 +1,12 @@
+import { isPersistedKey } from '../queryCache';
+
+it.each(['/home', '/leave/balances', '/todos'])('persists %s', (path) => {
+  expect(isPersistedKey([path])).toBe(true);
+});
+
+it.each(['/payslips/1', '/payroll/runs', '/employees/1', '/overtime', '/leavers', '/attendance/1/selfie'])(
+  'does not persist %s',
+  (path) => {
+    expect(isPersistedKey([path])).toBe(false);
+  },
+);

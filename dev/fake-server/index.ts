@@ -1,0 +1,4 @@
+export * from './handlers/dashboards';
+export * from './handlers/people';
+export * from './replies';
+export * from './server';

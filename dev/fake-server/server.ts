@@ -1,0 +1,41 @@
+import { http } from 'msw';
+import { setupServer } from 'msw/node';
+
+import { dashboardHandlers } from './handlers/dashboards';
+import { peopleHandlers } from './handlers/people';
+import { getApiUrl, type HttpMethod } from './replies';
+
+/** Canned replies with no business rules. A test overrides one with `fakeServer.use(replyWith(…))`. */
+export const fakeServer = setupServer(...dashboardHandlers, ...peopleHandlers);
+
+/** Starts the server for the calling test file. A request without a handler fails and never reaches a network. */
+export function setUpFakeServer(): void {
+  beforeAll(() => fakeServer.listen({ onUnhandledRequest: 'error' }));
+  afterEach(() => fakeServer.resetHandlers());
+  afterAll(() => fakeServer.close());
+}
+
+export interface RecordedRequest {
+  /** The parsed JSON body, or null for any other. */
+  body: unknown;
+  query: Record<string, string>;
+  authorization: string | null;
+}
+
+/** Returns an array that collects the matching requests. Call it after the `fakeServer.use` that answers them. */
+export function recordRequests(method: HttpMethod, path: string): RecordedRequest[] {
+  const requests: RecordedRequest[] = [];
+  fakeServer.use(
+    http[method](getApiUrl(path), async ({ request }) => {
+      requests.push({
+        body: await request
+          .clone()
+          .json()
+          .catch(() => null),
+        query: Object.fromEntries(new URL(request.url).searchParams),
+        authorization: request.headers.get('Authorization'),
+      });
+    }),
+  );
+  return requests;
+}
