@@ -1,0 +1,23 @@
+from typing import Any
+
+from django.core.management.base import BaseCommand
+from django.db import transaction
+
+from crewfold.organisations.models import Organisation
+from dev.server.demo.attendance import load_attendance
+from dev.server.demo.company import DEMO_CODE, create_demo_company, create_empty_organisation
+from dev.server.demo.leave import load_leave
+
+
+class Command(BaseCommand):
+    help = "Load the demo company and an empty organisation, unless they exist."
+
+    @transaction.atomic
+    def handle(self, *args: Any, **options: Any) -> None:
+        if Organisation.objects.filter(code=DEMO_CODE).exists():
+            return
+        create_empty_organisation()
+        company = create_demo_company()
+        load_leave(company)
+        load_attendance(company)
+        self.stdout.write(f"Loaded the demo company with code {DEMO_CODE}.")

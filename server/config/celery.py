@@ -1,0 +1,25 @@
+"""The Celery application and its periodic tasks."""
+
+import os
+
+from celery import Celery
+from celery.schedules import crontab
+
+os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
+
+EVERY_MINUTE = crontab()
+HOURLY = crontab(minute="5")
+DAILY = crontab(minute="20", hour="1")
+
+# Every periodic task is idempotent and catches up after downtime.
+PERIODIC_TASKS = {
+    "crewfold.organisations.tasks.delete_expired_receipts": DAILY,
+    "crewfold.notifications.tasks.send_pending_mail": EVERY_MINUTE,
+    "crewfold.people.tasks.delete_expired_sign_in_records": DAILY,
+    "crewfold.attendance.tasks.delete_expired_selfies": HOURLY,
+}
+
+app = Celery("crewfold")
+app.config_from_object("django.conf:settings", namespace="CELERY")
+app.conf.beat_schedule = {name: {"task": name, "schedule": schedule} for name, schedule in PERIODIC_TASKS.items()}
+app.autodiscover_tasks()

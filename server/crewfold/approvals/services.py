@@ -1,0 +1,113 @@
+"""The status changes that every kind of request shares.
+
+Each function runs in its caller's transaction and under the employee's lock. A kind's own service calls it, then
+applies its effects, such as a balance movement.
+"""
+
+from django.utils.timezone import now
+
+from crewfold.approvals.models import ACTIVE_STATUSES, EmployeeRequest, RequestStatus
+from crewfold.approvals.selectors import can_cancel_request, get_approvers
+from crewfold.audit.models import AuditCategory
+from crewfold.audit.services import record_audit_entry
+from crewfold.core.constraints import translate_violation
+from crewfold.core.errors import ConflictError, NotAllowedError, RuleError
+from crewfold.core.formatting import format_date_range
+from crewfold.notifications.live import publish_stale_paths
+from crewfold.notifications.models import NoticeTarget
+from crewfold.notifications.services import notify_users
+from crewfold.organisations.models import Role
+from crewfold.people.locks import lock_employee
+from crewfold.people.models import User
+from crewfold.people.selectors import can_supervise
+
+REQUEST_PATHS = ("/requests", "/leave", "/overtime", "/attendance", "/calendar", "/home")
+
+
+def announce_request(request: EmployeeRequest, *, recipients: list[User], title: str) -> None:
+    notify_users(
+        [user.id for user in recipients],
+        organisation_id=request.organisation_id,
+        title=title,
+        body=request.refuse_reason or format_date_range(request.start_date, request.end_date),
+        target=NoticeTarget(request.kind),
+        target_id=request.id,
+        stale_paths=REQUEST_PATHS,
+    )
+    publish_stale_paths(REQUEST_PATHS, organisation_id=request.organisation_id, roles=[Role.HR])
+
+
+def insert_request(request: EmployeeRequest) -> None:
+    """Insert a new `request`, refusing one that overlaps another of its kind."""
+    overlap_error = RuleError(
+        "request_overlap",
+        detail=f"{request.start_date} to {request.end_date} overlaps a pending or approved {request.kind} request",
+        message=f"You already have a request for {request.kind} on these dates.",
+    )
+    with translate_violation("request_no_overlap", overlap_error):
+        request.save(force_insert=(EmployeeRequest,))
+
+
+def notify_approvers(*, actor: User, request: EmployeeRequest) -> None:
+    approvers = get_approvers(employee=request.employee, organisation=actor.organisation)
+    announce_request(request, recipients=approvers, title=f"{request.employee.name} sent a new {request.kind} request")
+
+
+def lock_request(request: EmployeeRequest) -> None:
+    """Take the employee's lock and reload `request`, which a concurrent decision may have changed."""
+    lock_employee(request.employee_id)
+    columns = [field.name for field in request._meta.concrete_fields if not field.is_relation]
+    request.refresh_from_db(fields=columns)
+
+
+def build_stale_status_error(request: EmployeeRequest) -> ConflictError:
+    return ConflictError(
+        "already_decided",
+        detail=f"request {request.id} has status {request.status}",
+        message=f"This request was already {request.status}.",
+    )
+
+
+def change_status(request: EmployeeRequest, *, actor: User, status: RequestStatus, **values: object) -> None:
+    before = {"request": str(request), "status": request.status}
+    for name, value in {"status": status, **values}.items():
+        setattr(request, name, value)
+    EmployeeRequest.objects.filter(id=request.id).update(status=status, **values)
+    record_audit_entry(
+        actor=actor,
+        category=AuditCategory.REQUESTS,
+        action=f"{status.label} {request.kind}",
+        subject=request.employee,
+        before=before,
+        after={**before, "status": status},
+    )
+    if request.employee_id == actor.employee_id:
+        recipients = get_approvers(employee=request.employee, organisation=actor.organisation)
+        title = f"{request.employee.name} cancelled their {request.kind} request"
+    else:
+        recipients = list(User.objects.filter(employee_id=request.employee_id).only("id"))
+        title = f"{actor.employee.name} {status} your {request.kind} request"
+    announce_request(request, recipients=recipients, title=title)
+
+
+def decide_request(*, actor: User, request: EmployeeRequest, status: RequestStatus, reason: str | None = None) -> None:
+    if not can_supervise(actor=actor, employee=request.employee):
+        raise NotAllowedError(detail=f"only the employee's manager or HR decides request {request.id}, never its owner")
+    lock_request(request)
+    if request.status != RequestStatus.PENDING:
+        raise build_stale_status_error(request)
+    change_status(
+        request, actor=actor, status=status, decided_by=actor.employee, decided_at=now(), refuse_reason=reason
+    )
+
+
+def cancel_request(*, actor: User, request: EmployeeRequest) -> bool:
+    """Cancel `request`. Return whether it had been approved, in which case the caller undoes its effects."""
+    lock_request(request)
+    if request.status not in ACTIVE_STATUSES:
+        raise build_stale_status_error(request)
+    if not can_cancel_request(actor=actor, request=request):
+        raise NotAllowedError(detail=f"user {actor.id} cannot cancel {request.status} request {request.id}")
+    was_approved = request.status == RequestStatus.APPROVED
+    change_status(request, actor=actor, status=RequestStatus.CANCELLED, cancelled_by=actor.employee, cancelled_at=now())
+    return was_approved

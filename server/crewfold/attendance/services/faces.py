@@ -1,0 +1,75 @@
+"""Face enrolment and verification. No transaction is open while the model runs."""
+
+import hashlib
+from datetime import timedelta
+from uuid import UUID, uuid4
+
+from django.db import transaction
+from django.utils.timezone import now
+
+from crewfold.attendance.faces.images import decode_selfie, encode_selfie
+from crewfold.attendance.faces.matcher import FaceCountError, get_face_matcher
+from crewfold.attendance.models import FaceVerification
+from crewfold.audit.models import AuditCategory
+from crewfold.audit.services import record_audit_entry
+from crewfold.core.errors import ConflictError, RuleError
+from crewfold.people.locks import lock_employee
+from crewfold.people.models import User
+
+SELFIE_RETENTION = timedelta(days=90)
+
+
+def enrol_face(*, actor: User, content: bytes) -> None:
+    image = decode_selfie(content)
+    try:
+        encoding = get_face_matcher().encode_face(image)
+    except FaceCountError as error:
+        message = f"{error.reason.capitalize()}. Face the camera alone, in good light."
+        raise RuleError("face_not_clear", detail=str(error), message=message) from error
+    with transaction.atomic():
+        lock_employee(actor.employee_id)
+        actor.refresh_from_db(fields=["face_encoding"])
+        if actor.is_face_enrolled:
+            message = "Your face is already enrolled. Ask HR to reset it."
+            raise ConflictError(
+                "face_already_enrolled", detail=f"user {actor.id} has a face reference", message=message
+            )
+        actor.face_encoding = encoding
+        actor.face_ref_path = encode_selfie(image)
+        actor.save(update_fields=["face_encoding", "face_ref_path"])
+        record_audit_entry(actor=actor, category=AuditCategory.FACE, action="Enrolled face", subject=actor.employee)
+
+
+def verify_face(*, actor: User, content: bytes, id: UUID | None = None) -> FaceVerification:
+    """Score the selfie. Repeating `id` with the same selfie returns the stored verification."""
+    if actor.face_encoding is None:
+        message = "Enrol your face before you check in."
+        raise RuleError("face_not_enrolled", detail=f"user {actor.id} has no face reference", message=message)
+    image = decode_selfie(content)
+    matcher = get_face_matcher()
+    try:
+        face_score, reason = matcher.compute_score(bytes(actor.face_encoding), matcher.encode_face(image)), None
+    except FaceCountError as error:
+        face_score, reason = 0.0, error.reason
+    upload_digest = hashlib.sha256(content).hexdigest()
+    verification, _ = FaceVerification.objects.get_or_create(
+        id=id or uuid4(),
+        defaults={
+            "organisation": actor.organisation,
+            "user": actor,
+            "face_score": face_score,
+            "reason": reason,
+            "selfie": encode_selfie(image),
+            "upload_digest": upload_digest,
+        },
+    )
+    if (verification.user_id, verification.upload_digest) != (actor.id, upload_digest):
+        detail = f"id {verification.id} was used by another user or with another selfie"
+        raise ConflictError("id_conflict", detail=detail, message="Take the selfie again.")
+    return verification
+
+
+def delete_selfies_past_retention() -> None:
+    expired = FaceVerification.objects.filter(created_at__lt=now() - SELFIE_RETENTION).exclude(selfie="")
+    for verification in expired.iterator():
+        verification.selfie.delete()

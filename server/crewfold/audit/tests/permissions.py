@@ -1,0 +1,5 @@
+from tests.permissions import Allowed
+
+PERMISSIONS = {
+    "GET /audit-log": Allowed("admin"),
+}

@@ -1,0 +1,20 @@
+"""Currency-aware rounding and formatting."""
+
+from decimal import ROUND_HALF_UP, Decimal
+from functools import cache
+
+from babel.numbers import get_currency_precision
+
+
+@cache
+def get_minor_unit(currency: str) -> Decimal:
+    return Decimal(1).scaleb(-get_currency_precision(currency))
+
+
+def round_money(amount: Decimal, currency: str) -> Decimal:
+    """Round `amount` half up to the minor unit of `currency`."""
+    return amount.quantize(get_minor_unit(currency), rounding=ROUND_HALF_UP)
+
+
+def format_money(amount: Decimal, currency: str) -> str:
+    return f"{currency} {round_money(amount, currency):,}"

@@ -1,0 +1,66 @@
+"""Base serializers: fields are declared in snake_case and exposed in camelCase.
+
+Because fields are renamed, per-field `validate_<name>` hooks do not run. Use `validators=[...]` or `validate`.
+"""
+
+from typing import Any, TypeVar
+
+from django.db import models
+from rest_framework import serializers
+
+from crewfold.core import fields, model_fields
+from crewfold.core.naming import convert_to_camel_case
+
+ModelT = TypeVar("ModelT", bound=models.Model)
+FieldMap = dict[str, serializers.Field[Any, Any, Any, Any]]
+
+
+def rename_fields(field_map: FieldMap) -> FieldMap:
+    renamed: FieldMap = {}
+    for name, field in field_map.items():
+        api_name = convert_to_camel_case(name)
+        if isinstance(field, serializers.SerializerMethodField):
+            field.method_name = field.method_name or f"get_{name}"
+        elif field.source is None and api_name != name:
+            field.source = name
+        renamed[api_name] = field
+    return renamed
+
+
+class Serializer(serializers.Serializer[Any]):
+    def get_fields(self) -> FieldMap:
+        return rename_fields(super().get_fields())
+
+
+class ModelSerializer(serializers.ModelSerializer[ModelT]):
+    serializer_field_mapping = {
+        **serializers.ModelSerializer.serializer_field_mapping,
+        models.DateField: fields.DateField,
+        models.DateTimeField: fields.DateTimeField,
+        models.DecimalField: fields.DecimalField,
+        models.FloatField: fields.FloatField,
+        model_fields.MoneyField: fields.MoneyField,
+    }
+
+    def get_fields(self) -> FieldMap:
+        return rename_fields(super().get_fields())
+
+    def get_validators(self) -> list[Any]:
+        """Leave uniqueness to database constraints: DRF's validators would query across organisations."""
+        return []
+
+    def build_relational_field(self, field_name: str, relation_info: Any) -> Any:
+        raise TypeError(f"{type(self).__name__}.{field_name} must be declared, as a ScopedRelatedField if writable")
+
+    def build_standard_field(self, field_name: str, model_field: Any) -> Any:
+        if model_field.primary_key:
+            return serializers.UUIDField, {"read_only": True}
+        return super().build_standard_field(field_name, model_field)
+
+
+class ReasonSerializer(Serializer):
+    reason = serializers.CharField(max_length=500)
+
+
+class UploadSerializer(Serializer):
+    file = serializers.FileField()

@@ -1,0 +1,38 @@
+"""Everything that Home shows, in a fixed number of queries."""
+
+from collections.abc import Callable
+from typing import Any
+
+from django.db.models import Count, Min
+
+from crewfold.approvals.selectors import get_requests_to_decide
+from crewfold.attendance.selectors import get_attendance_summary
+from crewfold.core.queries import Figures
+from crewfold.leave.selectors import build_leave_figures
+from crewfold.organisations.models import Module, Organisation, Role
+from crewfold.people.models import User
+
+# Each returns scalar subqueries for the tile captions that the actor may see. One statement evaluates them all.
+FIGURE_BUILDERS: list[Callable[[User], Figures]] = [
+    build_leave_figures,
+]
+
+
+def get_figures(actor: User) -> dict[str, Any]:
+    figures = {name: value for build_figures in FIGURE_BUILDERS for name, value in build_figures(actor).items()}
+    return dict(Organisation.objects.values("id", **figures).get(id=actor.organisation_id))
+
+
+def get_approvals(actor: User) -> dict[str, Any] | None:
+    if not actor.has_role(Role.MANAGER, Role.HR):
+        return None
+    return get_requests_to_decide(actor).aggregate(count=Count("pk"), oldest_at=Min("created_at"))
+
+
+def get_home(actor: User) -> dict[str, object]:
+    return {
+        "today": actor.organisation.get_today(),
+        "attendance": get_attendance_summary(actor) if actor.organisation.has_module(Module.ATTENDANCE) else None,
+        "approvals": get_approvals(actor),
+        "figures": get_figures(actor),
+    }

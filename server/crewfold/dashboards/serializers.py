@@ -1,0 +1,22 @@
+from rest_framework import serializers
+
+from crewfold.attendance.serializers import AttendanceSummarySerializer
+from crewfold.core.serializers import Serializer
+
+
+class HomeApprovalsSerializer(Serializer):
+    count = serializers.IntegerField()
+    oldest_at = serializers.DateTimeField(allow_null=True)
+
+
+class HomeFiguresSerializer(Serializer):
+    """A figure is null when the caller's roles or the enabled modules exclude it."""
+
+    annual_leave_days = serializers.FloatField(allow_null=True)
+
+
+class HomeSerializer(Serializer):
+    today = serializers.DateField()
+    attendance = AttendanceSummarySerializer(allow_null=True)
+    approvals = HomeApprovalsSerializer(allow_null=True)
+    figures = HomeFiguresSerializer()

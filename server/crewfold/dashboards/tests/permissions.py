@@ -1,0 +1,5 @@
+from tests.permissions import EVERYONE, Allowed
+
+PERMISSIONS = {
+    "GET /home": Allowed(EVERYONE),
+}

@@ -1,0 +1,59 @@
+from django.db import models
+from django.db.models import Q
+
+from crewfold.approvals.models import EmployeeRequest
+from crewfold.organisations.models import OrganisationRecord
+from crewfold.people.models import Employee, User
+
+ANNUAL_CODE = "annual"
+COMPENSATORY_CODE = "compensatory"
+UNPAID_CODE = "unpaid"
+
+
+class LeaveType(OrganisationRecord):
+    code = models.SlugField(max_length=40, db_index=False)
+    name = models.CharField(max_length=60)
+    # Unpaid leave has no balance, and payroll deducts it.
+    is_paid = models.BooleanField(default=True)
+    yearly_days = models.DecimalField(max_digits=5, decimal_places=2, default=0)
+    # Null carries every unused day into the next year.
+    carry_forward_cap = models.DecimalField(max_digits=5, decimal_places=2, null=True)
+
+    class Meta:
+        constraints = [models.UniqueConstraint(name="leave_type_code_unique", fields=["organisation", "code"])]
+
+    def __str__(self) -> str:
+        return self.name
+
+
+class LeaveRequest(EmployeeRequest):
+    leave_type = models.ForeignKey(LeaveType, on_delete=models.PROTECT, related_name="requests")
+    half_day = models.BooleanField(default=False)
+    # 0 when holidays added later cover every date.
+    days = models.DecimalField(max_digits=4, decimal_places=1)
+
+    class Meta:
+        constraints = [models.CheckConstraint(name="leave_days_not_negative", condition=Q(days__gte=0))]
+
+
+class MovementKind(models.TextChoices):
+    ALLOCATION = "allocation"
+    ADJUSTMENT = "adjustment"
+    LEAVE = "leave"
+    OVERTIME = "overtime"
+
+
+class LeaveMovement(OrganisationRecord):
+    """A signed change to a balance. A balance is the sum of its movements, which are never edited."""
+
+    employee = models.ForeignKey(Employee, on_delete=models.PROTECT, related_name="leave_movements")
+    leave_type = models.ForeignKey(LeaveType, on_delete=models.PROTECT, related_name="movements")
+    kind = models.CharField(max_length=16, choices=MovementKind.choices)
+    # Five decimals hold any overtime credit of hours / 8 unrounded.
+    days = models.DecimalField(max_digits=10, decimal_places=5)
+    reason = models.CharField(max_length=500)
+    request = models.ForeignKey(EmployeeRequest, null=True, on_delete=models.PROTECT, related_name="movements")
+    actor = models.ForeignKey(User, null=True, on_delete=models.PROTECT, related_name="+")
+
+    def __str__(self) -> str:
+        return self.reason

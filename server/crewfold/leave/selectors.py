@@ -1,0 +1,65 @@
+from collections.abc import Collection
+from datetime import date
+from decimal import Decimal
+from typing import TypedDict
+from uuid import UUID
+
+from django.db.models import OuterRef, QuerySet
+from django_stubs_ext import WithAnnotations
+
+from crewfold.approvals.models import RequestStatus
+from crewfold.core.dates import list_working_dates
+from crewfold.core.errors import RuleError
+from crewfold.core.queries import Figures, build_sum_subquery
+from crewfold.leave.models import ANNUAL_CODE, LeaveMovement, LeaveRequest, LeaveType
+from crewfold.organisations.models import Module
+from crewfold.people.models import Employee, User
+
+HALF_DAY = Decimal("0.5")
+
+
+class BalanceAnnotations(TypedDict):
+    days: Decimal
+    pending_days: Decimal
+
+
+def count_leave_days(
+    *, start_date: date, end_date: date, half_day: bool, working_days: Collection[int], holidays: Collection[date]
+) -> Decimal:
+    date_count = len(list_working_dates(start_date, end_date, working_days=working_days, holidays=holidays))
+    return date_count * (HALF_DAY if half_day else Decimal(1))
+
+
+def get_balances(employee: Employee) -> "QuerySet[WithAnnotations[LeaveType, BalanceAnnotations]]":
+    """Return the organisation's leave types with the employee's `days` and `pending_days`."""
+    movements = LeaveMovement.objects.filter(employee=employee, leave_type=OuterRef("pk"))
+    requests = LeaveRequest.objects.filter(employee=employee, leave_type=OuterRef("pk"), status=RequestStatus.PENDING)
+    leave_types = LeaveType.objects.filter(organisation_id=employee.organisation_id).order_by("created_at")
+    return leave_types.annotate(
+        days=build_sum_subquery(movements, "days"), pending_days=build_sum_subquery(requests, "days")
+    )
+
+
+def get_balance(*, employee: Employee, type_code: str) -> "WithAnnotations[LeaveType, BalanceAnnotations]":
+    try:
+        return get_balances(employee).get(code=type_code)
+    except LeaveType.DoesNotExist as error:
+        detail = f"no leave type has code {type_code!r}"
+        raise RuleError("unknown_leave_type", detail=detail, message="Choose a leave type.", field="type") from error
+
+
+def get_approved_leave(*, organisation_id: UUID, start_date: date, end_date: date) -> QuerySet[LeaveRequest]:
+    """Return the approved requests that cover any date in the range."""
+    return LeaveRequest.objects.filter(
+        organisation_id=organisation_id,
+        status=RequestStatus.APPROVED,
+        start_date__lte=end_date,
+        end_date__gte=start_date,
+    )
+
+
+def build_leave_figures(actor: User) -> Figures:
+    if not actor.organisation.has_module(Module.HR):
+        return {}
+    movements = LeaveMovement.objects.filter(employee_id=actor.employee_id, leave_type__code=ANNUAL_CODE)
+    return {"annual_leave_days": build_sum_subquery(movements, "days")}

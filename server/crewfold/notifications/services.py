@@ -1,0 +1,36 @@
+"""In-app notices and mail. Both are stored in the caller's transaction, so neither is lost or sent for a rollback."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from crewfold.core.jobs import enqueue_after_commit
+from crewfold.notifications.live import publish_stale_paths
+from crewfold.notifications.models import Notice, NoticeTarget, OutgoingMail
+from crewfold.notifications.tasks import send_pending_mail
+
+NOTICE_PATHS = ("/notices", "/home")
+
+
+def notify_users(
+    user_ids: Collection[UUID],
+    *,
+    organisation_id: UUID,
+    title: str,
+    body: str,
+    target: NoticeTarget,
+    target_id: UUID,
+    stale_paths: Collection[str] = (),
+) -> None:
+    """Put a notice in each user's inbox. `title` and `body` must hold no pay figures."""
+    Notice.objects.bulk_create(
+        Notice(
+            organisation_id=organisation_id, user_id=user_id, title=title, body=body, target=target, target_id=target_id
+        )
+        for user_id in user_ids
+    )
+    publish_stale_paths([*NOTICE_PATHS, *stale_paths], organisation_id=organisation_id, user_ids=user_ids)
+
+
+def queue_mail(messages: Collection[OutgoingMail]) -> None:
+    OutgoingMail.objects.bulk_create(messages)
+    enqueue_after_commit(send_pending_mail)

@@ -1,0 +1,56 @@
+from functools import cache
+from zoneinfo import available_timezones
+
+from babel.numbers import is_currency
+from rest_framework import serializers
+
+from crewfold.core.serializers import ModelSerializer, Serializer
+from crewfold.organisations.fields import WorkingDaysField
+from crewfold.organisations.models import Organisation
+
+get_timezone_names = cache(available_timezones)
+
+
+def validate_timezone(value: str) -> None:
+    if value not in get_timezone_names():
+        raise serializers.ValidationError("Choose a timezone such as Asia/Dubai.", code="rule")
+
+
+def validate_currency(value: str) -> None:
+    if not is_currency(value):
+        raise serializers.ValidationError("Use a three-letter currency code such as AED.", code="rule")
+
+
+class RecordIdSerializer(Serializer):
+    """The base of a create body: an optional client-generated id makes the request safe to repeat."""
+
+    id = serializers.UUIDField(required=False)
+
+
+class OrganisationSerializer(ModelSerializer[Organisation]):
+    code = serializers.CharField(read_only=True)
+    currency = serializers.CharField(validators=[validate_currency])
+    timezone = serializers.CharField(validators=[validate_timezone])
+    working_days = WorkingDaysField()
+    max_shift_hours = serializers.IntegerField(min_value=4, max_value=48, required=False)
+
+    class Meta:
+        model = Organisation
+        fields = [
+            "id",
+            "code",
+            "name",
+            "address",
+            "phone",
+            "email",
+            "currency",
+            "timezone",
+            "enabled_modules",
+            "working_days",
+            "max_shift_hours",
+        ]
+        extra_kwargs = {"enabled_modules": {"allow_empty": True, "max_length": 20}}
+
+
+class HealthSerializer(Serializer):
+    status = serializers.CharField()

@@ -1,0 +1,5 @@
+from tests.permissions import PUBLIC
+
+PERMISSIONS = {
+    "GET /health": PUBLIC,
+}

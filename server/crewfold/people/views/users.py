@@ -1,0 +1,28 @@
+from django_filters import rest_framework as filters
+
+from crewfold.core.filters import FilterSet
+from crewfold.organisations.access import Access
+from crewfold.organisations.models import Role
+from crewfold.organisations.viewsets import CreateMixin, ListMixin, RetrieveMixin, UpdateMixin, Values
+from crewfold.people.models import User
+from crewfold.people.serializers.users import NewUserSerializer, UserChangeSerializer, UserSerializer
+from crewfold.people.services.users import create_user, update_user
+
+
+class UserFilterSet(FilterSet):
+    employee_id = filters.UUIDFilter()
+
+
+class UserViewSet(ListMixin[User], RetrieveMixin[User], CreateMixin[User], UpdateMixin[User]):
+    queryset = User.objects.select_related("employee").order_by("username")
+    serializer_class = UserSerializer
+    input_serializers = {"create": NewUserSerializer, "partial_update": UserChangeSerializer}
+    filterset_class = UserFilterSet
+    search_fields = ["username", "employee__name"]
+    access = dict.fromkeys(["list", "retrieve", "create", "partial_update"], Access(roles=[Role.HR, Role.ADMIN]))
+
+    def create_record(self, values: Values) -> User:
+        return create_user(actor=self.actor, **values)
+
+    def update_record(self, record: User, values: Values) -> None:
+        update_user(actor=self.actor, user=record, **values)

@@ -1,0 +1,6 @@
+from tests.permissions import EVERYONE, Allowed
+
+PERMISSIONS = {
+    "GET /organisation": Allowed(EVERYONE),
+    "PATCH /organisation": Allowed("admin"),
+}

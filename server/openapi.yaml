@@ -1,0 +1,2914 @@
+openapi: 3.0.3
+info:
+  title: Crewfold API
+  version: '1'
+paths:
+  /attendance:
+    get:
+      operationId: listAttendanceEvents
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: employeeId
+        schema:
+          type: string
+          format: uuid
+        description: Defaults to the caller.
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: baf11ebfbb031994
+          enum:
+          - accepted
+          - rejected
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+      tags:
+      - attendance
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAttendanceEventList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createAttendanceEvent
+      tags:
+      - attendance
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewAttendanceEventRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AttendanceEvent'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /attendance/{id}:
+    get:
+      operationId: getAttendanceEvent
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - attendance
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AttendanceEvent'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /attendance/summary:
+    get:
+      operationId: getAttendanceSummary
+      tags:
+      - attendance
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AttendanceSummary'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /audit-log:
+    get:
+      operationId: listAuditEntries
+      parameters:
+      - in: query
+        name: category
+        schema:
+          type: string
+          x-spec-enum-id: 7626511537ba5b2a
+          enum:
+          - access
+          - attendance
+          - face
+          - leave
+          - organisation
+          - pay
+          - people
+          - posting
+          - requests
+          - stock
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      - in: query
+        name: subjectId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - audit
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAuditEntryList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /auth/login:
+    post:
+      operationId: signIn
+      tags:
+      - people
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CredentialsRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /auth/logout:
+    post:
+      operationId: signOut
+      tags:
+      - people
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /auth/org:
+    post:
+      operationId: findOrganisation
+      tags:
+      - people
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrganisationCodeRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrganisationName'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /auth/password:
+    post:
+      operationId: changePassword
+      description: Ends every session of the user and returns tokens for a new one.
+      tags:
+      - people
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordChangeRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /auth/refresh:
+    post:
+      operationId: refreshTokens
+      tags:
+      - people
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /directory:
+    get:
+      operationId: listColleagues
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: department
+        schema:
+          type: string
+      - in: query
+        name: managerId
+        schema:
+          type: string
+          format: uuid
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      tags:
+      - people
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedColleagueList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /employees:
+    get:
+      operationId: listEmployees
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: department
+        schema:
+          type: string
+      - in: query
+        name: managerId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: recruitStage
+        schema:
+          type: string
+          x-spec-enum-id: a6dd45e3e2c1e1a1
+          nullable: true
+          enum:
+          - applied
+          - hired
+          - interview
+          - offer
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: 67491b3df520b543
+          enum:
+          - active
+          - candidate
+          - exited
+      tags:
+      - people
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedEmployeeList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createEmployee
+      tags:
+      - people
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmployeeInputRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Employee'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /employees/{id}:
+    get:
+      operationId: getEmployee
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - people
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Employee'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateEmployee
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - people
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedEmployeeInputRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Employee'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /face/enrol:
+    post:
+      operationId: enrolFace
+      tags:
+      - attendance
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/FaceEnrolmentRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FaceEnrolment'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /face/verify:
+    post:
+      operationId: verifyFace
+      tags:
+      - attendance
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/SelfieRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FaceVerification'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /geofences:
+    get:
+      operationId: listGeofences
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      tags:
+      - attendance
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedGeofenceList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createGeofence
+      tags:
+      - attendance
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GeofenceRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Geofence'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /geofences/{id}:
+    get:
+      operationId: getGeofence
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - attendance
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Geofence'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateGeofence
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - attendance
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedGeofenceRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Geofence'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteGeofence
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - attendance
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /health:
+    get:
+      operationId: getHealth
+      description: Answers 200 when PostgreSQL does.
+      tags:
+      - organisations
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /holidays:
+    get:
+      operationId: listHolidays
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+      tags:
+      - leave
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedHolidayList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createHoliday
+      tags:
+      - leave
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HolidayRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Holiday'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /holidays/{id}:
+    patch:
+      operationId: updateHoliday
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leave
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedHolidayRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Holiday'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteHoliday
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leave
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /home:
+    get:
+      operationId: getHome
+      tags:
+      - dashboards
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Home'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /leave:
+    get:
+      operationId: listLeaveRequests
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: employeeId
+        schema:
+          type: string
+          format: uuid
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: 57596bb059da1cb2
+          enum:
+          - approved
+          - cancelled
+          - pending
+          - refused
+      tags:
+      - leave
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedLeaveRequestList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createLeaveRequest
+      tags:
+      - leave
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewLeaveRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaveRequest'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /leave/{id}:
+    get:
+      operationId: getLeaveRequest
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leave
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaveRequest'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /leave/{id}/approve:
+    post:
+      operationId: approveLeaveRequest
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leave
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaveRequest'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /leave/{id}/cancel:
+    post:
+      operationId: cancelLeaveRequest
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leave
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaveRequest'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /leave/{id}/refuse:
+    post:
+      operationId: refuseLeaveRequest
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leave
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaveRequest'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /leave/adjustments:
+    post:
+      operationId: adjustLeaveBalance
+      tags:
+      - leave
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LeaveAdjustmentRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaveMovement'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /leave/balances:
+    get:
+      operationId: listLeaveBalances
+      description: The caller's balance for each leave type.
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      tags:
+      - leave
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedLeaveBalanceList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /me:
+    get:
+      operationId: getMe
+      tags:
+      - people
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /notices:
+    get:
+      operationId: listNotices
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      tags:
+      - notifications
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedNoticeList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /organisation:
+    get:
+      operationId: getOrganisation
+      tags:
+      - workflows
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Organisation'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateOrganisation
+      tags:
+      - workflows
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedOrganisationRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Organisation'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /users:
+    get:
+      operationId: listUsers
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: employeeId
+        schema:
+          type: string
+          format: uuid
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      tags:
+      - people
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedUserList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createUser
+      tags:
+      - people
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewUserRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /users/{id}:
+    get:
+      operationId: getUser
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - people
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateUser
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - people
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUserChangeRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+components:
+  schemas:
+    AttendanceDay:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        isWorkingDay:
+          type: boolean
+        minutes:
+          type: integer
+          description: Closed shifts only.
+        isMissingCheckOut:
+          type: boolean
+      required:
+      - date
+      - isWorkingDay
+      - minutes
+      - isMissingCheckOut
+    AttendanceEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        employeeId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - in
+          - out
+          type: string
+          x-spec-enum-id: 0f24e466029e9822
+        at:
+          type: string
+          format: date-time
+        receivedAt:
+          type: string
+          format: date-time
+        shiftDate:
+          type: string
+          format: date
+        status:
+          enum:
+          - accepted
+          - rejected
+          type: string
+          x-spec-enum-id: baf11ebfbb031994
+        reason:
+          type: string
+          nullable: true
+          maxLength: 500
+        isOffline:
+          type: boolean
+        lat:
+          type: number
+          format: double
+          nullable: true
+        lng:
+          type: number
+          format: double
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          nullable: true
+        geofenceId:
+          type: string
+          format: uuid
+          nullable: true
+        geofenceName:
+          type: string
+          nullable: true
+          maxLength: 80
+        distanceM:
+          type: number
+          format: double
+          nullable: true
+        faceScore:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - id
+      - employeeId
+      - type
+      - at
+      - receivedAt
+      - shiftDate
+      - status
+      - reason
+      - isOffline
+      - lat
+      - lng
+      - accuracyM
+      - geofenceId
+      - geofenceName
+      - distanceM
+      - faceScore
+    AttendanceSummary:
+      type: object
+      properties:
+        openCheckIn:
+          allOf:
+          - $ref: '#/components/schemas/AttendanceEvent'
+          nullable: true
+        todayMinutes:
+          type: integer
+          description: Closed shifts only.
+        week:
+          type: array
+          items:
+            $ref: '#/components/schemas/AttendanceDay'
+          description: Monday to Sunday.
+        todayEvents:
+          type: array
+          items:
+            $ref: '#/components/schemas/AttendanceEvent'
+          description: Newest first.
+      required:
+      - openCheckIn
+      - todayMinutes
+      - week
+      - todayEvents
+    AuditEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        actorName:
+          type: string
+          nullable: true
+        category:
+          enum:
+          - organisation
+          - people
+          - pay
+          - access
+          - attendance
+          - face
+          - leave
+          - requests
+          - posting
+          - stock
+          type: string
+          x-spec-enum-id: 7626511537ba5b2a
+        action:
+          type: string
+          maxLength: 80
+        subject:
+          type: string
+          maxLength: 200
+        subjectId:
+          type: string
+          format: uuid
+        before:
+          type: object
+          additionalProperties: {}
+          nullable: true
+        after:
+          type: object
+          additionalProperties: {}
+          nullable: true
+      required:
+      - id
+      - createdAt
+      - actorName
+      - category
+      - action
+      - subject
+      - subjectId
+      - before
+      - after
+    Colleague:
+      type: object
+      description: What every employee may know about another.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 120
+        department:
+          type: string
+          maxLength: 80
+        jobTitle:
+          type: string
+          maxLength: 80
+      required:
+      - id
+      - name
+      - department
+      - jobTitle
+    CredentialsRequest:
+      type: object
+      properties:
+        organisationCode:
+          type: string
+          minLength: 1
+          maxLength: 64
+        username:
+          type: string
+          minLength: 1
+          maxLength: 64
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - organisationCode
+      - password
+      - username
+    Employee:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        employeeNumber:
+          type: string
+          maxLength: 32
+        name:
+          type: string
+          maxLength: 120
+        department:
+          type: string
+          maxLength: 80
+        jobTitle:
+          type: string
+          maxLength: 80
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        phone:
+          type: string
+          maxLength: 40
+        managerId:
+          type: string
+          format: uuid
+          nullable: true
+        status:
+          enum:
+          - candidate
+          - active
+          - exited
+          type: string
+          x-spec-enum-id: 67491b3df520b543
+        recruitStage:
+          enum:
+          - applied
+          - interview
+          - offer
+          - hired
+          - null
+          type: string
+          x-spec-enum-id: a6dd45e3e2c1e1a1
+          nullable: true
+        joinDate:
+          type: string
+          format: date
+          nullable: true
+        exitDate:
+          type: string
+          format: date
+          nullable: true
+        exitReason:
+          enum:
+          - resignation
+          - termination
+          - retirement
+          - null
+          type: string
+          x-spec-enum-id: 8e67a2505a349fc1
+          nullable: true
+        workingDays:
+          type: array
+          items:
+            type: integer
+            maximum: 32767
+            minimum: 0
+            title: Working days
+          nullable: true
+        monthlyBasic:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        monthlyAllowances:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        iban:
+          type: string
+          maxLength: 34
+        openingGratuity:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        managerName:
+          type: string
+          nullable: true
+      required:
+      - id
+      - employeeNumber
+      - name
+      - department
+      - jobTitle
+      - email
+      - phone
+      - managerId
+      - status
+      - recruitStage
+      - joinDate
+      - exitDate
+      - exitReason
+      - workingDays
+      - monthlyBasic
+      - monthlyAllowances
+      - iban
+      - openingGratuity
+      - managerName
+    EmployeeInputRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        employeeNumber:
+          type: string
+          maxLength: 32
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        department:
+          type: string
+          minLength: 1
+          maxLength: 80
+        jobTitle:
+          type: string
+          maxLength: 80
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        phone:
+          type: string
+          maxLength: 40
+        managerId:
+          type: string
+          format: uuid
+          nullable: true
+        status:
+          enum:
+          - candidate
+          - active
+          - exited
+          type: string
+          x-spec-enum-id: 67491b3df520b543
+        recruitStage:
+          enum:
+          - applied
+          - interview
+          - offer
+          - hired
+          - null
+          type: string
+          x-spec-enum-id: a6dd45e3e2c1e1a1
+          nullable: true
+        joinDate:
+          type: string
+          format: date
+          nullable: true
+        exitDate:
+          type: string
+          format: date
+          nullable: true
+        exitReason:
+          enum:
+          - resignation
+          - termination
+          - retirement
+          - null
+          type: string
+          x-spec-enum-id: 8e67a2505a349fc1
+          nullable: true
+        workingDays:
+          type: array
+          items:
+            type: integer
+            maximum: 7
+            minimum: 1
+          nullable: true
+          minItems: 1
+        monthlyBasic:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        monthlyAllowances:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        iban:
+          type: string
+        openingGratuity:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        payEffectiveMonth:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+      required:
+      - department
+      - name
+    FaceEnrolment:
+      type: object
+      properties:
+        isFaceEnrolled:
+          type: boolean
+          readOnly: true
+      required:
+      - isFaceEnrolled
+    FaceEnrolmentRequest:
+      type: object
+      properties:
+        selfie:
+          type: string
+          format: binary
+          writeOnly: true
+      required:
+      - selfie
+    FaceVerification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        faceScore:
+          type: number
+          format: double
+        reason:
+          type: string
+          nullable: true
+          maxLength: 40
+      required:
+      - id
+      - faceScore
+      - reason
+    Geofence:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 80
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        radiusM:
+          type: integer
+          maximum: 2000
+          minimum: 50
+      required:
+      - id
+      - orgId
+      - name
+      - lat
+      - lng
+      - radiusM
+    GeofenceRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        radiusM:
+          type: integer
+          maximum: 2000
+          minimum: 50
+      required:
+      - lat
+      - lng
+      - name
+      - radiusM
+    Health:
+      type: object
+      properties:
+        status:
+          type: string
+      required:
+      - status
+    Holiday:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        name:
+          type: string
+          maxLength: 120
+      required:
+      - id
+      - date
+      - name
+    HolidayRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+      required:
+      - date
+      - name
+    Home:
+      type: object
+      properties:
+        today:
+          type: string
+          format: date
+        attendance:
+          allOf:
+          - $ref: '#/components/schemas/AttendanceSummary'
+          nullable: true
+        approvals:
+          allOf:
+          - $ref: '#/components/schemas/HomeApprovals'
+          nullable: true
+        figures:
+          $ref: '#/components/schemas/HomeFigures'
+      required:
+      - today
+      - attendance
+      - approvals
+      - figures
+    HomeApprovals:
+      type: object
+      properties:
+        count:
+          type: integer
+        oldestAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - count
+      - oldestAt
+    HomeFigures:
+      type: object
+      description: A figure is null when the caller's roles or the enabled modules
+        exclude it.
+      properties:
+        annualLeaveDays:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - annualLeaveDays
+    LeaveAdjustmentRequest:
+      type: object
+      description: 'The base of a create body: an optional client-generated id makes
+        the request safe to repeat.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        employeeId:
+          type: string
+          format: uuid
+        type:
+          type: string
+          minLength: 1
+          maxLength: 40
+        days:
+          type: number
+          format: double
+          maximum: 999
+          minimum: -999
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 500
+      required:
+      - days
+      - employeeId
+      - reason
+      - type
+    LeaveBalance:
+      type: object
+      properties:
+        type:
+          type: string
+        name:
+          type: string
+        isPaid:
+          type: boolean
+        yearlyDays:
+          type: number
+          format: double
+        days:
+          type: number
+          format: double
+        pendingDays:
+          type: number
+          format: double
+      required:
+      - type
+      - name
+      - isPaid
+      - yearlyDays
+      - days
+      - pendingDays
+    LeaveMovement:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        employeeId:
+          type: string
+          format: uuid
+        type:
+          type: string
+        kind:
+          enum:
+          - allocation
+          - adjustment
+          - leave
+          - overtime
+          type: string
+          x-spec-enum-id: ea192cc2ff1ce4bd
+        days:
+          type: number
+          format: double
+          maximum: 100000
+          minimum: -100000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+        reason:
+          type: string
+          maxLength: 500
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - id
+      - employeeId
+      - type
+      - kind
+      - days
+      - reason
+      - createdAt
+    LeaveRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        employeeId:
+          type: string
+          format: uuid
+        employeeName:
+          type: string
+        reason:
+          type: string
+          maxLength: 500
+        status:
+          enum:
+          - pending
+          - approved
+          - refused
+          - cancelled
+          type: string
+          x-spec-enum-id: 57596bb059da1cb2
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        decidedBy:
+          type: string
+          format: uuid
+          nullable: true
+        decidedByName:
+          type: string
+          nullable: true
+        decidedAt:
+          type: string
+          format: date-time
+          nullable: true
+        refuseReason:
+          type: string
+          nullable: true
+          maxLength: 500
+        cancelledAt:
+          type: string
+          format: date-time
+          nullable: true
+        canDecide:
+          type: boolean
+          readOnly: true
+        canCancel:
+          type: boolean
+          readOnly: true
+        type:
+          type: string
+        typeName:
+          type: string
+        from:
+          type: string
+          format: date
+        to:
+          type: string
+          format: date
+        halfDay:
+          type: boolean
+        days:
+          type: number
+          format: double
+          maximum: 1000
+          minimum: -1000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+      required:
+      - id
+      - employeeId
+      - employeeName
+      - reason
+      - status
+      - createdAt
+      - decidedBy
+      - decidedByName
+      - decidedAt
+      - refuseReason
+      - cancelledAt
+      - canDecide
+      - canCancel
+      - type
+      - typeName
+      - from
+      - to
+      - halfDay
+      - days
+    Me:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        orgId:
+          type: string
+          format: uuid
+        employeeId:
+          type: string
+          format: uuid
+        username:
+          type: string
+          maxLength: 64
+        roles:
+          type: array
+          items:
+            enum:
+            - employee
+            - manager
+            - hr
+            - sales
+            - accountant
+            - operator
+            - admin
+            type: string
+            x-spec-enum-id: e1f3f088ea928764
+        mustChangePassword:
+          type: boolean
+        isFaceEnrolled:
+          type: boolean
+        faceRefPath:
+          type: string
+          nullable: true
+          readOnly: true
+        name:
+          type: string
+        employeeNumber:
+          type: string
+        department:
+          type: string
+        jobTitle:
+          type: string
+        email:
+          type: string
+        phone:
+          type: string
+        joinDate:
+          type: string
+          format: date
+        manager:
+          allOf:
+          - $ref: '#/components/schemas/Colleague'
+          nullable: true
+        organisation:
+          $ref: '#/components/schemas/Organisation'
+      required:
+      - id
+      - orgId
+      - employeeId
+      - username
+      - roles
+      - mustChangePassword
+      - isFaceEnrolled
+      - faceRefPath
+      - name
+      - employeeNumber
+      - department
+      - jobTitle
+      - email
+      - phone
+      - joinDate
+      - manager
+      - organisation
+    NewAttendanceEventRequest:
+      type: object
+      description: 'The base of a create body: an optional client-generated id makes
+        the request safe to repeat.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - in
+          - out
+          type: string
+          x-spec-enum-id: 0f24e466029e9822
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        accuracyM:
+          type: number
+          format: double
+          minimum: 0
+          nullable: true
+        faceVerificationId:
+          type: string
+          format: uuid
+        capturedAt:
+          type: string
+          format: date-time
+        sentAt:
+          type: string
+          format: date-time
+        isMocked:
+          type: boolean
+          default: false
+      required:
+      - faceVerificationId
+      - lat
+      - lng
+      - type
+    NewLeaveRequest:
+      type: object
+      description: 'The base of a create body: an optional client-generated id makes
+        the request safe to repeat.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          type: string
+          minLength: 1
+          maxLength: 40
+        from:
+          type: string
+          format: date
+        to:
+          type: string
+          format: date
+        halfDay:
+          type: boolean
+          default: false
+        reason:
+          type: string
+          default: ''
+          maxLength: 500
+      required:
+      - from
+      - to
+      - type
+    NewUserRequest:
+      type: object
+      description: 'The base of a create body: an optional client-generated id makes
+        the request safe to repeat.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        employeeId:
+          type: string
+          format: uuid
+        username:
+          type: string
+          minLength: 1
+          maxLength: 64
+          pattern: ^[\w.@+-]+$
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+        roles:
+          type: array
+          items:
+            enum:
+            - employee
+            - manager
+            - hr
+            - sales
+            - accountant
+            - operator
+            - admin
+            type: string
+            x-spec-enum-id: e1f3f088ea928764
+          default:
+          - employee
+          minItems: 1
+      required:
+      - employeeId
+      - password
+      - username
+    Notice:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          maxLength: 300
+        body:
+          type: string
+          maxLength: 700
+        target:
+          enum:
+          - leave
+          - overtime
+          - correction
+          - meeting
+          - letter
+          - payslip
+          - task
+          type: string
+          x-spec-enum-id: dd4d34e98ae66d51
+        targetId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        readAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - id
+      - title
+      - body
+      - target
+      - targetId
+      - createdAt
+      - readAt
+    Organisation:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        code:
+          type: string
+          readOnly: true
+        name:
+          type: string
+          maxLength: 120
+        address:
+          type: string
+          maxLength: 300
+        phone:
+          type: string
+          maxLength: 40
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        currency:
+          type: string
+        timezone:
+          type: string
+        enabledModules:
+          type: array
+          items:
+            enum:
+            - hr
+            - attendance
+            - timesheets
+            - payroll
+            - letters
+            - crm
+            - projects
+            - finance
+            - factory
+            - retail
+            - hospitality
+            - education
+            - construction
+            type: string
+            x-spec-enum-id: c4af1c8353a9e9fa
+            title: Enabled modules
+          maxItems: 20
+        workingDays:
+          type: array
+          items:
+            type: integer
+            maximum: 7
+            minimum: 1
+          minItems: 1
+        maxShiftHours:
+          type: integer
+          maximum: 48
+          minimum: 4
+      required:
+      - id
+      - code
+      - name
+      - address
+      - phone
+      - email
+      - currency
+      - timezone
+      - enabledModules
+      - workingDays
+      - maxShiftHours
+    OrganisationCodeRequest:
+      type: object
+      properties:
+        organisationCode:
+          type: string
+          minLength: 1
+          maxLength: 64
+      required:
+      - organisationCode
+    OrganisationName:
+      type: object
+      properties:
+        code:
+          type: string
+        name:
+          type: string
+      required:
+      - code
+      - name
+    PaginatedAttendanceEventList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AttendanceEvent'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedAuditEntryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AuditEntry'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedColleagueList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Colleague'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedEmployeeList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Employee'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedGeofenceList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Geofence'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedHolidayList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Holiday'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedLeaveBalanceList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/LeaveBalance'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedLeaveRequestList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/LeaveRequest'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedNoticeList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notice'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedUserList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/User'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PasswordChangeRequest:
+      type: object
+      properties:
+        currentPassword:
+          type: string
+          minLength: 1
+          maxLength: 128
+        newPassword:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - currentPassword
+      - newPassword
+    PatchedEmployeeInputRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        employeeNumber:
+          type: string
+          maxLength: 32
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        department:
+          type: string
+          minLength: 1
+          maxLength: 80
+        jobTitle:
+          type: string
+          maxLength: 80
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        phone:
+          type: string
+          maxLength: 40
+        managerId:
+          type: string
+          format: uuid
+          nullable: true
+        status:
+          enum:
+          - candidate
+          - active
+          - exited
+          type: string
+          x-spec-enum-id: 67491b3df520b543
+        recruitStage:
+          enum:
+          - applied
+          - interview
+          - offer
+          - hired
+          - null
+          type: string
+          x-spec-enum-id: a6dd45e3e2c1e1a1
+          nullable: true
+        joinDate:
+          type: string
+          format: date
+          nullable: true
+        exitDate:
+          type: string
+          format: date
+          nullable: true
+        exitReason:
+          enum:
+          - resignation
+          - termination
+          - retirement
+          - null
+          type: string
+          x-spec-enum-id: 8e67a2505a349fc1
+          nullable: true
+        workingDays:
+          type: array
+          items:
+            type: integer
+            maximum: 7
+            minimum: 1
+          nullable: true
+          minItems: 1
+        monthlyBasic:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        monthlyAllowances:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        iban:
+          type: string
+        openingGratuity:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        payEffectiveMonth:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+    PatchedGeofenceRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        radiusM:
+          type: integer
+          maximum: 2000
+          minimum: 50
+    PatchedHolidayRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+    PatchedOrganisationRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        address:
+          type: string
+          maxLength: 300
+        phone:
+          type: string
+          maxLength: 40
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        currency:
+          type: string
+          minLength: 1
+        timezone:
+          type: string
+          minLength: 1
+        enabledModules:
+          type: array
+          items:
+            enum:
+            - hr
+            - attendance
+            - timesheets
+            - payroll
+            - letters
+            - crm
+            - projects
+            - finance
+            - factory
+            - retail
+            - hospitality
+            - education
+            - construction
+            type: string
+            x-spec-enum-id: c4af1c8353a9e9fa
+            title: Enabled modules
+          maxItems: 20
+        workingDays:
+          type: array
+          items:
+            type: integer
+            maximum: 7
+            minimum: 1
+          minItems: 1
+        maxShiftHours:
+          type: integer
+          maximum: 48
+          minimum: 4
+    PatchedUserChangeRequest:
+      type: object
+      properties:
+        username:
+          type: string
+          minLength: 1
+          maxLength: 64
+          pattern: ^[\w.@+-]+$
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+        roles:
+          type: array
+          items:
+            enum:
+            - employee
+            - manager
+            - hr
+            - sales
+            - accountant
+            - operator
+            - admin
+            type: string
+            x-spec-enum-id: e1f3f088ea928764
+          minItems: 1
+        isActive:
+          type: boolean
+    ReasonRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 500
+      required:
+      - reason
+    RefreshTokenRequest:
+      type: object
+      properties:
+        refresh:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - refresh
+    SelfieRequest:
+      type: object
+      description: 'The base of a create body: an optional client-generated id makes
+        the request safe to repeat.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        selfie:
+          type: string
+          format: binary
+      required:
+      - selfie
+    TokenPair:
+      type: object
+      properties:
+        refresh:
+          type: string
+          maxLength: 2000
+        access:
+          type: string
+      required:
+      - refresh
+      - access
+    User:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        employeeId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        department:
+          type: string
+        username:
+          type: string
+          maxLength: 64
+        roles:
+          type: array
+          items:
+            enum:
+            - employee
+            - manager
+            - hr
+            - sales
+            - accountant
+            - operator
+            - admin
+            type: string
+            x-spec-enum-id: e1f3f088ea928764
+        isActive:
+          type: boolean
+        mustChangePassword:
+          type: boolean
+        isFaceEnrolled:
+          type: boolean
+      required:
+      - id
+      - employeeId
+      - name
+      - department
+      - username
+      - roles
+      - isActive
+      - mustChangePassword
+      - isFaceEnrolled
+    ErrorBody:
+      type: object
+      required:
+      - code
+      - detail
+      - message
+      properties:
+        code:
+          type: string
+        detail:
+          type: string
+        message:
+          type: string
+        fields:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+  securitySchemes:
+    bearer:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
+servers:
+- url: /api/v1
