@@ -144,8 +144,9 @@ export class OfflineQueue {
       signal,
       savePayload: (payload) => this.patchItem(item.id, { payload }, signal),
     });
-    await this.saveOutcome(item.id, outcome, signal);
+    // In this order an interruption repeats a request that the server has answered. The reverse would leak the files.
     await handler.releasePayload?.(parsedPayload.data).catch(this.options.onError);
+    await this.saveOutcome(item.id, outcome, signal);
   }
 
   private saveOutcome(id: string, outcome: SendOutcome, signal: AbortSignal): Promise<void> {

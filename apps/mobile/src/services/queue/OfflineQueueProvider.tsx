@@ -1,5 +1,5 @@
+import { ApiError } from '@crewfold/api-client';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { isAxiosError } from 'axios';
 import { createContext, useContext, useEffect, useMemo, useSyncExternalStore, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
@@ -38,7 +38,7 @@ export function OfflineQueueProvider({ userId, handlers, children }: OfflineQueu
 
   const context = useMemo(() => {
     // A failed request is routine on a site and says nothing about the app.
-    const onError = (error: unknown) => !isAxiosError(error) && crashReporter.recordError(error);
+    const onError = (error: unknown) => !(error instanceof ApiError) && crashReporter.recordError(error);
     return {
       queue: userId ? new OfflineQueue({ userId, handlers, storage: AsyncStorage, clock: systemClock, onError }) : null,
       kinds: handlers.map((handler) => handler.kind),

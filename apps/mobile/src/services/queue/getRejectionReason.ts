@@ -1,19 +1,11 @@
-import { isAxiosError } from 'axios';
-import { z } from 'zod';
+import { ApiError, UNEXPECTED_ERROR_CODE } from '@crewfold/api-client';
 
-const errorBodySchema = z.object({ code: z.string(), message: z.string() });
+const REJECTION_STATUSES = new Set<number | null>([400, 403, 404, 409, 413, 422]);
+// A response without the API's error body comes from a proxy or a captive portal, and is never final.
+const RETRYABLE_CODES = new Set(['password_change_required', UNEXPECTED_ERROR_CODE]);
 
-const REJECTION_STATUSES = new Set([400, 403, 404, 409, 413, 422]);
-const RETRYABLE_CODES = new Set(['password_change_required']);
-
-/**
- * Returns the server's reason when `error` is its final answer to a queued write, and null when a retry may succeed.
- * A response without the API's error body comes from a proxy or a captive portal, and is never final.
- */
+/** Returns the server's reason when `error` is its final answer to a queued write, and null when a retry may succeed. */
 export function getRejectionReason(error: unknown): string | null {
-  if (!isAxiosError(error) || !error.response || !REJECTION_STATUSES.has(error.response.status)) {
-    return null;
-  }
-  const body = errorBodySchema.safeParse(error.response.data);
-  return body.success && !RETRYABLE_CODES.has(body.data.code) ? body.data.message : null;
+  const isFinal = error instanceof ApiError && REJECTION_STATUSES.has(error.status) && !RETRYABLE_CODES.has(error.code);
+  return isFinal ? error.message : null;
 }

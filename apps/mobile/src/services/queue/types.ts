@@ -35,7 +35,7 @@ export interface QueueHandler<Payload = unknown> {
   kind: QueueKind<Payload>;
   /** Must be idempotent. Resolves with the server's final answer, and throws when a retry may succeed. */
   send(payload: Payload, context: SendContext<Payload>): Promise<SendOutcome>;
-  /** Deletes what `payload` refers to, such as a file, once the outcome is stored. */
+  /** Deletes what `payload` refers to, such as a file, once the server has answered. May be called twice. */
   releasePayload?(payload: Payload): Promise<void>;
 }
 

@@ -1,9 +1,10 @@
+import { toApiError } from '@crewfold/api-client';
 import { AxiosError, type AxiosResponse } from 'axios';
 
 import { getRejectionReason } from '../getRejectionReason';
 
 function createHttpError(status: number, data: unknown = { code: 'failure', message: 'Reason' }) {
-  return new AxiosError('failure', undefined, undefined, undefined, { status, data } as AxiosResponse);
+  return toApiError(new AxiosError('failure', undefined, undefined, undefined, { status, data } as AxiosResponse));
 }
 
 it.each([400, 403, 404, 409, 413, 422])('treats status %i as final', (status) => {
@@ -11,7 +12,7 @@ it.each([400, 403, 404, 409, 413, 422])('treats status %i as final', (status) =>
 });
 
 it.each([
-  ['a network failure', new AxiosError('Network Error')],
+  ['a network failure', toApiError(new AxiosError('Network Error'))],
   ['an expired token', createHttpError(401)],
   ['throttling', createHttpError(429)],
   ['a server failure', createHttpError(500)],
