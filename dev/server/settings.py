@@ -25,3 +25,7 @@ MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *production.MIDDLEWARE]
 CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1):\d+$"]
 CORS_EXPOSE_HEADERS = ["Content-Disposition"]
 SECURE_SSL_REDIRECT = False
+
+# End-to-end tests and benchmarks set a suffix, which gives them a database and a Celery queue of their own.
+production.DATABASES["default"]["NAME"] += os.environ.get("DATABASE_SUFFIX", "")
+CELERY_TASK_DEFAULT_QUEUE = production.DATABASES["default"]["NAME"]
