@@ -1,3 +1,4 @@
+export * from './handlers/attendance';
 export * from './handlers/dashboards';
 export * from './handlers/people';
 export * from './replies';

@@ -1,6 +1,7 @@
 import type { Home, HomeFigures } from '@crewfold/api-client';
 
 import { replyWith } from '../replies';
+import { createAttendanceSummary } from './attendance';
 
 export function createHomeFigures(overrides: Partial<HomeFigures> = {}): HomeFigures {
   return {
@@ -12,7 +13,7 @@ export function createHomeFigures(overrides: Partial<HomeFigures> = {}): HomeFig
 export function createHome(overrides: Partial<Home> = {}): Home {
   return {
     today: '2027-03-08',
-    attendance: { openCheckIn: null, todayMinutes: 0, week: [], todayEvents: [] },
+    attendance: createAttendanceSummary(),
     approvals: null,
     figures: createHomeFigures(),
     ...overrides,

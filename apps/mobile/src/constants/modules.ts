@@ -3,6 +3,7 @@ import type { Home, Me } from '@crewfold/api-client';
 import type { IconName } from '../components';
 import type { Format } from '../hooks';
 import type { RootNavigation } from '../navigation/types';
+import { formatDuration } from '../utils/numbers';
 import { ACCESS, isAllowed, type AccessRule } from './access';
 import type { Accent } from './theme';
 
@@ -19,6 +20,18 @@ export interface ModuleTile {
 
 /** Home's tiles, in order. */
 export const MODULE_TILES: readonly ModuleTile[] = [
+  {
+    title: 'Attendance',
+    icon: 'calendar-clock',
+    accent: 'warning',
+    access: ACCESS.attendance,
+    description: 'Sites and history',
+    getCaption: ({ attendance }) => {
+      const weekMinutes = attendance?.week.reduce((sum, day) => sum + day.minutes, 0);
+      return weekMinutes ? `${formatDuration(weekMinutes)} this week` : null;
+    },
+    open: (navigation) => navigation.navigate('Attendance', { screen: 'AttendanceHome' }),
+  },
   {
     title: 'Settings',
     icon: 'cog-outline',

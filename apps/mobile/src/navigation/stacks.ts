@@ -21,5 +21,6 @@ function defineStack<ParamList extends object>(
 /** One entry per domain, in alphabetical order. The key is the route: `navigate('Settings', { screen: … })`. */
 // prettier-ignore
 export const STACKS = {
+  Attendance: defineStack<import('./AttendanceStack').AttendanceStackParamList>(ACCESS.attendance, () => require('./AttendanceStack').AttendanceStack),
   Settings: defineStack<import('./SettingsStack').SettingsStackParamList>(ACCESS.everyone, () => require('./SettingsStack').SettingsStack),
 };
