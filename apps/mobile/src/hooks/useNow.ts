@@ -1,11 +1,17 @@
 import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 
-/** The current time in milliseconds, updated every `intervalMs`. */
+/** The current time in milliseconds, updated every `intervalMs` and on return to the foreground. */
 export function useNow(intervalMs = 30_000): number {
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), intervalMs);
-    return () => clearInterval(timer);
+    const updateNow = () => setNow(Date.now());
+    const timer = setInterval(updateNow, intervalMs);
+    const subscription = AppState.addEventListener('change', updateNow);
+    return () => {
+      clearInterval(timer);
+      subscription.remove();
+    };
   }, [intervalMs]);
   return now;
 }

@@ -35,7 +35,10 @@ function QueueProvider({ userId, children }: DataProviderProps) {
 export function DataProvider({ userId, children }: DataProviderProps) {
   const { connectivity } = useServices();
   const [queryClient] = useState(createQueryClient);
-  const [persistOptions] = useState(() => createPersistOptions(userId));
+  const [lifetime] = useState(() => new AbortController());
+  const [persistOptions] = useState(() => createPersistOptions(userId, lifetime.signal));
+
+  useEffect(() => () => lifetime.abort(), [lifetime]);
 
   useEffect(() => connectivity.subscribe((isOnline) => onlineManager.setOnline(isOnline)), [connectivity]);
 

@@ -47,8 +47,12 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-export function createPersistOptions(userId: string | null): Omit<PersistQueryClientOptions, 'queryClient'> {
-  const isActiveUser = () => userId !== null && useSessionStore.getState().user?.id === userId;
+/** Nothing is written once `signal` is aborted or `userId` has signed out. */
+export function createPersistOptions(
+  userId: string | null,
+  signal: AbortSignal,
+): Omit<PersistQueryClientOptions, 'queryClient'> {
+  const isActiveUser = () => !signal.aborted && useSessionStore.getState().user?.id === userId;
   return {
     maxAge: MAX_AGE_MS,
     buster: `${userId}:${Constants.expoConfig?.version}`,

@@ -21,6 +21,14 @@ export function storeUser(user: api.Me): Promise<void> {
   return AsyncStorage.setItem(USER_KEY, JSON.stringify(user));
 }
 
+/** Applies a change that the server has confirmed, without waiting for `GET /me`. */
+export async function updateCurrentUser(changes: Partial<api.Me>): Promise<void> {
+  const { user } = useSessionStore.getState();
+  if (user) {
+    await storeUser({ ...user, ...changes });
+  }
+}
+
 /** Deletes everything of the user's from the phone but the offline queue, which waits for their next sign-in. */
 async function clearSession({ secureStore }: SessionServices): Promise<void> {
   api.setTokens(null);
@@ -80,8 +88,5 @@ export async function changePassword(services: SessionServices, passwords: api.P
   const tokens = await api.changePassword(passwords);
   api.setTokens(tokens);
   await storeTokens(services, tokens);
-  const { user } = useSessionStore.getState();
-  if (user) {
-    await storeUser({ ...user, mustChangePassword: false });
-  }
+  await updateCurrentUser({ mustChangePassword: false });
 }

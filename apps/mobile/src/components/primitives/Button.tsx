@@ -51,7 +51,7 @@ export function Button(props: ButtonProps) {
       <Text variant="title" color={color} isCentered style={styles.label}>
         {label}
       </Text>
-      {trailingIcon && <Icon name={trailingIcon} size={20} color={color} />}
+      {trailingIcon && !isLoading && <Icon name={trailingIcon} size={20} color={color} />}
     </Touchable>
   );
 }

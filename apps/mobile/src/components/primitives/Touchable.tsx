@@ -13,7 +13,7 @@ export function Touchable({ label, role = 'button', disabled, style, ...props }:
       role={role}
       aria-label={label}
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && !props['aria-busy'] && styles.disabled]}
       {...props}
     />
   );

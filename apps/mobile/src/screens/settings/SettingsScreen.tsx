@@ -31,7 +31,6 @@ export function SettingsScreen({ navigation }: DomainScreenProps<SettingsStackPa
               icon="face-recognition"
               accent="cyan"
               title="Face enrolment"
-              onPress={user.isFaceEnrolled ? undefined : () => navigation.navigate('Attendance', { screen: 'FaceEnrolment' })}
               onPress={() => navigation.navigate('Attendance', { screen: 'FaceEnrolment' })}
               subtitle={user.isFaceEnrolled ? 'HR can reset it for you' : 'Needed to check in'}
               status={

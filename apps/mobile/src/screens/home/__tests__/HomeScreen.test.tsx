@@ -1,4 +1,4 @@
-import { createHome, fakeServer, replyWith, replyWithError } from '@crewfold/fake-server';
+import { createHome, createOrganisation, fakeServer, replyWith, replyWithError } from '@crewfold/fake-server';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
@@ -39,4 +39,16 @@ it('opens offline from the stored cache', async () => {
 
   expect(await screen.findByText('3 requests to approve')).toBeOnTheScreen();
   expect(screen.getByText("You're offline.")).toBeOnTheScreen();
+});
+
+it('opens a module from its tile', async () => {
+  const { user } = await renderApp();
+  await user.press(await screen.findByRole('button', { name: /^Settings/ }));
+  expect(await screen.findByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+});
+
+it('hides the tile of a disabled module', async () => {
+  await renderApp({ user: { organisation: createOrganisation({ enabledModules: [] }) } });
+  await screen.findByText('Your modules');
+  expect(screen.queryByRole('button', { name: /^Attendance/ })).toBeNull();
 });

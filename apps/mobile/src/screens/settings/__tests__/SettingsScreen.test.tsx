@@ -1,4 +1,4 @@
-import { recordRequests, TOKENS } from '@crewfold/fake-server';
+import { createMe, recordRequests, TOKENS } from '@crewfold/fake-server';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
@@ -23,4 +23,13 @@ it('deletes the tokens, the user and the query cache at sign-out, even offline',
   expect(await services.secureStore.getItem('crewfold.tokens')).toBeNull();
   expect(await AsyncStorage.getItem('crewfold.user')).toBeNull();
   expect(await AsyncStorage.getItem('crewfold.queryCache')).toBeNull();
+});
+
+it('warns before signing out while an item is queued', async () => {
+  const item = { id: 'item-1', kind: 'attendance', payload: {}, status: 'pending', reason: null };
+  await AsyncStorage.setItem(`offline-queue/${createMe().id}`, JSON.stringify([item]));
+  const { user } = await renderRoute('Settings', { screen: 'SettingsHome' }, { device: { isOnline: false } });
+  await screen.findByText(/waiting to sync/);
+  await user.press(screen.getByRole('button', { name: 'Sign out' }));
+  expect(await screen.findByText('Sign out before syncing?')).toBeOnTheScreen();
 });
