@@ -23,6 +23,7 @@ DOMAIN_APPS = [
     "crewfold.people",
     "crewfold.approvals",
     "crewfold.leave",
+    "crewfold.projects",
     "crewfold.attendance",
     "crewfold.workflows",
     "crewfold.dashboards",

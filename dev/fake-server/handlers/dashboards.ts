@@ -6,6 +6,8 @@ import { createAttendanceSummary } from './attendance';
 export function createHomeFigures(overrides: Partial<HomeFigures> = {}): HomeFigures {
   return {
     annualLeaveDays: null,
+    ownOpenTaskCount: null,
+    activeProjectCount: null,
     ...overrides,
   };
 }

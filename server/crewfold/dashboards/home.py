@@ -11,10 +11,12 @@ from crewfold.core.queries import Figures
 from crewfold.leave.selectors import build_leave_figures
 from crewfold.organisations.models import Module, Organisation, Role
 from crewfold.people.models import User
+from crewfold.projects.selectors import build_project_figures
 
 # Each returns scalar subqueries for the tile captions that the actor may see. One statement evaluates them all.
 FIGURE_BUILDERS: list[Callable[[User], Figures]] = [
     build_leave_figures,
+    build_project_figures,
 ]
 
 

@@ -7,6 +7,7 @@ from crewfold.organisations.models import Organisation
 from dev.server.demo.attendance import load_attendance
 from dev.server.demo.company import DEMO_CODE, create_demo_company, create_empty_organisation
 from dev.server.demo.leave import load_leave
+from dev.server.demo.projects import load_projects
 
 
 class Command(BaseCommand):
@@ -19,5 +20,6 @@ class Command(BaseCommand):
         create_empty_organisation()
         company = create_demo_company()
         load_leave(company)
+        load_projects(company)
         load_attendance(company)
         self.stdout.write(f"Loaded the demo company with code {DEMO_CODE}.")

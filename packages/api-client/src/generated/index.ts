@@ -6,4 +6,5 @@ export * from './leave/leave';
 export * from './notifications/notifications';
 export * from './organisations/organisations';
 export * from './people/people';
+export * from './projects/projects';
 export * from './workflows/workflows';
