@@ -1172,6 +1172,192 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /overtime:
+    get:
+      operationId: listOvertimeRequests
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: employeeId
+        schema:
+          type: string
+          format: uuid
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: 57596bb059da1cb2
+          enum:
+          - approved
+          - cancelled
+          - pending
+          - refused
+      tags:
+      - overtime
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOvertimeRequestList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createOvertimeRequest
+      tags:
+      - overtime
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewOvertimeRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OvertimeRequest'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /overtime/{id}:
+    get:
+      operationId: getOvertimeRequest
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - overtime
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OvertimeRequest'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /overtime/{id}/approve:
+    post:
+      operationId: approveOvertimeRequest
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - overtime
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OvertimeRequest'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /overtime/{id}/cancel:
+    post:
+      operationId: cancelOvertimeRequest
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - overtime
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OvertimeRequest'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /overtime/{id}/refuse:
+    post:
+      operationId: refuseOvertimeRequest
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - overtime
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OvertimeRequest'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /projects:
     get:
       operationId: listProjects
@@ -2569,6 +2755,45 @@ components:
       - from
       - to
       - type
+    NewOvertimeRequest:
+      type: object
+      description: 'The base of a create body: an optional client-generated id makes
+        the request safe to repeat.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        unit:
+          enum:
+          - hours
+          - days
+          type: string
+          x-spec-enum-id: ce35485c627d508d
+        amount:
+          type: number
+          format: double
+          maximum: 10000000000
+          minimum: -10000000000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+        compensation:
+          enum:
+          - leave
+          - cash
+          type: string
+          x-spec-enum-id: d8b88314a6347117
+        reason:
+          type: string
+          default: ''
+          maxLength: 500
+      required:
+      - amount
+      - compensation
+      - date
+      - unit
     NewTaskRequest:
       type: object
       description: A task stays in its project, because its timesheet entries name
@@ -2781,6 +3006,112 @@ components:
       required:
       - code
       - name
+    OvertimeRequest:
+      type: object
+      description: Holds no pay, since managers read it.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        employeeId:
+          type: string
+          format: uuid
+        employeeName:
+          type: string
+        reason:
+          type: string
+          maxLength: 500
+        status:
+          enum:
+          - pending
+          - approved
+          - refused
+          - cancelled
+          type: string
+          x-spec-enum-id: 57596bb059da1cb2
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        decidedBy:
+          type: string
+          format: uuid
+          nullable: true
+        decidedByName:
+          type: string
+          nullable: true
+        decidedAt:
+          type: string
+          format: date-time
+          nullable: true
+        refuseReason:
+          type: string
+          nullable: true
+          maxLength: 500
+        cancelledAt:
+          type: string
+          format: date-time
+          nullable: true
+        canDecide:
+          type: boolean
+          readOnly: true
+        canCancel:
+          type: boolean
+          readOnly: true
+        date:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        unit:
+          enum:
+          - hours
+          - days
+          type: string
+          x-spec-enum-id: ce35485c627d508d
+        amount:
+          type: number
+          format: double
+          maximum: 100
+          minimum: -100
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+        hours:
+          type: number
+          format: double
+        compensation:
+          enum:
+          - leave
+          - cash
+          type: string
+          x-spec-enum-id: d8b88314a6347117
+        payrollRunId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - id
+      - employeeId
+      - employeeName
+      - reason
+      - status
+      - createdAt
+      - decidedBy
+      - decidedByName
+      - decidedAt
+      - refuseReason
+      - cancelledAt
+      - canDecide
+      - canCancel
+      - date
+      - endDate
+      - unit
+      - amount
+      - hours
+      - compensation
+      - payrollRunId
     PaginatedAttendanceEventList:
       type: object
       required:
@@ -2903,6 +3234,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Notice'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedOvertimeRequestList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/OvertimeRequest'
         next:
           type: string
           format: uri

@@ -16,6 +16,7 @@ PERIODIC_TASKS = {
     "crewfold.organisations.tasks.delete_expired_receipts": DAILY,
     "crewfold.notifications.tasks.send_pending_mail": EVERY_MINUTE,
     "crewfold.people.tasks.delete_expired_sign_in_records": DAILY,
+    "crewfold.leave.tasks.allocate_due_leave": EVERY_MINUTE,
     "crewfold.attendance.tasks.delete_expired_selfies": HOURLY,
 }
 

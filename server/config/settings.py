@@ -25,6 +25,7 @@ DOMAIN_APPS = [
     "crewfold.leave",
     "crewfold.projects",
     "crewfold.attendance",
+    "crewfold.overtime",
     "crewfold.workflows",
     "crewfold.dashboards",
 ]

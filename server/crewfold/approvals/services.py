@@ -4,6 +4,8 @@ Each function runs in its caller's transaction and under the employee's lock. A 
 applies its effects, such as a balance movement.
 """
 
+from datetime import date
+
 from django.utils.timezone import now
 
 from crewfold.approvals.models import ACTIVE_STATUSES, EmployeeRequest, RequestStatus
@@ -18,7 +20,7 @@ from crewfold.notifications.models import NoticeTarget
 from crewfold.notifications.services import notify_users
 from crewfold.organisations.models import Role
 from crewfold.people.locks import lock_employee
-from crewfold.people.models import User
+from crewfold.people.models import Employee, User
 from crewfold.people.selectors import can_supervise
 
 REQUEST_PATHS = ("/requests", "/leave", "/overtime", "/attendance", "/calendar", "/home")
@@ -35,6 +37,12 @@ def announce_request(request: EmployeeRequest, *, recipients: list[User], title:
         stale_paths=REQUEST_PATHS,
     )
     publish_stale_paths(REQUEST_PATHS, organisation_id=request.organisation_id, roles=[Role.HR])
+
+
+def check_within_employment(*, employee: Employee, start_date: date, end_date: date) -> None:
+    if start_date < (employee.join_date or start_date) or end_date > (employee.exit_date or end_date):
+        detail = f"{start_date} to {end_date} is outside {employee.join_date} to {employee.exit_date}"
+        raise RuleError("outside_employment", detail=detail, message="These dates are outside your employment.")
 
 
 def insert_request(request: EmployeeRequest) -> None:

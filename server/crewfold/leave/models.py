@@ -1,5 +1,6 @@
 from django.db import models
 from django.db.models import Q
+from django.db.models.functions import Lower
 
 from crewfold.approvals.models import EmployeeRequest
 from crewfold.organisations.models import OrganisationRecord
@@ -18,12 +19,25 @@ class LeaveType(OrganisationRecord):
     yearly_days = models.DecimalField(max_digits=5, decimal_places=2, default=0)
     # Null carries every unused day into the next year.
     carry_forward_cap = models.DecimalField(max_digits=5, decimal_places=2, null=True)
+    # The latest year that allocation has opened, so the cap applies once per year. Null before the first run.
+    allocation_year = models.PositiveSmallIntegerField(null=True)
 
     class Meta:
-        constraints = [models.UniqueConstraint(name="leave_type_code_unique", fields=["organisation", "code"])]
+        constraints = [
+            models.UniqueConstraint(name="leave_type_code_unique", fields=["organisation", "code"]),
+            models.UniqueConstraint("organisation", Lower("name"), name="leave_type_name_unique"),
+            models.CheckConstraint(
+                name="leave_type_days_not_negative", condition=Q(yearly_days__gte=0, carry_forward_cap__gte=0)
+            ),
+        ]
 
     def __str__(self) -> str:
         return self.name
+
+    @property
+    def is_allocated(self) -> bool:
+        """Whether yearly days and a cap apply. Compensatory days come only from overtime, and never expire."""
+        return self.is_paid and self.code != COMPENSATORY_CODE
 
 
 class LeaveRequest(EmployeeRequest):
@@ -57,3 +71,21 @@ class LeaveMovement(OrganisationRecord):
 
     def __str__(self) -> str:
         return self.reason
+
+
+class LeaveGrant(OrganisationRecord):
+    """What an employee was granted for one type and year. Each change to `days` writes a movement of the difference."""
+
+    employee = models.ForeignKey(Employee, on_delete=models.PROTECT, related_name="leave_grants", db_index=False)
+    leave_type = models.ForeignKey(LeaveType, on_delete=models.PROTECT, related_name="grants")
+    year = models.PositiveSmallIntegerField()
+    days = models.DecimalField(max_digits=10, decimal_places=5)
+    # The inputs that `days` was calculated from. Both are null for an imported opening balance.
+    yearly_days = models.DecimalField(max_digits=5, decimal_places=2, null=True)
+    join_date = models.DateField(null=True)
+
+    class Meta:
+        constraints = [models.UniqueConstraint(name="leave_grant_unique", fields=["employee", "leave_type", "year"])]
+
+    def __str__(self) -> str:
+        return f"{self.days} days for {self.year}"

@@ -1,10 +1,10 @@
 from collections.abc import Collection
 from datetime import date
 from decimal import Decimal
-from typing import TypedDict
+from typing import Any, TypedDict
 from uuid import UUID
 
-from django.db.models import OuterRef, QuerySet
+from django.db.models import OuterRef, Q, QuerySet
 from django_stubs_ext import WithAnnotations
 
 from crewfold.approvals.models import RequestStatus
@@ -12,7 +12,7 @@ from crewfold.core.dates import list_working_dates
 from crewfold.core.errors import RuleError
 from crewfold.core.queries import Figures, build_sum_subquery
 from crewfold.leave.models import ANNUAL_CODE, LeaveMovement, LeaveRequest, LeaveType
-from crewfold.organisations.models import Module
+from crewfold.organisations.models import Module, Organisation
 from crewfold.people.models import Employee, User
 
 HALF_DAY = Decimal("0.5")
@@ -30,14 +30,21 @@ def count_leave_days(
     return date_count * (HALF_DAY if half_day else Decimal(1))
 
 
+def annotate_balance(
+    queryset: QuerySet[Any], *, employee: Employee | OuterRef, leave_type: LeaveType | OuterRef
+) -> QuerySet[Any]:
+    """Add `days`, the sum of the movements, and `pending_days`, which pending requests reserve."""
+    owner = Q(employee=employee, leave_type=leave_type)
+    return queryset.annotate(
+        days=build_sum_subquery(LeaveMovement.objects.filter(owner), "days"),
+        pending_days=build_sum_subquery(LeaveRequest.objects.filter(owner, status=RequestStatus.PENDING), "days"),
+    )
+
+
 def get_balances(employee: Employee) -> "QuerySet[WithAnnotations[LeaveType, BalanceAnnotations]]":
     """Return the organisation's leave types with the employee's `days` and `pending_days`."""
-    movements = LeaveMovement.objects.filter(employee=employee, leave_type=OuterRef("pk"))
-    requests = LeaveRequest.objects.filter(employee=employee, leave_type=OuterRef("pk"), status=RequestStatus.PENDING)
     leave_types = LeaveType.objects.filter(organisation_id=employee.organisation_id).order_by("created_at")
-    return leave_types.annotate(
-        days=build_sum_subquery(movements, "days"), pending_days=build_sum_subquery(requests, "days")
-    )
+    return annotate_balance(leave_types, employee=employee, leave_type=OuterRef("pk"))
 
 
 def get_balance(*, employee: Employee, type_code: str) -> "WithAnnotations[LeaveType, BalanceAnnotations]":
@@ -46,6 +53,16 @@ def get_balance(*, employee: Employee, type_code: str) -> "WithAnnotations[Leave
     except LeaveType.DoesNotExist as error:
         detail = f"no leave type has code {type_code!r}"
         raise RuleError("unknown_leave_type", detail=detail, message="Choose a leave type.", field="type") from error
+
+
+def get_granted_days(leave_type: LeaveType, *, year: int) -> dict[UUID, Decimal]:
+    return dict(leave_type.grants.filter(year=year).values_list("employee_id", "days"))
+
+
+def get_opening_balances(organisation: Organisation, *, type_code: str = ANNUAL_CODE) -> dict[UUID, Decimal]:
+    """Return this year's grant by employee id, for export. An employee without a grant has no entry."""
+    leave_type = LeaveType.objects.get(organisation=organisation, code=type_code)
+    return get_granted_days(leave_type, year=organisation.get_today().year)
 
 
 def get_approved_leave(*, organisation_id: UUID, start_date: date, end_date: date) -> QuerySet[LeaveRequest]:

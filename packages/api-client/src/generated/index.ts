@@ -5,6 +5,7 @@ export * from './dashboards/dashboards';
 export * from './leave/leave';
 export * from './notifications/notifications';
 export * from './organisations/organisations';
+export * from './overtime/overtime';
 export * from './people/people';
 export * from './projects/projects';
 export * from './workflows/workflows';

@@ -7,7 +7,13 @@ from uuid import UUID, uuid4
 from django.db import transaction
 
 from crewfold.approvals.models import RequestKind, RequestStatus
-from crewfold.approvals.services import cancel_request, decide_request, insert_request, notify_approvers
+from crewfold.approvals.services import (
+    cancel_request,
+    check_within_employment,
+    decide_request,
+    insert_request,
+    notify_approvers,
+)
 from crewfold.core.errors import RuleError
 from crewfold.core.formatting import format_count, format_number
 from crewfold.leave.models import LeaveMovement, LeaveRequest, MovementKind
@@ -30,8 +36,7 @@ def check_leave_dates(*, employee: Employee, start_date: date, end_date: date, h
         raise RuleError("half_day_range", detail=detail, message="A half day is for a single date.", field="half_day")
     if (end_date - start_date).days >= MAX_RANGE_DAYS:
         raise RuleError("range_too_long", detail=detail, message="One request can cover up to a year.", field="to")
-    if start_date < (employee.join_date or start_date) or end_date > (employee.exit_date or end_date):
-        raise RuleError("outside_employment", detail=detail, message="These dates are outside your employment.")
+    check_within_employment(employee=employee, start_date=start_date, end_date=end_date)
 
 
 def build_balance_error(*, available_days: Decimal, requested_days: Decimal, holder: str) -> RuleError:

@@ -1,0 +1,178 @@
+"""Yearly grants, the carry-forward cap and imported opening balances, in bulk."""
+
+from collections.abc import Mapping
+from datetime import date
+from decimal import ROUND_HALF_UP, Decimal
+from uuid import UUID
+
+from django.db import transaction
+from django.db.models import Exists, OuterRef, Q, QuerySet
+
+from crewfold.audit.models import AuditCategory
+from crewfold.audit.services import record_audit_entry
+from crewfold.core.formatting import format_count
+from crewfold.leave.models import ANNUAL_CODE, LeaveGrant, LeaveMovement, LeaveType, MovementKind
+from crewfold.leave.selectors import annotate_balance, get_granted_days
+from crewfold.notifications.live import publish_stale_paths
+from crewfold.organisations.models import Organisation, Role
+from crewfold.people.locks import lock_all_employees, lock_organisation
+from crewfold.people.models import Employee, EmployeeStatus, User
+
+BALANCE_PATHS = ("/leave", "/requests", "/home")
+BATCH_SIZE = 2000
+
+
+def prorate_yearly_days(yearly_days: Decimal, *, join_date: date, year: int) -> Decimal:
+    """Prorate by the calendar days left in `year` at `join_date`, to the nearest half day."""
+    year_start, next_year_start = date(year, 1, 1), date(year + 1, 1, 1)
+    if join_date <= year_start:
+        return yearly_days
+    exact_days = yearly_days * (next_year_start - join_date).days / (next_year_start - year_start).days
+    return min((exact_days * 2).quantize(Decimal(1), ROUND_HALF_UP) / 2, yearly_days)
+
+
+def post_movements(
+    days_by_employee: Mapping[UUID, Decimal], *, leave_type: LeaveType, actor: User | None, action: str, reason: str
+) -> int:
+    """Write one allocation movement per non-zero entry, and one audit entry for all. Return the movement count."""
+    movements = [
+        LeaveMovement(
+            organisation_id=leave_type.organisation_id,
+            employee_id=employee_id,
+            leave_type_id=leave_type.id,
+            kind=MovementKind.ALLOCATION,
+            days=days,
+            reason=reason,
+            actor_id=actor.id if actor else None,
+        )
+        for employee_id, days in days_by_employee.items()
+        if days
+    ]
+    if movements:
+        LeaveMovement.objects.bulk_create(movements, batch_size=BATCH_SIZE)
+        after = {"people": len(movements), "total_days": sum(days_by_employee.values()), "reason": reason}
+        record_audit_entry(actor=actor, category=AuditCategory.LEAVE, action=action, subject=leave_type, after=after)
+        publish_stale_paths(BALANCE_PATHS, organisation_id=leave_type.organisation_id, roles=list(Role))
+    return len(movements)
+
+
+def save_grants(grants: list[LeaveGrant], *, previous_days: Mapping[UUID, Decimal]) -> dict[UUID, Decimal]:
+    """Insert or replace `grants`. Return by how many days each employee's grant changed."""
+    LeaveGrant.objects.bulk_create(
+        grants,
+        batch_size=BATCH_SIZE,
+        update_conflicts=True,
+        unique_fields=["employee", "leave_type", "year"],
+        update_fields=["days", "yearly_days", "join_date"],
+    )
+    return {grant.employee_id: grant.days - previous_days.get(grant.employee_id, 0) for grant in grants}
+
+
+def get_employees_due(leave_type: LeaveType, *, year: int) -> QuerySet[Employee]:
+    """Return the employees whose grant is missing, or was calculated from other yearly days or another join date."""
+    grants = LeaveGrant.objects.filter(employee=OuterRef("pk"), leave_type=leave_type, year=year)
+    is_current = Q(yearly_days=None) | Q(yearly_days=leave_type.yearly_days, join_date=OuterRef("join_date"))
+    employees = Employee.objects.filter(
+        ~Exists(grants.filter(is_current)),
+        organisation_id=leave_type.organisation_id,
+        status=EmployeeStatus.ACTIVE,
+        join_date__year__lte=year,
+    ).exclude(exit_date__year__lt=year)
+    return employees if leave_type.yearly_days else employees.filter(Exists(grants))
+
+
+def get_allocated_types(organisation: Organisation) -> list[LeaveType]:
+    return [leave_type for leave_type in LeaveType.objects.filter(organisation=organisation) if leave_type.is_allocated]
+
+
+def is_allocation_due(organisation: Organisation) -> bool:
+    """Check without locks whether `allocate_yearly_leave` has anything to do."""
+    year = organisation.get_today().year
+    return any(
+        (leave_type.allocation_year or 0) < year or get_employees_due(leave_type, year=year).exists()
+        for leave_type in get_allocated_types(organisation)
+    )
+
+
+def expire_excess_days(leave_type: LeaveType, *, cap: Decimal, year: int) -> None:
+    employees = Employee.objects.filter(organisation_id=leave_type.organisation_id, status=EmployeeStatus.ACTIVE)
+    balances = annotate_balance(employees, employee=OuterRef("pk"), leave_type=leave_type)
+    changes = {
+        employee_id: min(cap + pending_days - days, Decimal(0))
+        for employee_id, days, pending_days in balances.values_list("id", "days", "pending_days")
+    }
+    reason = f"Expired: only {format_count(cap, 'day')} can carry into {year}"
+    post_movements(changes, leave_type=leave_type, actor=None, action="Expired unused leave", reason=reason)
+
+
+def open_leave_year(organisation: Organisation) -> int:
+    """Take the allocation locks, apply each carry-forward cap if a new year has begun, and return the year."""
+    lock_organisation(organisation)
+    lock_all_employees(organisation)
+    year = organisation.get_today().year
+    for leave_type in get_allocated_types(organisation):
+        if (leave_type.allocation_year or 0) >= year:
+            continue
+        if leave_type.allocation_year and leave_type.carry_forward_cap is not None:
+            expire_excess_days(leave_type, cap=leave_type.carry_forward_cap, year=year)
+        leave_type.allocation_year = year
+        leave_type.save(update_fields=["allocation_year"])
+    return year
+
+
+def grant_yearly_days(leave_type: LeaveType, *, actor: User | None, year: int) -> int:
+    grants = [
+        LeaveGrant(
+            organisation_id=leave_type.organisation_id,
+            employee_id=employee_id,
+            leave_type_id=leave_type.id,
+            year=year,
+            days=prorate_yearly_days(leave_type.yearly_days, join_date=join_date, year=year),
+            yearly_days=leave_type.yearly_days,
+            join_date=join_date,
+        )
+        for employee_id, join_date in get_employees_due(leave_type, year=year).values_list("id", "join_date")
+        if join_date
+    ]
+    changes = save_grants(grants, previous_days=get_granted_days(leave_type, year=year))
+    reason = f"Allowance for {year}, at {format_count(leave_type.yearly_days, 'day')} a year"
+    return post_movements(changes, leave_type=leave_type, actor=actor, action="Granted yearly leave", reason=reason)
+
+
+@transaction.atomic
+def allocate_yearly_leave(*, organisation: Organisation, actor: User | None) -> int:
+    """Bring every current employee's grants for this year up to date. Return how many balances changed.
+
+    Repeating it changes nothing. A change of yearly days or of a join date posts only the difference, and an imported
+    opening balance is left as it is.
+    """
+    year = open_leave_year(organisation)
+    leave_types = get_allocated_types(organisation)
+    return sum(grant_yearly_days(leave_type, actor=actor, year=year) for leave_type in leave_types)
+
+
+@transaction.atomic
+def set_opening_balances(*, actor: User, days_by_employee: Mapping[UUID, Decimal], type_code: str = ANNUAL_CODE) -> int:
+    """Replace this year's grant of each employee, who must be of the actor's organisation. Return how many changed.
+
+    Leave already taken stays deducted. A value equal to the current grant, as `get_opening_balances` exports it,
+    changes nothing.
+    """
+    year = open_leave_year(actor.organisation)
+    leave_type = LeaveType.objects.get(organisation=actor.organisation, code=type_code)
+    previous_days = get_granted_days(leave_type, year=year)
+    grants = [
+        LeaveGrant(
+            organisation_id=actor.organisation_id,
+            employee_id=employee_id,
+            leave_type_id=leave_type.id,
+            year=year,
+            days=days,
+        )
+        for employee_id, days in days_by_employee.items()
+        if previous_days.get(employee_id) != days
+    ]
+    changes = save_grants(grants, previous_days=previous_days)
+    reason = f"Opening balance for {year}"
+    post_movements(changes, leave_type=leave_type, actor=actor, action="Imported opening balances", reason=reason)
+    return len(grants)

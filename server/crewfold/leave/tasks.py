@@ -1,0 +1,12 @@
+from celery import shared_task
+
+from crewfold.leave.services.allocation import allocate_yearly_leave, is_allocation_due
+from crewfold.organisations.models import Organisation
+
+
+@shared_task
+def allocate_due_leave() -> None:
+    """Open a new year, and grant leave to people who were added or hired since the last run."""
+    for organisation in Organisation.objects.iterator():
+        if is_allocation_due(organisation):
+            allocate_yearly_leave(organisation=organisation, actor=None)
