@@ -31,7 +31,7 @@ function EnrolmentIntroduction({ onContinue }: { onContinue: () => void }) {
         icon="face-recognition"
         accent="primary"
         title="Enrol your face"
-        message="Take one selfie now. Each check-in is compared with it, so nobody can check in as you."
+        message="Take one selfie now. Each check-in is compared with it to confirm that it is you."
       />
       {!isOnline && <Notice tone="warning" message="Connection needed. Enrol when you're back online." />}
       <RowGroup>

@@ -10,7 +10,7 @@ const OUTSIDE_GEOFENCE_REASON = 'outside geofence';
 
 /** Keyed by the server's rejection reasons. */
 const ADVICE_BY_REASON: Record<string, string> = {
-  [OUTSIDE_GEOFENCE_REASON]: 'Move inside one of your work sites, then try again.',
+  [OUTSIDE_GEOFENCE_REASON]: 'Move inside a work site, then try again.',
   'location accuracy too low': 'Move into the open and wait a moment, then try again.',
   'location accuracy unknown': 'Move into the open and wait a moment, then try again.',
   'mocked location': 'Turn off the app that changes your location, then try again.',

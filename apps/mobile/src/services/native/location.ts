@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 
 import type { LocationPermissionStatus, LocationService, Position } from '../types';
 
@@ -22,7 +23,14 @@ function toPosition({ coords, mocked }: Location.LocationObject): Position {
 export const location: LocationService = {
   getPermission: async () => toPermissionStatus(await Location.getForegroundPermissionsAsync()),
 
-  requestPermission: async () => toPermissionStatus(await Location.requestForegroundPermissionsAsync()),
+  async requestPermission() {
+    const response = await Location.requestForegroundPermissionsAsync();
+    if (Platform.OS === 'android' && response.granted && !(await Location.hasServicesEnabledAsync())) {
+      // The app's page in the settings has no switch for this. The call rejects when the user declines.
+      await Location.enableNetworkProviderAsync().catch(() => undefined);
+    }
+    return toPermissionStatus(response);
+  },
 
   getPosition: () =>
     new Promise((resolve, reject) => {

@@ -18,12 +18,14 @@ const CARD_RADIUS = 20;
 function describeShift(state: AttendanceState, format: Format): { caption: string; headline: string } {
   const entry = state.openCheckIn ?? state.entries.find(({ status }) => status !== 'rejected');
   if (!entry) {
-    return { caption: 'Ready to start your day?', headline: 'Not checked in' };
+    return { caption: 'Ready to start?', headline: 'Not checked in' };
   }
+  // A night shift's minutes belong to the day of its check-in.
+  const closedHeadline = state.todayMinutes > 0 ? `${formatDuration(state.todayMinutes)} today` : 'Shift ended';
   const suffix = entry.status === 'pending_sync' ? 'Pending sync' : entry.geofenceName;
   return {
     caption: [`${EVENT_TEXT[entry.type].past} ${format.time(entry.at)}`, suffix].filter(Boolean).join(' · '),
-    headline: state.openCheckIn ? formatDuration(state.openMinutes) : `${formatDuration(state.todayMinutes)} today`,
+    headline: state.openCheckIn ? formatDuration(state.openMinutes) : closedHeadline,
   };
 }
 

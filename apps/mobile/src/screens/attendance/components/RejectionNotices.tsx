@@ -3,7 +3,6 @@ import { useFormat } from '../../../hooks';
 import { useServices } from '../../../services';
 import { useOfflineQueue, useQueueItems } from '../../../services/queue';
 import { attendanceKind } from '../attendanceQueue';
-import { EVENT_TEXT } from '../attendanceText';
 
 /** Tells the user about each queued event that was rejected after they had left its result screen. */
 export function RejectionNotices() {
@@ -16,7 +15,7 @@ export function RejectionNotices() {
       <Notice
         key={id}
         tone="error"
-        message={`${EVENT_TEXT[payload.type].noun} (${format.dateTime(payload.capturedAt)}) was rejected: ${reason}`}
+        message={`${format.dateTime(payload.capturedAt)} · Your check-${payload.type} was rejected: ${reason}`}
         action={{ label: 'Dismiss', onPress: () => void queue.dismissItem(id).catch(crashReporter.recordError) }}
       />
     ));

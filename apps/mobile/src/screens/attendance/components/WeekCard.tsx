@@ -10,7 +10,7 @@ import { formatDuration } from '../../../utils/numbers';
 const BAR_HEIGHT = 56;
 const MIN_FILL_HEIGHT = 4;
 /** A full bar, unless a day of the week was longer. */
-const STANDARD_DAY_MINUTES = 8 * 60;
+const FULL_BAR_MINUTES = 10 * 60;
 
 function describeDay({ date, minutes, isMissingCheckOut }: AttendanceDay): string {
   return `${format(parseISO(date), 'EEEE')}, ${formatDuration(minutes)}${isMissingCheckOut ? ', missing check-out' : ''}`;
@@ -20,7 +20,7 @@ export function WeekCard({ week, today }: { week: readonly AttendanceDay[]; toda
   const styles = useStyles();
   const days = week.filter((day) => day.isWorkingDay || day.minutes > 0 || day.isMissingCheckOut || day.date === today);
   const totalMinutes = week.reduce((sum, day) => sum + day.minutes, 0);
-  const fullBarMinutes = Math.max(STANDARD_DAY_MINUTES, ...week.map((day) => day.minutes));
+  const scaleMinutes = Math.max(FULL_BAR_MINUTES, ...week.map((day) => day.minutes));
   const incompleteDayNames = week
     .filter((day) => day.isMissingCheckOut)
     .map((day) => format(parseISO(day.date), 'EEEE'));
@@ -44,7 +44,7 @@ export function WeekCard({ week, today }: { week: readonly AttendanceDay[]; toda
                 <View
                   style={[
                     styles.fill,
-                    { height: Math.max(MIN_FILL_HEIGHT, (BAR_HEIGHT * day.minutes) / fullBarMinutes) },
+                    { height: Math.max(MIN_FILL_HEIGHT, (BAR_HEIGHT * day.minutes) / scaleMinutes) },
                   ]}
                 />
               )}

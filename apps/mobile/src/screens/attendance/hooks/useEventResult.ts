@@ -1,6 +1,7 @@
 import { useGetAttendanceEvent } from '@crewfold/api-client';
 import { useEffect } from 'react';
 
+import { useIsOnline } from '../../../hooks';
 import { useServices } from '../../../services';
 import { useOfflineQueue, useQueueItems, useQueueSnapshot } from '../../../services/queue';
 import { toEntry, type AttendanceEntry } from '../attendanceEntries';
@@ -11,6 +12,7 @@ export function useEventResult(eventId: string): { entry: AttendanceEntry | null
   const { crashReporter } = useServices();
   const queue = useOfflineQueue();
   const { isSending } = useQueueSnapshot();
+  const isOnline = useIsOnline();
   const item = useQueueItems(attendanceKind).find(({ id }) => id === eventId);
   const { data: event } = useGetAttendanceEvent(eventId, { query: { enabled: item?.status !== 'pending' } });
 
@@ -23,5 +25,5 @@ export function useEventResult(eventId: string): { entry: AttendanceEntry | null
   }, [isRejectionStored, queue, eventId, crashReporter]);
 
   const entry: AttendanceEntry | null = event ?? (item ? toEntry(item) : null);
-  return { entry, isVerifying: entry === null || (entry.status === 'pending_sync' && isSending) };
+  return { entry, isVerifying: entry === null || (entry.status === 'pending_sync' && isSending && isOnline) };
 }

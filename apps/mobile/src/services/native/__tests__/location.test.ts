@@ -1,10 +1,12 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 
 import { location } from '../location';
 
 jest.mock('expo-location', () => ({
   Accuracy: { High: 4 },
   hasServicesEnabledAsync: jest.fn(),
+  enableNetworkProviderAsync: jest.fn(),
   getForegroundPermissionsAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
@@ -41,6 +43,22 @@ it.each([
   nativeLocation.getCurrentPositionAsync.mockResolvedValue(fix);
 
   expect(await location.getPosition()).toEqual({ lat: 25, lng: 55, ...expected });
+});
+
+it('offers to turn location on under Android', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  nativeLocation.requestForegroundPermissionsAsync.mockResolvedValue(
+    grantedResponse as Location.LocationPermissionResponse,
+  );
+  nativeLocation.hasServicesEnabledAsync.mockResolvedValue(false);
+  nativeLocation.enableNetworkProviderAsync.mockImplementation(async () => {
+    nativeLocation.hasServicesEnabledAsync.mockResolvedValue(true);
+  });
+
+  const status = await location.requestPermission();
+  platform.restore();
+
+  expect(status).toBe('granted');
 });
 
 it('rejects when no fix arrives before the timeout', async () => {
