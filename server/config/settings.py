@@ -24,8 +24,10 @@ DOMAIN_APPS = [
     "crewfold.approvals",
     "crewfold.leave",
     "crewfold.projects",
+    "crewfold.inventory",
     "crewfold.attendance",
     "crewfold.overtime",
+    "crewfold.finance",
     "crewfold.workflows",
     "crewfold.dashboards",
 ]

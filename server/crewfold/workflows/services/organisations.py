@@ -8,6 +8,7 @@ from crewfold.audit.models import AuditCategory
 from crewfold.audit.services import save_audited_changes
 from crewfold.core.constraints import translate_violation
 from crewfold.core.errors import RuleError
+from crewfold.finance.services.accounts import create_default_accounts
 from crewfold.leave.services.balances import create_default_leave_types
 from crewfold.notifications.live import publish_stale_paths
 from crewfold.organisations.models import BUNDLE_MODULES, Module, Organisation, Role
@@ -22,6 +23,7 @@ MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5]
 
 def create_default_records(organisation: Organisation) -> None:
     create_default_leave_types(organisation)
+    create_default_accounts(organisation)
 
 
 @transaction.atomic
