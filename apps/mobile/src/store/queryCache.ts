@@ -28,7 +28,8 @@ const PERSISTED_PATHS = [
 ];
 
 export function isPersistedKey(queryKey: QueryKey): boolean {
-  return matchesPathPrefix(queryKey, PERSISTED_PATHS) && !String(queryKey[0]).includes('selfie');
+  const [path, params] = queryKey as [unknown, { search?: string } | undefined];
+  return matchesPathPrefix(queryKey, PERSISTED_PATHS) && !String(path).includes('selfie') && !params?.search;
 }
 
 function shouldRetry(failureCount: number, error: unknown): boolean {

@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { use, useState, type ReactNode } from 'react';
 import { RefreshControl, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing } from '../../constants/theme';
@@ -43,6 +43,8 @@ export function Screen(props: ScreenProps) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isTab = use(BottomTabBarHeightContext) !== undefined;
+  // A pinned hero would leave no room for search results above the keyboard.
+  const isHeroCollapsed = useKeyboardState((keyboard) => hero !== undefined && keyboard.isVisible);
   const refreshControlProps = usePullToRefresh(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
 
@@ -55,7 +57,7 @@ export function Screen(props: ScreenProps) {
       {title !== undefined && (
         <Header title={title} subtitle={subtitle} actions={actions} variant={hero ? 'onGradient' : plainVariant} />
       )}
-      {hero && <Hero {...hero} />}
+      {hero && !isHeroCollapsed && <Hero {...hero} />}
     </View>
   );
 

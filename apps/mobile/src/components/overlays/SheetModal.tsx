@@ -73,8 +73,7 @@ export function SheetModal({ isOpen, onClose, isLocked = false, isTall = false, 
         appearsOnIndex={0}
         disappearsOnIndex={-1}
         pressBehavior={isLocked ? 'none' : 'close'}
-        accessible={false}
-        accessibilityRole="none"
+        accessibilityLabel="Dismiss"
       />
     ),
     [isLocked],
@@ -144,7 +143,7 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     paddingStart: spacing.gutter,
     paddingEnd: spacing.xs,
-    paddingBottom: spacing.sm,
+    paddingBottom: spacing.md,
   },
   titles: { flex: 1, gap: 2 },
 }));

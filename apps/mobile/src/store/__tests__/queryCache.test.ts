@@ -10,3 +10,7 @@ it.each(['/payslips/1', '/payroll/runs', '/employees/1', '/overtime', '/leavers'
     expect(isPersistedKey([path])).toBe(false);
   },
 );
+
+it('does not persist search results', () => {
+  expect(isPersistedKey(['/projects', { search: 'tower' }, 'paged'])).toBe(false);
+});
