@@ -1,0 +1,71 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+import logins from '../../dev/server/logins.json';
+import { API_URL, REPOSITORY_ROOT } from './environment';
+import { expect, test } from './fixtures';
+import { openPreview, setDevice, signInAs } from './preview';
+
+const SCREENSHOT_DIRECTORY = `${REPOSITORY_ROOT}/.local/screenshots`;
+/** Longer than the stack and sheet transitions, which run in JavaScript where Playwright cannot finish them. */
+const TRANSITION_MS = 700;
+
+interface ScreenDefinition {
+  /** A username from dev/server/logins.json; `admin` is the empty organisation's. Omit it to stay signed out. */
+  username?: string;
+  /** Navigates from Home to the screen. It must not change data, which every capture shares. */
+  open: (page: Page) => Promise<unknown>;
+  /** The API path that the screen loads last. With it, the loading, error and offline states are captured too. */
+  apiPath?: string;
+}
+
+async function startApp(page: Page, username?: string): Promise<void> {
+  const login = logins.find((candidate) => candidate.username === username);
+  await (login ? signInAs(page, login) : openPreview(page));
+}
+
+async function captureScreen(page: Page, fileName: string): Promise<void> {
+  await page.waitForTimeout(TRANSITION_MS);
+  await page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/${fileName}.png` });
+}
+
+async function checkAccessibility(page: Page): Promise<void> {
+  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
+  const descriptions = violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
+  expect.soft(descriptions).toEqual([]);
+}
+
+/** Captures `<name>.png` with its `.dark` and `.narrow` variants, and checks the screen with axe. */
+export function defineScreen(name: string, { username, open, apiPath }: ScreenDefinition): void {
+  test(`${name} screen`, async ({ page }) => {
+    await startApp(page, username);
+    await open(page);
+    await page.waitForTimeout(TRANSITION_MS);
+    await captureScreen(page, name);
+    await checkAccessibility(page);
+    await page.emulateMedia({ colorScheme: 'dark' });
+    await captureScreen(page, `${name}.dark`);
+    await page.emulateMedia({ colorScheme: 'light' });
+    await page.setViewportSize({ width: 320, height: 640 });
+    await captureScreen(page, `${name}.narrow`);
+  });
+
+  if (apiPath) {
+    test(`${name} states`, async ({ page }) => {
+      const failure = { status: 500, headers: { 'Access-Control-Allow-Origin': '*' }, json: {} };
+      let releaseResponses = () => {};
+      const responsesReleased = new Promise<void>((resolve) => (releaseResponses = resolve));
+      await page.route(`${API_URL}/api/v1${apiPath}{,?**}`, (route) =>
+        responsesReleased.then(() => route.fulfill(failure)),
+      );
+      await startApp(page, username);
+      await open(page);
+      await captureScreen(page, `${name}.loading`);
+      releaseResponses();
+      await expect(page.getByRole('button', { name: 'Retry' }).first()).toBeVisible();
+      await captureScreen(page, `${name}.error`);
+      await setDevice(page, { isOnline: false });
+      await captureScreen(page, `${name}.offline`);
+    });
+  }
+}
