@@ -8,9 +8,10 @@ import {
   replyWithError,
   replyWithPage,
 } from '@crewfold/fake-server';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { renderRoute } from '../../../__tests__/renderApp';
+import { launchApp, renderRoute } from '../../../__tests__/renderApp';
 
 const rejectedEvent = createCheckInEvent({
   id: 'event-2',
@@ -47,6 +48,18 @@ describe('Attendance', () => {
     await renderRoute('Attendance', route, { device: { position } });
 
     expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+  });
+
+  it('knows the work sites after an offline restart', async () => {
+    const phone = await renderRoute('Attendance', route);
+    await waitFor(async () => expect(await AsyncStorage.getItem('crewfold.queryCache')).toContain('Marina site'));
+    screen.unmount();
+    phone.device.setState({ isOnline: false });
+    const { user } = await launchApp(phone);
+
+    await user.press(await screen.findByRole('button', { name: /^Attendance/ }));
+
+    expect(await screen.findByText('Inside Marina site')).toBeOnTheScreen();
   });
 
   it('says who adds a site when there is none', async () => {

@@ -5,7 +5,7 @@ import { usePagedQuery } from '../../../hooks';
 
 /** Loads every page, since any geofence may contain the position. */
 export function useGeofences() {
-  const query = usePagedQuery(getListGeofencesQueryKey(), (cursor, signal) => listGeofences({ cursor }, signal));
+  const query = usePagedQuery(getListGeofencesQueryKey({}), (cursor, signal) => listGeofences({ cursor }, signal));
   const { hasNextPage, loadNextPage } = query;
 
   useEffect(() => {
