@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
 
 import type * as api from '@crewfold/api-client';
-import { TZDate } from '@date-fns/tz';
 import { addDays, format } from 'date-fns';
+import { toZonedTime } from 'date-fns-tz';
 
 import { API_URL, SERVER_ENVIRONMENT, SERVER_SCRIPT } from './environment';
 
@@ -16,7 +16,7 @@ type Method = 'GET' | 'POST' | 'PATCH' | 'PUT' | 'DELETE';
 
 /** Returns the organisation's date `dayOffset` days from today, as YYYY-MM-DD. */
 export function getDate(dayOffset = 0): string {
-  return format(addDays(TZDate.tz(TIMEZONE), dayOffset), 'yyyy-MM-dd');
+  return format(addDays(toZonedTime(new Date(), TIMEZONE), dayOffset), 'yyyy-MM-dd');
 }
 
 async function sendRequest<Reply>(method: Method, path: string, body?: object, accessToken?: string): Promise<Reply> {
