@@ -17,6 +17,7 @@ export { RecordField, RecordsField } from './forms/RecordField';
 export { SubmitButton } from './forms/SubmitButton';
 export { SwitchField, SwitchRow } from './forms/SwitchField';
 export { PasswordField, TextField } from './forms/TextField';
+export { ImportScreen } from './imports/ImportScreen';
 export { Card, Divider, RowGroup } from './layout/Card';
 export { Columns } from './layout/Columns';
 export { DetailRow, DetailSection, type DetailItem } from './layout/DetailSection';

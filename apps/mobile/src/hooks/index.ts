@@ -8,4 +8,6 @@ export { useNow } from './useNow';
 export { usePagedQuery, type PagedQuery } from './usePagedQuery';
 export { usePullToRefresh } from './usePullToRefresh';
 export { useShareDownload } from './useShareDownload';
+export { useSharePdf } from './useSharePdf';
+export { useTableImport } from './useTableImport';
 export { createStyles, useTheme } from './useTheme';

@@ -7,6 +7,8 @@ import { shareAsync } from 'expo-sharing';
 import type { DocumentService } from '../types';
 
 const A4_SIZE_PT = { width: 595, height: 842 };
+// iOS takes its margins from this option, and Android from the document's `@page` rule. Both are 18 mm.
+const MARGINS_PT = { top: 51, right: 51, bottom: 51, left: 51 };
 
 // Android file providers label a CSV file with any of the last four.
 const SPREADSHEET_MIME_TYPES = [
@@ -32,7 +34,7 @@ export const documents: DocumentService = {
   },
 
   async printToPdf({ html, name }) {
-    const printedFile = await printToFileAsync({ html, ...A4_SIZE_PT });
+    const printedFile = await printToFileAsync({ html, ...A4_SIZE_PT, margins: MARGINS_PT });
     const namedFile = allocateTemporaryFile(name);
     await new File(printedFile.uri).move(namedFile);
     return { uri: namedFile.uri, name, mimeType: 'application/pdf' };

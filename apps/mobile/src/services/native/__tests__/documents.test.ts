@@ -35,7 +35,12 @@ it('returns null when the picker is cancelled', async () => {
 it('prints on A4', async () => {
   await documents.printToPdf({ html: '<p>Letter</p>', name: 'Letter.pdf' });
 
-  expect(printToFileAsync).toHaveBeenCalledWith({ html: '<p>Letter</p>', width: 595, height: 842 });
+  expect(printToFileAsync).toHaveBeenCalledWith({
+    html: '<p>Letter</p>',
+    width: 595,
+    height: 842,
+    margins: { top: 51, right: 51, bottom: 51, left: 51 },
+  });
 });
 
 it('names the PDF without path separators', async () => {
