@@ -8,6 +8,7 @@ from hypothesis import settings as hypothesis_settings
 
 from crewfold.organisations.models import Role
 from tests.factories import OrganisationFactory, UserFactory
+from tests.servers import HOST, RedisServer, SmtpServer
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -23,6 +24,28 @@ def clock():
 def media_root(settings, tmp_path):
     settings.MEDIA_ROOT = tmp_path / "media"
     return settings.MEDIA_ROOT
+
+
+@pytest.fixture
+def smtp_server(settings):
+    server = SmtpServer()
+    server.start()
+    settings.EMAIL_BACKEND = "django.core.mail.backends.smtp.EmailBackend"
+    settings.EMAIL_HOST, settings.EMAIL_PORT = HOST, server.port
+    yield server
+    server.stop()
+
+
+@pytest.fixture
+def redis_server(settings):
+    """A Redis process of the test's own, behind the channel layer."""
+    server = RedisServer()
+    server.start()
+    layer = settings.CHANNEL_LAYERS["default"]
+    host = {**layer["CONFIG"]["hosts"][0], "address": server.url}
+    settings.CHANNEL_LAYERS = {"default": {**layer, "CONFIG": {"hosts": [host]}}}
+    yield server
+    server.stop()
 
 
 @pytest.fixture

@@ -303,6 +303,35 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /calendar:
+    get:
+      operationId: getCalendar
+      description: One month of the caller's meetings and approved leave, and the
+        organisation's holidays.
+      parameters:
+      - in: query
+        name: month
+        schema:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+        required: true
+      tags:
+      - meetings
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CalendarMonth'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /directory:
     get:
       operationId: listColleagues
@@ -1096,6 +1125,156 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /meetings:
+    get:
+      operationId: listMeetings
+      description: The meetings that the caller organises or is invited to, without
+        the cancelled ones.
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date-time
+        description: Only meetings that end after this instant.
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date-time
+        description: Only meetings that start before this instant.
+      tags:
+      - meetings
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMeetingList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createMeeting
+      tags:
+      - meetings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MeetingInputRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Meeting'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /meetings/{id}:
+    get:
+      operationId: getMeeting
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetings
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Meeting'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateMeeting
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMeetingInputRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Meeting'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /meetings/{id}/cancel:
+    post:
+      operationId: cancelMeeting
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetings
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Meeting'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /notices:
     get:
       operationId: listNotices
@@ -1105,6 +1284,10 @@ paths:
         required: false
         schema:
           type: string
+      - in: query
+        name: isUnread
+        schema:
+          type: boolean
       - name: search
         required: false
         in: query
@@ -1122,6 +1305,49 @@ paths:
               schema:
                 $ref: '#/components/schemas/PaginatedNoticeList'
           description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /notices/{id}/read:
+    post:
+      operationId: markNoticeRead
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notifications
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Notice'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /notices/read:
+    post:
+      operationId: markAllNoticesRead
+      tags:
+      - notifications
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: The request was refused.
           content:
@@ -1670,6 +1896,155 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /todos:
+    get:
+      operationId: listTodos
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      tags:
+      - todos
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTodoList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createTodo
+      tags:
+      - todos
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TodoInputRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Todo'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /todos/{id}:
+    patch:
+      operationId: updateTodo
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - todos
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedTodoInputRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Todo'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteTodo
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - todos
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /todos/done:
+    delete:
+      operationId: deleteDoneTodos
+      tags:
+      - todos
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /todos/reorder:
+    post:
+      operationId: reorderTodos
+      tags:
+      - todos
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TodoOrderRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /users:
     get:
       operationId: listUsers
@@ -1972,6 +2347,48 @@ components:
       - subjectId
       - before
       - after
+    CalendarLeave:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        typeName:
+          type: string
+        from:
+          type: string
+          format: date
+        to:
+          type: string
+          format: date
+        halfDay:
+          type: boolean
+      required:
+      - id
+      - typeName
+      - from
+      - to
+      - halfDay
+    CalendarMonth:
+      type: object
+      properties:
+        meetings:
+          type: array
+          items:
+            $ref: '#/components/schemas/MeetingSummary'
+        holidays:
+          type: array
+          items:
+            $ref: '#/components/schemas/Holiday'
+        leave:
+          type: array
+          items:
+            $ref: '#/components/schemas/CalendarLeave'
+      required:
+      - meetings
+      - holidays
+      - leave
     Colleague:
       type: object
       description: What every employee may know about another.
@@ -2379,12 +2796,17 @@ components:
           allOf:
           - $ref: '#/components/schemas/HomeApprovals'
           nullable: true
+        nextMeeting:
+          allOf:
+          - $ref: '#/components/schemas/MeetingSummary'
+          nullable: true
         figures:
           $ref: '#/components/schemas/HomeFigures'
       required:
       - today
       - attendance
       - approvals
+      - nextMeeting
       - figures
     HomeApprovals:
       type: object
@@ -2403,6 +2825,8 @@ components:
       description: A figure is null when the caller's roles or the enabled modules
         exclude it.
       properties:
+        unreadNoticeCount:
+          type: integer
         annualLeaveDays:
           type: number
           format: double
@@ -2414,6 +2838,7 @@ components:
           type: integer
           nullable: true
       required:
+      - unreadNoticeCount
       - annualLeaveDays
       - ownOpenTaskCount
       - activeProjectCount
@@ -2680,6 +3105,110 @@ components:
       - joinDate
       - manager
       - organisation
+    Meeting:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          maxLength: 120
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        location:
+          type: string
+          maxLength: 200
+        notes:
+          type: string
+          maxLength: 2000
+        isCancelled:
+          type: boolean
+        organiser:
+          $ref: '#/components/schemas/Colleague'
+        invitees:
+          type: array
+          items:
+            $ref: '#/components/schemas/Colleague'
+        inviteeIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+      required:
+      - id
+      - title
+      - start
+      - end
+      - location
+      - notes
+      - isCancelled
+      - organiser
+      - invitees
+      - inviteeIds
+    MeetingInputRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        location:
+          type: string
+          maxLength: 200
+        notes:
+          type: string
+          maxLength: 2000
+        inviteeIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 200
+      required:
+      - end
+      - start
+      - title
+    MeetingSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          maxLength: 120
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        location:
+          type: string
+          maxLength: 200
+      required:
+      - id
+      - title
+      - start
+      - end
+      - location
     NewAttendanceEventRequest:
       type: object
       description: 'The base of a create body: an optional client-generated id makes
@@ -3224,6 +3753,20 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedMeetingList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Meeting'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedNoticeList:
       type: object
       required:
@@ -3290,6 +3833,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Task'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedTodoList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Todo'
         next:
           type: string
           format: uri
@@ -3455,6 +4012,34 @@ components:
           type: string
           minLength: 1
           maxLength: 120
+    PatchedMeetingInputRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        location:
+          type: string
+          maxLength: 200
+        notes:
+          type: string
+          maxLength: 2000
+        inviteeIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 200
     PatchedOrganisationRequest:
       type: object
       properties:
@@ -3553,6 +4138,26 @@ components:
           format: uuid
           nullable: true
         dueDate:
+          type: string
+          format: date
+          nullable: true
+    PatchedTodoInputRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        done:
+          type: boolean
+        order:
+          type: integer
+          maximum: 1000000000
+          minimum: -1000000000
+        due:
           type: string
           format: date
           nullable: true
@@ -3713,6 +4318,71 @@ components:
       - assigneeId
       - assigneeName
       - dueDate
+    Todo:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        userId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          maxLength: 200
+        done:
+          type: boolean
+        order:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: -9223372036854775808
+          format: int64
+        due:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - id
+      - userId
+      - title
+      - done
+      - order
+      - due
+    TodoInputRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        done:
+          type: boolean
+        order:
+          type: integer
+          maximum: 1000000000
+          minimum: -1000000000
+        due:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - title
+    TodoOrderRequest:
+      type: object
+      properties:
+        ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 300
+          minItems: 1
+      required:
+      - ids
     TokenPair:
       type: object
       properties:

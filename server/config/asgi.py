@@ -1,11 +1,24 @@
-"""The ASGI application that Daphne serves."""
+"""The ASGI application that Daphne serves: the HTTP API and the live-update socket."""
 
 import os
 
+from channels.routing import ProtocolTypeRouter, URLRouter
+from channels.security.websocket import WebsocketDenier
 from django.core.asgi import get_asgi_application
+from django.urls import path, re_path
 
 from crewfold.core.body_limit import BodyLimitMiddleware
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
-application = BodyLimitMiddleware(get_asgi_application())
+http_application = BodyLimitMiddleware(get_asgi_application())
+
+# These import models, which needs the set-up that get_asgi_application runs.
+from crewfold.notifications.consumers import LiveConsumer  # noqa: E402
+from crewfold.people.tokens import authenticate_access_token  # noqa: E402
+
+socket_routes = [
+    path("api/v1/live", LiveConsumer.as_asgi(authenticate_token=authenticate_access_token)),
+    re_path("", WebsocketDenier.as_asgi()),
+]
+application = ProtocolTypeRouter({"http": http_application, "websocket": URLRouter(socket_routes)})

@@ -25,9 +25,11 @@ DOMAIN_APPS = [
     "crewfold.leave",
     "crewfold.projects",
     "crewfold.inventory",
+    "crewfold.todos",
     "crewfold.attendance",
     "crewfold.overtime",
     "crewfold.finance",
+    "crewfold.meetings",
     "crewfold.workflows",
     "crewfold.dashboards",
 ]
@@ -129,7 +131,7 @@ CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_CONNECTION_RETRY_ON_STARTUP = True
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 # A request does not wait for an unreachable broker: a periodic task picks up the stored job.
-CELERY_BROKER_TRANSPORT_OPTIONS = {"max_retries": 0, "socket_connect_timeout": 1}
+CELERY_BROKER_TRANSPORT_OPTIONS = {"max_retries": 0, "socket_connect_timeout": 1, "socket_timeout": 2}
 CELERY_TASK_PUBLISH_RETRY = False
 CELERY_TASK_IGNORE_RESULT = True
 

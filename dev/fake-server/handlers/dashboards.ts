@@ -5,6 +5,7 @@ import { createAttendanceSummary } from './attendance';
 
 export function createHomeFigures(overrides: Partial<HomeFigures> = {}): HomeFigures {
   return {
+    unreadNoticeCount: 0,
     annualLeaveDays: null,
     ownOpenTaskCount: null,
     activeProjectCount: null,
@@ -17,6 +18,7 @@ export function createHome(overrides: Partial<Home> = {}): Home {
     today: '2027-03-08',
     attendance: createAttendanceSummary(),
     approvals: null,
+    nextMeeting: null,
     figures: createHomeFigures(),
     ...overrides,
   };

@@ -9,6 +9,8 @@ from crewfold.approvals.selectors import get_requests_to_decide
 from crewfold.attendance.selectors import get_attendance_summary
 from crewfold.core.queries import Figures
 from crewfold.leave.selectors import build_leave_figures
+from crewfold.meetings.selectors import get_next_meeting
+from crewfold.notifications.selectors import build_notice_figures
 from crewfold.organisations.models import Module, Organisation, Role
 from crewfold.people.models import User
 from crewfold.projects.selectors import build_project_figures
@@ -16,6 +18,7 @@ from crewfold.projects.selectors import build_project_figures
 # Each returns scalar subqueries for the tile captions that the actor may see. One statement evaluates them all.
 FIGURE_BUILDERS: list[Callable[[User], Figures]] = [
     build_leave_figures,
+    build_notice_figures,
     build_project_figures,
 ]
 
@@ -36,5 +39,6 @@ def get_home(actor: User) -> dict[str, object]:
         "today": actor.organisation.get_today(),
         "attendance": get_attendance_summary(actor) if actor.organisation.has_module(Module.ATTENDANCE) else None,
         "approvals": get_approvals(actor),
+        "next_meeting": get_next_meeting(actor),
         "figures": get_figures(actor),
     }

@@ -2,6 +2,7 @@ from rest_framework import serializers
 
 from crewfold.attendance.serializers import AttendanceSummarySerializer
 from crewfold.core.serializers import Serializer
+from crewfold.meetings.serializers import MeetingSummarySerializer
 
 
 class HomeApprovalsSerializer(Serializer):
@@ -12,6 +13,7 @@ class HomeApprovalsSerializer(Serializer):
 class HomeFiguresSerializer(Serializer):
     """A figure is null when the caller's roles or the enabled modules exclude it."""
 
+    unread_notice_count = serializers.IntegerField()
     annual_leave_days = serializers.FloatField(allow_null=True)
     own_open_task_count = serializers.IntegerField(allow_null=True)
     active_project_count = serializers.IntegerField(allow_null=True)
@@ -21,4 +23,5 @@ class HomeSerializer(Serializer):
     today = serializers.DateField()
     attendance = AttendanceSummarySerializer(allow_null=True)
     approvals = HomeApprovalsSerializer(allow_null=True)
+    next_meeting = MeetingSummarySerializer(allow_null=True)
     figures = HomeFiguresSerializer()

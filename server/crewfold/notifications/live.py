@@ -1,5 +1,6 @@
 """Tells connected apps which API paths are stale. A message carries paths, never records."""
 
+import asyncio
 from collections.abc import Collection
 from uuid import UUID
 
@@ -9,6 +10,9 @@ from channels.layers import channel_layers
 from django.db import transaction
 
 from crewfold.organisations.models import Role
+
+# The layer's connections have no read timeout, so an unresponsive Redis would otherwise block the caller.
+PUBLISH_TIMEOUT_SECONDS = 1.0
 
 
 def get_user_group(user_id: UUID) -> str:
@@ -22,16 +26,32 @@ def get_role_group(organisation_id: UUID, role: str) -> str:
 async def send_to_groups(groups: Collection[str], message: dict[str, object]) -> None:
     channel_layer = channel_layers[DEFAULT_CHANNEL_LAYER]
     for group in groups:
-        await channel_layer.group_send(group, message)
+        async with asyncio.timeout(PUBLISH_TIMEOUT_SECONDS):
+            await channel_layer.group_send(group, message)
+
+
+def publish_after_commit(groups: Collection[str], message: dict[str, object]) -> None:
+    """A Redis failure is only logged.
+
+    Under Daphne this runs on the server's event loop and reuses its connection. In a worker or a command it runs on a
+    temporary loop, whose connection closes with it.
+    """
+
+    def publish_message() -> None:
+        async_to_sync(send_to_groups)(groups, message)
+
+    if groups:
+        transaction.on_commit(publish_message, robust=True)
 
 
 def publish_stale_paths(
     paths: Collection[str], *, organisation_id: UUID, user_ids: Collection[UUID] = (), roles: Collection[Role] = ()
 ) -> None:
-    """After commit, tell `user_ids` and the holders of `roles` to refetch `paths`. A Redis failure is only logged."""
+    """After commit, tell `user_ids` and the holders of `roles` to refetch `paths`."""
     groups = {*map(get_user_group, user_ids), *(get_role_group(organisation_id, role) for role in roles)}
+    publish_after_commit(groups, {"type": "stale.paths", "paths": list(paths)})
 
-    def publish_message() -> None:
-        async_to_sync(send_to_groups)(groups, {"type": "stale.paths", "paths": list(paths)})
 
-    transaction.on_commit(publish_message, robust=True)
+def publish_access_change(user_id: UUID) -> None:
+    """After commit, make each of the user's sockets verify its token again, and close if it is no longer valid."""
+    publish_after_commit([get_user_group(user_id)], {"type": "verify.token"})

@@ -26,7 +26,10 @@ class Notice(OrganisationRecord):
     read_at = models.DateTimeField(null=True)
 
     class Meta:
-        indexes = [models.Index(fields=["user", "-created_at"])]
+        indexes = [
+            models.Index(fields=["user", "-created_at"]),
+            models.Index(name="notice_unread", fields=["user"], condition=models.Q(read_at=None)),
+        ]
 
     def __str__(self) -> str:
         return self.title
@@ -41,6 +44,9 @@ class OutgoingMail(OrganisationRecord):
     attachment_name = models.CharField(max_length=100, blank=True)
     attachment_type = models.CharField(max_length=100, blank=True)
     attachment_text = models.TextField(blank=True)
+    # Messages with the same thread and recipient are delivered in the order of their index.
+    thread_id = models.UUIDField(null=True, db_index=True)
+    thread_index = models.PositiveIntegerField(default=0)
     attempt_count = models.PositiveIntegerField(default=0)
     next_attempt_at = models.DateTimeField(default=now, db_index=True)
 

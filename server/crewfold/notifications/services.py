@@ -32,5 +32,6 @@ def notify_users(
 
 
 def queue_mail(messages: Collection[OutgoingMail]) -> None:
-    OutgoingMail.objects.bulk_create(messages)
-    enqueue_after_commit(send_pending_mail)
+    if messages:
+        OutgoingMail.objects.bulk_create(messages)
+        enqueue_after_commit(send_pending_mail)

@@ -7,6 +7,7 @@ from rest_framework_simplejwt.exceptions import TokenError
 from rest_framework_simplejwt.tokens import AccessToken, RefreshToken
 
 from crewfold.core.errors import NotSignedInError
+from crewfold.notifications.live import publish_access_change
 from crewfold.people.models import LoginSession, User
 
 TokenT = TypeVar("TokenT", AccessToken, RefreshToken)
@@ -68,8 +69,11 @@ def refresh_session(encoded_token: str) -> TokenPair:
 
 
 def end_session(encoded_token: str) -> None:
-    LoginSession.objects.filter(id=decode_token(RefreshToken, encoded_token)["sessionId"]).delete()
+    token = decode_token(RefreshToken, encoded_token)
+    LoginSession.objects.filter(id=token["sessionId"]).delete()
+    publish_access_change(token["userId"])
 
 
 def end_all_sessions(user: User) -> None:
     user.login_sessions.all().delete()
+    publish_access_change(user.id)

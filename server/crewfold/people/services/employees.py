@@ -12,6 +12,7 @@ from crewfold.audit.models import AuditCategory
 from crewfold.audit.services import record_audit_entry, save_audited_changes
 from crewfold.core.constraints import translate_violation
 from crewfold.core.errors import RuleError
+from crewfold.notifications.live import publish_access_change
 from crewfold.organisations.models import Organisation
 from crewfold.people.locks import lock_organisation
 from crewfold.people.models import Employee, EmployeeStatus, PayRate, RecruitStage, User
@@ -142,6 +143,7 @@ def update_employee(
         check_manager(employee=employee, manager=changes["manager"])
     if (exit_date or status != EmployeeStatus.ACTIVE) and hasattr(employee, "user"):
         check_other_admin_remains(employee.user)
+        publish_access_change(employee.user.id)
     if status != EmployeeStatus.CANDIDATE and not changes.get("employee_number"):
         changes["employee_number"] = employee.employee_number or generate_employee_number(actor.organisation)
     pay_changes = {name: changes.pop(name) for name in PAY_FIELDS if name in changes}

@@ -10,6 +10,7 @@ from crewfold.audit.models import AuditCategory
 from crewfold.audit.services import record_audit_entry, save_audited_changes
 from crewfold.core.constraints import translate_violation
 from crewfold.core.errors import NotAllowedError, RuleError
+from crewfold.notifications.live import publish_access_change
 from crewfold.organisations.models import Role
 from crewfold.people.locks import lock_organisation
 from crewfold.people.models import Employee, EmployeeStatus, User
@@ -79,5 +80,6 @@ def update_user(*, actor: User, user: User, password: str | None = None, **chang
         save_audited_changes(
             user, changes, actor=actor, category=AuditCategory.ACCESS, action="Changed login", subject=user.employee
         )
+    publish_access_change(user.id)
     if password is not None:
         set_user_password(user=user, password=password, actor=actor)
