@@ -3,6 +3,164 @@ info:
   title: Crewfold API
   version: '1'
 paths:
+  /accounts:
+    get:
+      operationId: listAccounts
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      - in: query
+        name: type
+        schema:
+          type: string
+          x-spec-enum-id: 25444165bec7bea9
+          enum:
+          - asset
+          - equity
+          - expense
+          - income
+          - liability
+      - in: query
+        name: usage
+        schema:
+          type: string
+          enum:
+          - expense
+          - journal
+          - payment
+          - purchase
+          - sale
+      tags:
+      - finance
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAccountList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createAccount
+      tags:
+      - finance
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewAccountRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Account'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /accounts/{id}:
+    get:
+      operationId: getAccount
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - finance
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Account'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateAccount
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - finance
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedNewAccountRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Account'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteAccount
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - finance
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /attendance:
     get:
       operationId: listAttendanceEvents
@@ -517,6 +675,41 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /exports/inventory:
+    get:
+      operationId: exportInventory
+      description: Every item, in the columns that the import reads.
+      parameters:
+      - in: query
+        name: format
+        schema:
+          type: string
+          enum:
+          - csv
+          - xlsx
+          default: xlsx
+      tags:
+      - inventory
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /face/enrol:
     post:
       operationId: enrolFace
@@ -866,6 +1059,267 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /imports/inventory:
+    post:
+      operationId: importInventory
+      tags:
+      - inventory
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImportUploadRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportReport'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /inventory:
+    get:
+      operationId: listInventoryItems
+      parameters:
+      - in: query
+        name: barcode
+        schema:
+          type: string
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      - in: query
+        name: stock
+        schema:
+          type: string
+          enum:
+          - low
+          - out
+      tags:
+      - inventory
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedInventoryItemList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createInventoryItem
+      tags:
+      - inventory
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewItemRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InventoryItem'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /inventory/{id}:
+    get:
+      operationId: getInventoryItem
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - inventory
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InventoryItem'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateInventoryItem
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - inventory
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedItemDetailsRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InventoryItem'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteInventoryItem
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - inventory
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /inventory/{id}/adjust:
+    post:
+      operationId: adjustInventoryItem
+      description: Add, remove or count stock. A repeat with the same `id` changes
+        nothing.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - inventory
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StockAdjustmentRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InventoryItem'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /inventory/{id}/movements:
+    get:
+      operationId: listStockMovements
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - inventory
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedStockMovementList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /inventory/summary:
+    get:
+      operationId: getInventorySummary
+      tags:
+      - inventory
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InventorySummary'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /leave:
     get:
       operationId: listLeaveRequests
@@ -1098,6 +1552,280 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PaginatedLeaveBalanceList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /ledger:
+    get:
+      operationId: listLedgerEntries
+      parameters:
+      - in: query
+        name: accountId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: isUnpaid
+        schema:
+          type: boolean
+      - in: query
+        name: kind
+        schema:
+          type: string
+          x-spec-enum-id: 4522e8564a0a5faa
+          enum:
+          - expense
+          - journal
+          - purchase
+          - sale
+      - in: query
+        name: refId
+        schema:
+          type: string
+          format: uuid
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: 3dba3ce4a74c4bdb
+          enum:
+          - draft
+          - posted
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+      tags:
+      - finance
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedLedgerEntryList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createLedgerEntry
+      tags:
+      - finance
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewEntryRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LedgerEntryDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /ledger/{id}:
+    get:
+      operationId: getLedgerEntry
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - finance
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LedgerEntryDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateLedgerEntry
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - finance
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedEntryDetailsRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LedgerEntryDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteLedgerEntry
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - finance
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /ledger/{id}/pay:
+    post:
+      operationId: payLedgerEntry
+      description: Record a payment, and reply with the entry that it settles. A repeat
+        with the same `id` changes nothing.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - finance
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PaymentRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LedgerEntryDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /ledger/{id}/post:
+    post:
+      operationId: postLedgerEntry
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - finance
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LedgerEntryDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /ledger/{id}/reverse:
+    post:
+      operationId: reverseLedgerEntry
+      description: Post the opposite of the entry, and reply with that reversal.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - finance
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReversalRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LedgerEntryDetail'
           description: ''
         4XX:
           description: The request was refused.
@@ -1735,6 +2463,172 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /reports/profit-and-loss:
+    get:
+      operationId: getProfitAndLoss
+      parameters:
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+        description: Defaults to 1 January of the year of `to`.
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        description: Defaults to today.
+      tags:
+      - finance
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProfitAndLoss'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /reports/profit-and-loss/export:
+    get:
+      operationId: exportProfitAndLoss
+      parameters:
+      - in: query
+        name: format
+        schema:
+          type: string
+          enum:
+          - csv
+          - xlsx
+          default: xlsx
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+        description: Defaults to 1 January of the year of `to`.
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        description: Defaults to today.
+      tags:
+      - finance
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /reports/summary:
+    get:
+      operationId: getFinanceSummary
+      tags:
+      - finance
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FinanceSummary'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /reports/trial-balance:
+    get:
+      operationId: getTrialBalance
+      parameters:
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        description: Defaults to today.
+      tags:
+      - finance
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TrialBalance'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /reports/trial-balance/export:
+    get:
+      operationId: exportTrialBalance
+      parameters:
+      - in: query
+        name: format
+        schema:
+          type: string
+          enum:
+          - csv
+          - xlsx
+          default: xlsx
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        description: Defaults to today.
+      tags:
+      - finance
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /tasks:
     get:
       operationId: listTasks
@@ -2167,6 +3061,67 @@ paths:
                 $ref: '#/components/schemas/ErrorBody'
 components:
   schemas:
+    Account:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        code:
+          type: string
+          maxLength: 16
+        name:
+          type: string
+          maxLength: 80
+        type:
+          enum:
+          - asset
+          - liability
+          - equity
+          - income
+          - expense
+          type: string
+          x-spec-enum-id: 25444165bec7bea9
+        isPaymentAccount:
+          type: boolean
+        isArchived:
+          type: boolean
+        systemKey:
+          enum:
+          - cash
+          - bank
+          - receivable
+          - input_tax
+          - payable
+          - output_tax
+          - salaries_payable
+          - payroll_deductions
+          - gratuity_provision
+          - opening_equity
+          - sales
+          - purchases
+          - salary_expense
+          - gratuity_expense
+          - general_expenses
+          - ''
+          type: string
+          x-spec-enum-id: 74125fef8aa22756
+        balance:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+          default: 0.0
+      required:
+      - id
+      - code
+      - name
+      - type
+      - isPaymentAccount
+      - isArchived
+      - systemKey
+      - balance
     AttendanceDay:
       type: object
       properties:
@@ -2389,6 +3344,19 @@ components:
       - meetings
       - holidays
       - leave
+    CellError:
+      type: object
+      properties:
+        row:
+          type: integer
+        column:
+          type: string
+        message:
+          type: string
+      required:
+      - row
+      - column
+      - message
     Colleague:
       type: object
       description: What every employee may know about another.
@@ -2680,6 +3648,33 @@ components:
       - id
       - faceScore
       - reason
+    FinanceSummary:
+      type: object
+      properties:
+        cash:
+          type: number
+          format: double
+          maximum: 100000000000
+        receivable:
+          type: number
+          format: double
+          maximum: 100000000000
+        payable:
+          type: number
+          format: double
+          maximum: 100000000000
+        monthProfit:
+          type: number
+          format: double
+          maximum: 100000000000
+        draftCount:
+          type: integer
+      required:
+      - cash
+      - receivable
+      - payable
+      - monthProfit
+      - draftCount
     Geofence:
       type: object
       properties:
@@ -2827,6 +3822,12 @@ components:
       properties:
         unreadNoticeCount:
           type: integer
+        draftEntryCount:
+          type: integer
+          nullable: true
+        lowStockCount:
+          type: integer
+          nullable: true
         annualLeaveDays:
           type: number
           format: double
@@ -2839,9 +3840,175 @@ components:
           nullable: true
       required:
       - unreadNoticeCount
+      - draftEntryCount
+      - lowStockCount
       - annualLeaveDays
       - ownOpenTaskCount
       - activeProjectCount
+    ImportReport:
+      type: object
+      description: What an import did, or would do in a dry run. `cellErrors` holds
+        the first 100 of `errorCount`.
+      properties:
+        rowCount:
+          type: integer
+        createdCount:
+          type: integer
+        updatedCount:
+          type: integer
+        unchangedCount:
+          type: integer
+        errorCount:
+          type: integer
+        cellErrors:
+          type: array
+          items:
+            $ref: '#/components/schemas/CellError'
+        ignoredColumns:
+          type: array
+          items:
+            type: string
+      required:
+      - rowCount
+      - createdCount
+      - updatedCount
+      - unchangedCount
+      - errorCount
+      - cellErrors
+      - ignoredColumns
+    ImportUploadRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+        dryRun:
+          type: boolean
+          default: false
+      required:
+      - file
+    InventoryItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        sku:
+          type: string
+          maxLength: 40
+        name:
+          type: string
+          maxLength: 120
+        barcode:
+          type: string
+          maxLength: 64
+        unit:
+          type: string
+          maxLength: 16
+        unitPrice:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        reorderLevel:
+          type: number
+          format: double
+          maximum: 1000000000000000
+          minimum: -1000000000000000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+          nullable: true
+        qty:
+          type: number
+          format: double
+          maximum: 1000000000000000
+          minimum: -1000000000000000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+        isLow:
+          type: boolean
+      required:
+      - id
+      - sku
+      - name
+      - barcode
+      - unit
+      - unitPrice
+      - reorderLevel
+      - qty
+      - isLow
+    InventorySummary:
+      type: object
+      properties:
+        itemCount:
+          type: integer
+        lowCount:
+          type: integer
+        outCount:
+          type: integer
+        value:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+      required:
+      - itemCount
+      - lowCount
+      - outCount
+      - value
+    ItemLine:
+      type: object
+      description: Shapes an `ItemLine` or an `ItemLineRecord`.
+      properties:
+        inventoryItemId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        sku:
+          type: string
+        unit:
+          type: string
+        qty:
+          type: number
+          format: double
+          maximum: 1000000000
+          minimum: 0
+        unitPrice:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+      required:
+      - inventoryItemId
+      - name
+      - sku
+      - unit
+      - qty
+      - unitPrice
+    JournalLine:
+      type: object
+      properties:
+        account:
+          type: string
+        accountName:
+          type: string
+        debit:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        credit:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+      required:
+      - account
+      - accountName
+      - debit
+      - credit
     LeaveAdjustmentRequest:
       type: object
       description: 'The base of a create body: an optional client-generated id makes
@@ -3029,6 +4196,274 @@ components:
       - to
       - halfDay
       - days
+    LedgerEntry:
+      type: object
+      description: '`account` and `paymentAccount` are codes. `netDebit` is the effect
+        on the list''s `accountId`, if it has one.'
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          enum:
+          - sale
+          - purchase
+          - expense
+          - journal
+          type: string
+          x-spec-enum-id: 4522e8564a0a5faa
+        status:
+          enum:
+          - draft
+          - posted
+          type: string
+          x-spec-enum-id: 3dba3ce4a74c4bdb
+        date:
+          type: string
+          format: date
+        amount:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        taxRate:
+          type: number
+          format: double
+          maximum: 1000
+          minimum: -1000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+        taxAmount:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        total:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        account:
+          type: string
+          nullable: true
+        accountName:
+          type: string
+          nullable: true
+        paymentAccount:
+          type: string
+          nullable: true
+        paymentAccountName:
+          type: string
+          nullable: true
+        party:
+          type: string
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 300
+        reference:
+          type: string
+          maxLength: 60
+        source:
+          enum:
+          - manual
+          - opportunity
+          - payroll
+          - bundle
+          type: string
+          x-spec-enum-id: 60fc788bfda9f70d
+        refId:
+          type: string
+          format: uuid
+          nullable: true
+        reversesId:
+          type: string
+          format: uuid
+          nullable: true
+        settlesId:
+          type: string
+          format: uuid
+          nullable: true
+        outstanding:
+          type: number
+          format: double
+          maximum: 100000000000
+        reversedAmount:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        netDebit:
+          type: number
+          format: double
+          maximum: 100000000000
+          nullable: true
+      required:
+      - id
+      - kind
+      - status
+      - date
+      - amount
+      - taxRate
+      - taxAmount
+      - total
+      - account
+      - accountName
+      - paymentAccount
+      - paymentAccountName
+      - party
+      - description
+      - reference
+      - source
+      - refId
+      - reversesId
+      - settlesId
+      - outstanding
+      - reversedAmount
+      - netDebit
+    LedgerEntryDetail:
+      type: object
+      description: '`account` and `paymentAccount` are codes. `netDebit` is the effect
+        on the list''s `accountId`, if it has one.'
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          enum:
+          - sale
+          - purchase
+          - expense
+          - journal
+          type: string
+          x-spec-enum-id: 4522e8564a0a5faa
+        status:
+          enum:
+          - draft
+          - posted
+          type: string
+          x-spec-enum-id: 3dba3ce4a74c4bdb
+        date:
+          type: string
+          format: date
+        amount:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        taxRate:
+          type: number
+          format: double
+          maximum: 1000
+          minimum: -1000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+        taxAmount:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        total:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        account:
+          type: string
+          nullable: true
+        accountName:
+          type: string
+          nullable: true
+        paymentAccount:
+          type: string
+          nullable: true
+        paymentAccountName:
+          type: string
+          nullable: true
+        party:
+          type: string
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 300
+        reference:
+          type: string
+          maxLength: 60
+        source:
+          enum:
+          - manual
+          - opportunity
+          - payroll
+          - bundle
+          type: string
+          x-spec-enum-id: 60fc788bfda9f70d
+        refId:
+          type: string
+          format: uuid
+          nullable: true
+        reversesId:
+          type: string
+          format: uuid
+          nullable: true
+        settlesId:
+          type: string
+          format: uuid
+          nullable: true
+        outstanding:
+          type: number
+          format: double
+          maximum: 100000000000
+        reversedAmount:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        netDebit:
+          type: number
+          format: double
+          maximum: 100000000000
+          nullable: true
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/ItemLine'
+        journalLines:
+          type: array
+          items:
+            $ref: '#/components/schemas/JournalLine'
+        relatedEntries:
+          type: array
+          items:
+            $ref: '#/components/schemas/LedgerEntry'
+          readOnly: true
+      required:
+      - id
+      - kind
+      - status
+      - date
+      - amount
+      - taxRate
+      - taxAmount
+      - total
+      - account
+      - accountName
+      - paymentAccount
+      - paymentAccountName
+      - party
+      - description
+      - reference
+      - source
+      - refId
+      - reversesId
+      - settlesId
+      - outstanding
+      - reversedAmount
+      - netDebit
+      - lines
+      - journalLines
+      - relatedEntries
     Me:
       type: object
       properties:
@@ -3209,6 +4644,55 @@ components:
       - start
       - end
       - location
+    MonthFigures:
+      type: object
+      properties:
+        month:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+        income:
+          type: number
+          format: double
+          maximum: 100000000000
+        costs:
+          type: number
+          format: double
+          maximum: 100000000000
+      required:
+      - month
+      - income
+      - costs
+    NewAccountRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        code:
+          type: string
+          minLength: 1
+          maxLength: 16
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        type:
+          enum:
+          - asset
+          - liability
+          - equity
+          - income
+          - expense
+          type: string
+          x-spec-enum-id: 25444165bec7bea9
+        isPaymentAccount:
+          type: boolean
+        isArchived:
+          type: boolean
+      required:
+      - code
+      - name
+      - type
     NewAttendanceEventRequest:
       type: object
       description: 'The base of a create body: an optional client-generated id makes
@@ -3255,6 +4739,150 @@ components:
       - lat
       - lng
       - type
+    NewEntryRequest:
+      type: object
+      description: 'The base of a create body: an optional client-generated id makes
+        the request safe to repeat.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        status:
+          enum:
+          - draft
+          - posted
+          type: string
+          x-spec-enum-id: 3dba3ce4a74c4bdb
+        amount:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        account:
+          type: string
+          nullable: true
+          minLength: 1
+        paymentAccount:
+          type: string
+          nullable: true
+          minLength: 1
+        taxRate:
+          type: number
+          format: double
+          maximum: 100
+          minimum: 0
+        party:
+          type: string
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 300
+        reference:
+          type: string
+          maxLength: 60
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/NewItemLineRequest'
+        journalLines:
+          type: array
+          items:
+            $ref: '#/components/schemas/NewJournalLineRequest'
+          maxItems: 200
+          minItems: 2
+        kind:
+          enum:
+          - sale
+          - purchase
+          - expense
+          - journal
+          type: string
+          x-spec-enum-id: 4522e8564a0a5faa
+      required:
+      - date
+      - kind
+    NewItemLineRequest:
+      type: object
+      description: Declare it with `many=True`. `unitPrice` defaults to the item's
+        price.
+      properties:
+        inventoryItemId:
+          type: string
+          format: uuid
+        qty:
+          type: number
+          format: double
+          maximum: 1000000000
+          minimum: 0.001
+        unitPrice:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+      required:
+      - inventoryItemId
+      - qty
+    NewItemRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        sku:
+          type: string
+          minLength: 1
+          maxLength: 40
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        barcode:
+          type: string
+          maxLength: 64
+        unit:
+          type: string
+          minLength: 1
+          maxLength: 16
+        unitPrice:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        reorderLevel:
+          type: number
+          format: double
+          maximum: 1000000000
+          minimum: 0
+          nullable: true
+        qty:
+          type: number
+          format: double
+          maximum: 1000000000
+          minimum: 0
+      required:
+      - name
+      - sku
+    NewJournalLineRequest:
+      type: object
+      properties:
+        account:
+          type: string
+          minLength: 1
+        debit:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        credit:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+      required:
+      - account
     NewLeaveRequest:
       type: object
       description: 'The base of a create body: an optional client-generated id makes
@@ -3641,6 +5269,20 @@ components:
       - hours
       - compensation
       - payrollRunId
+    PaginatedAccountList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Account'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedAttendanceEventList:
       type: object
       required:
@@ -3725,6 +5367,20 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedInventoryItemList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/InventoryItem'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedLeaveBalanceList:
       type: object
       required:
@@ -3749,6 +5405,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/LeaveRequest'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedLedgerEntryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/LedgerEntry'
         next:
           type: string
           format: uri
@@ -3819,6 +5489,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ProjectOption'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedStockMovementList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StockMovement'
         next:
           type: string
           format: uri
@@ -3975,6 +5659,57 @@ components:
         payEffectiveMonth:
           type: string
           pattern: ^\d{4}-\d{2}$
+    PatchedEntryDetailsRequest:
+      type: object
+      description: '`amount` is before tax, and defaults to the total of `lines`.
+        A journal takes `journalLines` in their place.'
+      properties:
+        date:
+          type: string
+          format: date
+        status:
+          enum:
+          - draft
+          - posted
+          type: string
+          x-spec-enum-id: 3dba3ce4a74c4bdb
+        amount:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        account:
+          type: string
+          nullable: true
+          minLength: 1
+        paymentAccount:
+          type: string
+          nullable: true
+          minLength: 1
+        taxRate:
+          type: number
+          format: double
+          maximum: 100
+          minimum: 0
+        party:
+          type: string
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 300
+        reference:
+          type: string
+          maxLength: 60
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/NewItemLineRequest'
+        journalLines:
+          type: array
+          items:
+            $ref: '#/components/schemas/NewJournalLineRequest'
+          maxItems: 200
+          minItems: 2
     PatchedGeofenceRequest:
       type: object
       properties:
@@ -4012,6 +5747,35 @@ components:
           type: string
           minLength: 1
           maxLength: 120
+    PatchedItemDetailsRequest:
+      type: object
+      properties:
+        sku:
+          type: string
+          minLength: 1
+          maxLength: 40
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        barcode:
+          type: string
+          maxLength: 64
+        unit:
+          type: string
+          minLength: 1
+          maxLength: 16
+        unitPrice:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        reorderLevel:
+          type: number
+          format: double
+          maximum: 1000000000
+          minimum: 0
+          nullable: true
     PatchedMeetingInputRequest:
       type: object
       properties:
@@ -4040,6 +5804,33 @@ components:
             type: string
             format: uuid
           maxItems: 200
+    PatchedNewAccountRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        code:
+          type: string
+          minLength: 1
+          maxLength: 16
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        type:
+          enum:
+          - asset
+          - liability
+          - equity
+          - income
+          - expense
+          type: string
+          x-spec-enum-id: 25444165bec7bea9
+        isPaymentAccount:
+          type: boolean
+        isArchived:
+          type: boolean
     PatchedOrganisationRequest:
       type: object
       properties:
@@ -4189,6 +5980,61 @@ components:
           minItems: 1
         isActive:
           type: boolean
+    PaymentRequest:
+      type: object
+      description: 'The base of a create body: an optional client-generated id makes
+        the request safe to repeat.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        amount:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        paymentAccount:
+          type: string
+          minLength: 1
+        reference:
+          type: string
+          maxLength: 60
+      required:
+      - amount
+      - date
+      - paymentAccount
+    ProfitAndLoss:
+      type: object
+      properties:
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportRow'
+        months:
+          type: array
+          items:
+            $ref: '#/components/schemas/MonthFigures'
+        totalIncome:
+          type: number
+          format: double
+          maximum: 100000000000
+        totalCosts:
+          type: number
+          format: double
+          maximum: 100000000000
+        netProfit:
+          type: number
+          format: double
+          maximum: 100000000000
+      required:
+      - rows
+      - months
+      - totalIncome
+      - totalCosts
+      - netProfit
     Project:
       type: object
       properties:
@@ -4259,6 +6105,59 @@ components:
           maxLength: 2000
       required:
       - refresh
+    ReportRow:
+      type: object
+      description: '`amount` is the balance, positive on the side that is normal for
+        the account''s type.'
+      properties:
+        accountId:
+          type: string
+          format: uuid
+        code:
+          type: string
+        name:
+          type: string
+        type:
+          enum:
+          - asset
+          - liability
+          - equity
+          - income
+          - expense
+          type: string
+          x-spec-enum-id: 25444165bec7bea9
+        debit:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        credit:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        amount:
+          type: number
+          format: double
+          maximum: 100000000000
+      required:
+      - accountId
+      - code
+      - name
+      - type
+      - debit
+      - credit
+      - amount
+    ReversalRequest:
+      type: object
+      description: '`date` defaults to today, or to the entry''s date if that is later.'
+      properties:
+        date:
+          type: string
+          format: date
+        reason:
+          type: string
+          maxLength: 300
     SelfieRequest:
       type: object
       description: 'The base of a create body: an optional client-generated id makes
@@ -4272,6 +6171,90 @@ components:
           format: binary
       required:
       - selfie
+    StockAdjustmentRequest:
+      type: object
+      description: 'The base of a create body: an optional client-generated id makes
+        the request safe to repeat.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 500
+        mode:
+          enum:
+          - add
+          - remove
+          - count
+          type: string
+          x-spec-enum-id: d24f0a3047f16c74
+        qty:
+          type: number
+          format: double
+          maximum: 1000000000
+          minimum: 0
+      required:
+      - mode
+      - qty
+      - reason
+    StockMovement:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          enum:
+          - opening
+          - adjustment
+          - import
+          - sale
+          - purchase
+          - reversal
+          - opportunity
+          - bundle
+          type: string
+          x-spec-enum-id: dbd16f3e550c727d
+        sourceId:
+          type: string
+          format: uuid
+          nullable: true
+        description:
+          type: string
+          maxLength: 500
+        qty:
+          type: number
+          format: double
+          maximum: 1000000000000000
+          minimum: -1000000000000000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+        qtyAfter:
+          type: number
+          format: double
+          maximum: 1000000000000000
+          minimum: -1000000000000000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+        actorName:
+          type: string
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - id
+      - kind
+      - sourceId
+      - description
+      - qty
+      - qtyAfter
+      - actorName
+      - createdAt
     Task:
       type: object
       properties:
@@ -4394,6 +6377,27 @@ components:
       required:
       - refresh
       - access
+    TrialBalance:
+      type: object
+      properties:
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportRow'
+        totalDebit:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        totalCredit:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+      required:
+      - rows
+      - totalDebit
+      - totalCredit
     User:
       type: object
       properties:

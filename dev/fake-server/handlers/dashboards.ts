@@ -6,6 +6,8 @@ import { createAttendanceSummary } from './attendance';
 export function createHomeFigures(overrides: Partial<HomeFigures> = {}): HomeFigures {
   return {
     unreadNoticeCount: 0,
+    draftEntryCount: null,
+    lowStockCount: null,
     annualLeaveDays: null,
     ownOpenTaskCount: null,
     activeProjectCount: null,

@@ -8,6 +8,8 @@ from django.db.models import Count, Min
 from crewfold.approvals.selectors import get_requests_to_decide
 from crewfold.attendance.selectors import get_attendance_summary
 from crewfold.core.queries import Figures
+from crewfold.finance.selectors import build_finance_figures
+from crewfold.inventory.selectors import build_inventory_figures
 from crewfold.leave.selectors import build_leave_figures
 from crewfold.meetings.selectors import get_next_meeting
 from crewfold.notifications.selectors import build_notice_figures
@@ -17,6 +19,8 @@ from crewfold.projects.selectors import build_project_figures
 
 # Each returns scalar subqueries for the tile captions that the actor may see. One statement evaluates them all.
 FIGURE_BUILDERS: list[Callable[[User], Figures]] = [
+    build_finance_figures,
+    build_inventory_figures,
     build_leave_figures,
     build_notice_figures,
     build_project_figures,

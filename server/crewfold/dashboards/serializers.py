@@ -14,6 +14,8 @@ class HomeFiguresSerializer(Serializer):
     """A figure is null when the caller's roles or the enabled modules exclude it."""
 
     unread_notice_count = serializers.IntegerField()
+    draft_entry_count = serializers.IntegerField(allow_null=True)
+    low_stock_count = serializers.IntegerField(allow_null=True)
     annual_leave_days = serializers.FloatField(allow_null=True)
     own_open_task_count = serializers.IntegerField(allow_null=True)
     active_project_count = serializers.IntegerField(allow_null=True)

@@ -2,6 +2,8 @@ export * from './api.schemas';
 export * from './attendance/attendance';
 export * from './audit/audit';
 export * from './dashboards/dashboards';
+export * from './finance/finance';
+export * from './inventory/inventory';
 export * from './leave/leave';
 export * from './meetings/meetings';
 export * from './notifications/notifications';

@@ -11,7 +11,13 @@ from crewfold.core.money import format_money
 from crewfold.finance.double_entry import Posting
 from crewfold.finance.models import EntryKind, EntrySource, LedgerEntry, SystemAccount
 from crewfold.finance.selectors import get_system_accounts
-from crewfold.finance.services.posting import check_source, create_lines, lock_draft, publish_ledger_change
+from crewfold.finance.services.posting import (
+    check_not_archived,
+    check_source,
+    create_lines,
+    lock_draft,
+    publish_ledger_change,
+)
 from crewfold.organisations.models import Organisation
 
 
@@ -30,6 +36,8 @@ def summarise_postings(entry: LedgerEntry, postings: Sequence[Posting]) -> None:
             message=f"Debits and credits differ by {format_money(abs(difference), entry.organisation.currency)}.",
             field="journal_lines",
         )
+    if not entry.reverses_id:
+        check_not_archived((posting.account for posting in postings), field="journal_lines")
     debits = [posting for posting in postings if posting.net_debit > 0]
     entry.amount = sum((posting.net_debit for posting in debits), Decimal(0))
     entry.account = debits[0].account if debits else None

@@ -74,12 +74,13 @@ def apply_changes(*, actor: User, source: StockSource, locked_items: list[Invent
     check_availability(items, changes)
     for item in items:
         item.qty += changes[item.id]
+        item.movement_count += 1
     save_quantities(items)
     StockMovement.objects.bulk_create(
         StockMovement(
             organisation_id=item.organisation_id,
             item=item,
-            sequence=item.movement_count + 1,
+            sequence=item.movement_count,
             kind=source.kind,
             source_id=source.id,
             description=source.description,
