@@ -1532,14 +1532,19 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
-  /leave/balances:
+  /leave/allocations:
     get:
-      operationId: listLeaveBalances
-      description: The caller's balance for each leave type.
+      operationId: listLeaveAllocations
       parameters:
       - name: cursor
         in: query
         required: false
+        schema:
+          type: string
+      - name: search
+        required: false
+        in: query
+        description: A search term.
         schema:
           type: string
       tags:
@@ -1551,7 +1556,216 @@ paths:
           content:
             application/json:
               schema:
+                $ref: '#/components/schemas/PaginatedLeaveAllocationList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createLeaveAllocation
+      tags:
+      - leave
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewLeaveAllocationRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaveAllocation'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /leave/balances:
+    get:
+      operationId: listLeaveBalances
+      description: The caller's balance for each leave type. HR may name another employee.
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: employeeId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - leave
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
                 $ref: '#/components/schemas/PaginatedLeaveBalanceList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /leave/calendar:
+    get:
+      operationId: getWorkingCalendar
+      description: The caller's working week, and the holidays from last year on,
+        for previewing a request's days.
+      tags:
+      - leave
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkingCalendar'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /leave/movements:
+    get:
+      operationId: listLeaveMovements
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: employeeId
+        schema:
+          type: string
+          format: uuid
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      - in: query
+        name: type
+        schema:
+          type: string
+      tags:
+      - leave
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedLeaveMovementList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /leave/types:
+    get:
+      operationId: listLeaveTypes
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      tags:
+      - leave
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedLeaveTypeList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createLeaveType
+      tags:
+      - leave
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewLeaveTypeRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaveType'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /leave/types/{id}:
+    patch:
+      operationId: updateLeaveType
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leave
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedLeaveTypeChangeRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaveType'
           description: ''
         4XX:
           description: The request was refused.
@@ -2312,6 +2526,65 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /overtime/preview:
+    get:
+      operationId: getOvertimePreview
+      description: What the caller would get for this overtime. It holds their own
+        pay, so clients must not store it.
+      parameters:
+      - in: query
+        name: amount
+        schema:
+          type: number
+          format: double
+          maximum: 10000000000
+          minimum: -10000000000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+        required: true
+      - in: query
+        name: compensation
+        schema:
+          enum:
+          - leave
+          - cash
+          type: string
+          x-spec-enum-id: d8b88314a6347117
+          minLength: 1
+        required: true
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: unit
+        schema:
+          enum:
+          - hours
+          - days
+          type: string
+          x-spec-enum-id: ce35485c627d508d
+          minLength: 1
+        required: true
+      tags:
+      - overtime
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OvertimePreview'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /projects:
     get:
       operationId: listProjects
@@ -2622,6 +2895,129 @@ paths:
               schema:
                 type: string
                 format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /requests:
+    get:
+      operationId: listRequests
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: employeeId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: kind
+        schema:
+          type: string
+          x-spec-enum-id: 495f781236eed335
+          enum:
+          - correction
+          - leave
+          - overtime
+      - in: query
+        name: order
+        schema:
+          type: string
+          enum:
+          - oldest
+      - in: query
+        name: scope
+        schema:
+          type: string
+          enum:
+          - own
+          - team
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: 57596bb059da1cb2
+          enum:
+          - approved
+          - cancelled
+          - pending
+          - refused
+      tags:
+      - dashboards
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRequestSummaryList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /requests/{id}:
+    get:
+      operationId: getRequest
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dashboards
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RequestDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /requests/approvers:
+    get:
+      operationId: listApprovers
+      description: Who is asked to decide the caller's requests.
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      tags:
+      - dashboards
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedColleagueList'
           description: ''
         4XX:
           description: The request was refused.
@@ -4038,6 +4434,43 @@ components:
       - employeeId
       - reason
       - type
+    LeaveAllocation:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        type:
+          type: string
+        typeName:
+          type: string
+        days:
+          type: number
+          format: double
+          maximum: 1000
+          minimum: -1000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+        reason:
+          type: string
+          maxLength: 500
+        employeeCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - id
+      - type
+      - typeName
+      - days
+      - reason
+      - employeeCount
+      - createdAt
     LeaveBalance:
       type: object
       properties:
@@ -4056,6 +4489,9 @@ components:
         pendingDays:
           type: number
           format: double
+        takenDays:
+          type: number
+          format: double
       required:
       - type
       - name
@@ -4063,6 +4499,7 @@ components:
       - yearlyDays
       - days
       - pendingDays
+      - takenDays
     LeaveMovement:
       type: object
       properties:
@@ -4093,6 +4530,10 @@ components:
         reason:
           type: string
           maxLength: 500
+        requestId:
+          type: string
+          format: uuid
+          nullable: true
         createdAt:
           type: string
           format: date-time
@@ -4104,6 +4545,7 @@ components:
       - kind
       - days
       - reason
+      - requestId
       - createdAt
     LeaveRequest:
       type: object
@@ -4196,6 +4638,68 @@ components:
       - to
       - halfDay
       - days
+    LeaveSummary:
+      type: object
+      properties:
+        type:
+          type: string
+        typeName:
+          type: string
+        halfDay:
+          type: boolean
+        days:
+          type: number
+          format: double
+          maximum: 1000
+          minimum: -1000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+      required:
+      - type
+      - typeName
+      - halfDay
+      - days
+    LeaveType:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        code:
+          type: string
+          maxLength: 40
+          pattern: ^[-a-zA-Z0-9_]+$
+        name:
+          type: string
+          maxLength: 60
+        isPaid:
+          type: boolean
+        isAllocated:
+          type: boolean
+        yearlyDays:
+          type: number
+          format: double
+          maximum: 1000
+          minimum: -1000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+        carryForwardCap:
+          type: number
+          format: double
+          maximum: 1000
+          minimum: -1000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+          nullable: true
+      required:
+      - id
+      - code
+      - name
+      - isPaid
+      - isAllocated
+      - yearlyDays
+      - carryForwardCap
     LedgerEntry:
       type: object
       description: '`account` and `paymentAccount` are codes. `netDebit` is the effect
@@ -4883,6 +5387,42 @@ components:
           minimum: 0
       required:
       - account
+    NewLeaveAllocationRequest:
+      type: object
+      description: 'The base of a create body: an optional client-generated id makes
+        the request safe to repeat.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          type: string
+          minLength: 1
+          maxLength: 40
+        days:
+          type: number
+          format: double
+          maximum: 366
+          minimum: 0.5
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 500
+        department:
+          type: string
+          minLength: 1
+          maxLength: 80
+        employeeIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 1000
+          minItems: 1
+      required:
+      - days
+      - reason
+      - type
     NewLeaveRequest:
       type: object
       description: 'The base of a create body: an optional client-generated id makes
@@ -4912,6 +5452,34 @@ components:
       - from
       - to
       - type
+    NewLeaveTypeRequest:
+      type: object
+      description: 'The base of a create body: an optional client-generated id makes
+        the request safe to repeat.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        yearlyDays:
+          type: number
+          format: double
+          maximum: 366
+          minimum: 0
+        carryForwardCap:
+          type: number
+          format: double
+          maximum: 366
+          minimum: 0
+          nullable: true
+        isPaid:
+          type: boolean
+          default: true
+      required:
+      - name
     NewOvertimeRequest:
       type: object
       description: 'The base of a create body: an optional client-generated id makes
@@ -5163,6 +5731,28 @@ components:
       required:
       - code
       - name
+    OvertimePreview:
+      type: object
+      properties:
+        hours:
+          type: number
+          format: double
+        endDate:
+          type: string
+          format: date
+        leaveDays:
+          type: number
+          format: double
+        pay:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+      required:
+      - hours
+      - endDate
+      - leaveDays
+      - pay
     OvertimeRequest:
       type: object
       description: Holds no pay, since managers read it.
@@ -5269,6 +5859,39 @@ components:
       - hours
       - compensation
       - payrollRunId
+    OvertimeSummary:
+      type: object
+      properties:
+        unit:
+          enum:
+          - hours
+          - days
+          type: string
+          x-spec-enum-id: ce35485c627d508d
+        amount:
+          type: number
+          format: double
+          maximum: 100
+          minimum: -100
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+        compensation:
+          enum:
+          - leave
+          - cash
+          type: string
+          x-spec-enum-id: d8b88314a6347117
+        leaveDays:
+          type: number
+          format: double
+        isPaid:
+          type: boolean
+      required:
+      - unit
+      - amount
+      - compensation
+      - leaveDays
+      - isPaid
     PaginatedAccountList:
       type: object
       required:
@@ -5381,6 +6004,20 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedLeaveAllocationList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/LeaveAllocation'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedLeaveBalanceList:
       type: object
       required:
@@ -5395,6 +6032,20 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedLeaveMovementList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/LeaveMovement'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedLeaveRequestList:
       type: object
       required:
@@ -5405,6 +6056,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/LeaveRequest'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedLeaveTypeList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/LeaveType'
         next:
           type: string
           format: uri
@@ -5489,6 +6154,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ProjectOption'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedRequestSummaryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/RequestSummary'
         next:
           type: string
           format: uri
@@ -5774,6 +6453,24 @@ components:
           type: number
           format: double
           maximum: 1000000000
+          minimum: 0
+          nullable: true
+    PatchedLeaveTypeChangeRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        yearlyDays:
+          type: number
+          format: double
+          maximum: 366
+          minimum: 0
+        carryForwardCap:
+          type: number
+          format: double
+          maximum: 366
           minimum: 0
           nullable: true
     PatchedMeetingInputRequest:
@@ -6148,6 +6845,239 @@ components:
       - debit
       - credit
       - amount
+    RequestDetail:
+      type: object
+      description: The field named after the request's `kind` holds its own values,
+        and the other kinds' are null. No pay.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        employeeId:
+          type: string
+          format: uuid
+        employeeName:
+          type: string
+        reason:
+          type: string
+          maxLength: 500
+        status:
+          enum:
+          - pending
+          - approved
+          - refused
+          - cancelled
+          type: string
+          x-spec-enum-id: 57596bb059da1cb2
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        decidedBy:
+          type: string
+          format: uuid
+          nullable: true
+        decidedByName:
+          type: string
+          nullable: true
+        decidedAt:
+          type: string
+          format: date-time
+          nullable: true
+        refuseReason:
+          type: string
+          nullable: true
+          maxLength: 500
+        cancelledAt:
+          type: string
+          format: date-time
+          nullable: true
+        canDecide:
+          type: boolean
+          readOnly: true
+        canCancel:
+          type: boolean
+          readOnly: true
+        kind:
+          enum:
+          - leave
+          - overtime
+          - correction
+          type: string
+          x-spec-enum-id: 495f781236eed335
+        jobTitle:
+          type: string
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        balanceAfter:
+          type: number
+          format: double
+          nullable: true
+        awayNames:
+          type: array
+          items:
+            type: string
+          nullable: true
+        leave:
+          allOf:
+          - $ref: '#/components/schemas/LeaveSummary'
+          nullable: true
+        overtime:
+          allOf:
+          - $ref: '#/components/schemas/OvertimeSummary'
+          nullable: true
+        cancelledByName:
+          type: string
+          nullable: true
+        approverNames:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        teamAbsences:
+          type: array
+          items:
+            $ref: '#/components/schemas/TeamAbsence'
+          nullable: true
+          readOnly: true
+      required:
+      - id
+      - employeeId
+      - employeeName
+      - reason
+      - status
+      - createdAt
+      - decidedBy
+      - decidedByName
+      - decidedAt
+      - refuseReason
+      - cancelledAt
+      - canDecide
+      - canCancel
+      - kind
+      - jobTitle
+      - startDate
+      - endDate
+      - balanceAfter
+      - awayNames
+      - leave
+      - overtime
+      - cancelledByName
+      - approverNames
+      - teamAbsences
+    RequestSummary:
+      type: object
+      description: The field named after the request's `kind` holds its own values,
+        and the other kinds' are null. No pay.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        employeeId:
+          type: string
+          format: uuid
+        employeeName:
+          type: string
+        reason:
+          type: string
+          maxLength: 500
+        status:
+          enum:
+          - pending
+          - approved
+          - refused
+          - cancelled
+          type: string
+          x-spec-enum-id: 57596bb059da1cb2
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        decidedBy:
+          type: string
+          format: uuid
+          nullable: true
+        decidedByName:
+          type: string
+          nullable: true
+        decidedAt:
+          type: string
+          format: date-time
+          nullable: true
+        refuseReason:
+          type: string
+          nullable: true
+          maxLength: 500
+        cancelledAt:
+          type: string
+          format: date-time
+          nullable: true
+        canDecide:
+          type: boolean
+          readOnly: true
+        canCancel:
+          type: boolean
+          readOnly: true
+        kind:
+          enum:
+          - leave
+          - overtime
+          - correction
+          type: string
+          x-spec-enum-id: 495f781236eed335
+        jobTitle:
+          type: string
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        balanceAfter:
+          type: number
+          format: double
+          nullable: true
+        awayNames:
+          type: array
+          items:
+            type: string
+          nullable: true
+        leave:
+          allOf:
+          - $ref: '#/components/schemas/LeaveSummary'
+          nullable: true
+        overtime:
+          allOf:
+          - $ref: '#/components/schemas/OvertimeSummary'
+          nullable: true
+      required:
+      - id
+      - employeeId
+      - employeeName
+      - reason
+      - status
+      - createdAt
+      - decidedBy
+      - decidedByName
+      - decidedAt
+      - refuseReason
+      - cancelledAt
+      - canDecide
+      - canCancel
+      - kind
+      - jobTitle
+      - startDate
+      - endDate
+      - balanceAfter
+      - awayNames
+      - leave
+      - overtime
     ReversalRequest:
       type: object
       description: '`date` defaults to today, or to the entry''s date if that is later.'
@@ -6301,6 +7231,35 @@ components:
       - assigneeId
       - assigneeName
       - dueDate
+    TeamAbsence:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        employeeName:
+          type: string
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        status:
+          enum:
+          - pending
+          - approved
+          - refused
+          - cancelled
+          type: string
+          x-spec-enum-id: 57596bb059da1cb2
+      required:
+      - id
+      - employeeName
+      - startDate
+      - endDate
+      - status
     Todo:
       type: object
       properties:
@@ -6444,6 +7403,20 @@ components:
       - isActive
       - mustChangePassword
       - isFaceEnrolled
+    WorkingCalendar:
+      type: object
+      properties:
+        workingDays:
+          type: array
+          items:
+            type: integer
+        holidays:
+          type: array
+          items:
+            $ref: '#/components/schemas/Holiday'
+      required:
+      - workingDays
+      - holidays
     ErrorBody:
       type: object
       required:

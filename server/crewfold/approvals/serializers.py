@@ -36,5 +36,5 @@ class EmployeeRequestSerializer(ModelSerializer[RequestT]):
     def get_can_decide(self, request: EmployeeRequest) -> bool:
         return can_decide_request(actor=self.context["request"].user, request=request)
 
-    def get_can_cancel(self, request: EmployeeRequest) -> bool:
+    def get_can_cancel(self, request: RequestT) -> bool:
         return can_cancel_request(actor=self.context["request"].user, request=request)

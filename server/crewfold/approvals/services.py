@@ -69,10 +69,12 @@ def lock_request(request: EmployeeRequest) -> None:
 
 
 def build_stale_status_error(request: EmployeeRequest) -> ConflictError:
+    actor_column = "cancelled_by__name" if request.status == RequestStatus.CANCELLED else "decided_by__name"
+    actor_name = EmployeeRequest.objects.values_list(actor_column, flat=True).get(id=request.id)
     return ConflictError(
         "already_decided",
         detail=f"request {request.id} has status {request.status}",
-        message=f"This request was already {request.status}.",
+        message=f"This request was already {request.status}{f' by {actor_name}' if actor_name else ''}.",
     )
 
 
@@ -93,7 +95,11 @@ def change_status(request: EmployeeRequest, *, actor: User, status: RequestStatu
         recipients = get_approvers(employee=request.employee, organisation=actor.organisation)
         title = f"{request.employee.name} cancelled their {request.kind} request"
     else:
-        recipients = list(User.objects.filter(employee_id=request.employee_id).only("id"))
+        users = User.objects.filter(employee_id__in=[request.employee_id, request.employee.manager_id])
+        recipients = [user for user in users if user.employee_id == request.employee_id]
+        # The manager gets no notice, but their list of approvals is stale when HR acts.
+        manager_ids = [user.id for user in users if user not in recipients]
+        publish_stale_paths(REQUEST_PATHS, organisation_id=request.organisation_id, user_ids=manager_ids)
         title = f"{actor.employee.name} {status} your {request.kind} request"
     announce_request(request, recipients=recipients, title=title)
 

@@ -89,3 +89,18 @@ class LeaveGrant(OrganisationRecord):
 
     def __str__(self) -> str:
         return f"{self.days} days for {self.year}"
+
+
+class LeaveAllocation(OrganisationRecord):
+    """Days that HR gave to many people at once, on top of their yearly grants."""
+
+    leave_type = models.ForeignKey(LeaveType, on_delete=models.PROTECT, related_name="+")
+    days = models.DecimalField(max_digits=5, decimal_places=2)
+    reason = models.CharField(max_length=500)
+    employee_count = models.PositiveIntegerField()
+
+    class Meta:
+        constraints = [models.CheckConstraint(name="leave_allocation_days_positive", condition=Q(days__gt=0))]
+
+    def __str__(self) -> str:
+        return self.reason

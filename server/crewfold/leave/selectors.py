@@ -1,7 +1,7 @@
 from collections.abc import Collection
 from datetime import date
 from decimal import Decimal
-from typing import Any, TypedDict
+from typing import Any, TypedDict, TypeVar
 from uuid import UUID
 
 from django.db.models import OuterRef, Q, QuerySet
@@ -9,13 +9,15 @@ from django_stubs_ext import WithAnnotations
 
 from crewfold.approvals.models import RequestStatus
 from crewfold.core.dates import list_working_dates
-from crewfold.core.errors import RuleError
+from crewfold.core.errors import NotAllowedError, RuleError
 from crewfold.core.queries import Figures, build_sum_subquery
 from crewfold.leave.models import ANNUAL_CODE, LeaveMovement, LeaveRequest, LeaveType
-from crewfold.organisations.models import Module, Organisation
+from crewfold.organisations.models import Module, Organisation, Role
 from crewfold.people.models import Employee, User
 
 HALF_DAY = Decimal("0.5")
+
+LeaveTypeT = TypeVar("LeaveTypeT", bound=LeaveType)
 
 
 class BalanceAnnotations(TypedDict):
@@ -47,12 +49,31 @@ def get_balances(employee: Employee) -> "QuerySet[WithAnnotations[LeaveType, Bal
     return annotate_balance(leave_types, employee=employee, leave_type=OuterRef("pk"))
 
 
-def get_balance(*, employee: Employee, type_code: str) -> "WithAnnotations[LeaveType, BalanceAnnotations]":
+def get_leave_type(leave_types: QuerySet[LeaveTypeT], *, code: str) -> LeaveTypeT:
     try:
-        return get_balances(employee).get(code=type_code)
+        return leave_types.get(code=code)
     except LeaveType.DoesNotExist as error:
-        detail = f"no leave type has code {type_code!r}"
+        detail = f"no leave type has code {code!r}"
         raise RuleError("unknown_leave_type", detail=detail, message="Choose a leave type.", field="type") from error
+
+
+def get_balance(*, employee: Employee, type_code: str) -> "WithAnnotations[LeaveType, BalanceAnnotations]":
+    return get_leave_type(get_balances(employee), code=type_code)
+
+
+def annotate_taken_days(leave_types: QuerySet[Any], *, employee: Employee, year: int) -> QuerySet[Any]:
+    """Add `taken_days`: the approved leave that starts in `year`."""
+    requests = LeaveRequest.objects.filter(
+        employee=employee, leave_type=OuterRef("pk"), status=RequestStatus.APPROVED, start_date__year=year
+    )
+    return leave_types.annotate(taken_days=build_sum_subquery(requests, "days"))
+
+
+def get_balance_holder(*, actor: User, employee: Employee | None) -> Employee:
+    """Return whose balances `actor` asks for: their own by default, and anyone's for HR."""
+    if employee and employee.id != actor.employee_id and not actor.has_role(Role.HR):
+        raise NotAllowedError(detail=f"only HR reads the balances of employee {employee.id}")
+    return employee or actor.employee
 
 
 def get_granted_days(leave_type: LeaveType, *, year: int) -> dict[UUID, Decimal]:

@@ -50,6 +50,10 @@ class OvertimeRequest(EmployeeRequest):
         return self.amount * HOURS_PER_DAY if self.unit == OvertimeUnit.DAYS else self.amount
 
     @property
+    def is_paid(self) -> bool:
+        return self.payroll_run_id is not None
+
+    @property
     def leave_days(self) -> Decimal:
         """The days that leave compensation credits, unrounded."""
         return self.hours / HOURS_PER_DAY

@@ -1,7 +1,7 @@
 from rest_framework import serializers
 
 from crewfold.approvals.serializers import REQUEST_FIELDS, EmployeeRequestSerializer
-from crewfold.core.fields import DateField, DecimalField
+from crewfold.core.fields import DateField, DecimalField, MoneyField
 from crewfold.core.serializers import Serializer
 from crewfold.organisations.serializers import RecordIdSerializer
 from crewfold.overtime.models import Compensation, OvertimeRequest, OvertimeUnit
@@ -17,6 +17,9 @@ class OvertimeRequestSerializer(EmployeeRequestSerializer[OvertimeRequest]):
         model = OvertimeRequest
         fields = [*REQUEST_FIELDS, "date", "end_date", "unit", "amount", "hours", "compensation", "payroll_run_id"]
 
+    def get_can_cancel(self, request: OvertimeRequest) -> bool:
+        return super().get_can_cancel(request) and not request.is_paid
+
 
 class OvertimeTermsSerializer(Serializer):
     date = DateField(source="start_date")
@@ -27,3 +30,10 @@ class OvertimeTermsSerializer(Serializer):
 
 class NewOvertimeSerializer(RecordIdSerializer, OvertimeTermsSerializer):
     reason = serializers.CharField(max_length=500, allow_blank=True, default="")
+
+
+class OvertimePreviewSerializer(Serializer):
+    hours = serializers.FloatField()
+    end_date = DateField()
+    leave_days = serializers.FloatField()
+    pay = MoneyField()

@@ -4,6 +4,7 @@ import math
 from collections.abc import Collection
 from datetime import date, timedelta
 from decimal import Decimal
+from typing import Any
 from uuid import UUID, uuid4
 
 from django.db import transaction
@@ -17,11 +18,14 @@ from crewfold.approvals.services import (
     notify_approvers,
 )
 from crewfold.core.errors import RuleError
+from crewfold.core.money import round_money
 from crewfold.leave.models import COMPENSATORY_CODE, LeaveMovement, MovementKind
 from crewfold.leave.selectors import get_balance
 from crewfold.overtime.models import AMOUNT_RANGES, Compensation, OvertimeRequest, OvertimeUnit
+from crewfold.overtime.pay import calculate_overtime_pay
 from crewfold.people.locks import lock_employee
-from crewfold.people.models import User
+from crewfold.people.models import Employee, User
+from crewfold.people.selectors import annotate_pay
 
 
 def check_overtime_amount(*, unit: str, amount: Decimal) -> None:
@@ -53,6 +57,21 @@ def build_overtime_request(
         amount=amount,
         compensation=compensation,
     )
+
+
+def preview_overtime(*, actor: User, **terms: Any) -> dict[str, object]:
+    """Return what the actor would get for `terms` as leave and as cash. Nothing is stored."""
+    overtime_request = build_overtime_request(actor=actor, **terms)
+    employees = annotate_pay(Employee.objects.filter(id=actor.employee_id), on_date=overtime_request.start_date)
+    pay = calculate_overtime_pay(
+        hours=overtime_request.hours, monthly_basic=employees.values_list("monthly_basic", flat=True).get()
+    )
+    return {
+        "hours": overtime_request.hours,
+        "end_date": overtime_request.end_date,
+        "leave_days": overtime_request.leave_days,
+        "pay": round_money(pay, actor.organisation.currency),
+    }
 
 
 @transaction.atomic(savepoint=False)
@@ -109,7 +128,7 @@ def approve_overtime_request(*, actor: User, overtime_request: OvertimeRequest) 
 @transaction.atomic
 def cancel_overtime_request(*, actor: User, overtime_request: OvertimeRequest) -> None:
     was_approved = cancel_request(actor=actor, request=overtime_request)
-    if overtime_request.payroll_run_id:
+    if overtime_request.is_paid:
         raise RuleError(
             "overtime_paid",
             detail=f"request {overtime_request.id} was paid by payroll run {overtime_request.payroll_run_id}",

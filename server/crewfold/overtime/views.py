@@ -1,10 +1,25 @@
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+
 from crewfold.approvals.viewsets import RequestViewSet, build_request_access
 from crewfold.core.serializers import ReasonSerializer
+from crewfold.organisations.access import Access
 from crewfold.organisations.models import Module
-from crewfold.organisations.viewsets import Values
+from crewfold.organisations.viewsets import ScopedViewSet, Values
 from crewfold.overtime.models import OvertimeRequest
-from crewfold.overtime.serializers import NewOvertimeSerializer, OvertimeRequestSerializer
-from crewfold.overtime.services import approve_overtime_request, cancel_overtime_request, submit_overtime_request
+from crewfold.overtime.serializers import (
+    NewOvertimeSerializer,
+    OvertimePreviewSerializer,
+    OvertimeRequestSerializer,
+    OvertimeTermsSerializer,
+)
+from crewfold.overtime.services import (
+    approve_overtime_request,
+    cancel_overtime_request,
+    preview_overtime,
+    submit_overtime_request,
+)
 
 
 class OvertimeRequestViewSet(RequestViewSet[OvertimeRequest]):
@@ -21,3 +36,13 @@ class OvertimeRequestViewSet(RequestViewSet[OvertimeRequest]):
 
     def cancel_record(self, record: OvertimeRequest) -> None:
         cancel_overtime_request(actor=self.actor, overtime_request=record)
+
+
+class OvertimePreviewViewSet(ScopedViewSet[OvertimeRequest]):
+    serializer_class = OvertimePreviewSerializer
+    access = {"get_overtime_preview": Access(modules=[Module.HR])}
+
+    @extend_schema(parameters=[OvertimeTermsSerializer])
+    def get_overtime_preview(self, request: Request) -> Response:
+        """What the caller would get for this overtime. It holds their own pay, so clients must not store it."""
+        return self.build_response(preview_overtime(actor=self.actor, **self.validate_query(OvertimeTermsSerializer)))

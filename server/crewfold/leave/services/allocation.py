@@ -1,24 +1,25 @@
-"""Yearly grants, the carry-forward cap and imported opening balances, in bulk."""
+"""Yearly grants, the carry-forward cap, imported opening balances and extra days, each for many employees at once."""
 
-from collections.abc import Mapping
+from collections.abc import Collection, Mapping
 from datetime import date
 from decimal import ROUND_HALF_UP, Decimal
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from django.db import transaction
 from django.db.models import Exists, OuterRef, Q, QuerySet
 
 from crewfold.audit.models import AuditCategory
 from crewfold.audit.services import record_audit_entry
+from crewfold.core.errors import RuleError
 from crewfold.core.formatting import format_count
-from crewfold.leave.models import ANNUAL_CODE, LeaveGrant, LeaveMovement, LeaveType, MovementKind
-from crewfold.leave.selectors import annotate_balance, get_granted_days
+from crewfold.leave.models import ANNUAL_CODE, LeaveAllocation, LeaveGrant, LeaveMovement, LeaveType, MovementKind
+from crewfold.leave.selectors import annotate_balance, get_granted_days, get_leave_type
+from crewfold.leave.services.balances import BALANCE_PATHS, check_has_balance
 from crewfold.notifications.live import publish_stale_paths
 from crewfold.organisations.models import Organisation, Role
 from crewfold.people.locks import lock_all_employees, lock_organisation
 from crewfold.people.models import Employee, EmployeeStatus, User
 
-BALANCE_PATHS = ("/leave", "/requests", "/home")
 BATCH_SIZE = 2000
 
 
@@ -176,3 +177,42 @@ def set_opening_balances(*, actor: User, days_by_employee: Mapping[UUID, Decimal
     reason = f"Opening balance for {year}"
     post_movements(changes, leave_type=leave_type, actor=actor, action="Imported opening balances", reason=reason)
     return len(grants)
+
+
+@transaction.atomic
+def allocate_extra_days(
+    *,
+    actor: User,
+    type_code: str,
+    days: Decimal,
+    reason: str,
+    employee_ids: Collection[UUID] | None = None,
+    department: str | None = None,
+    id: UUID | None = None,
+) -> LeaveAllocation:
+    """Add `days` to the balance of each current employee, or of those in `employee_ids` and `department`."""
+    leave_type = get_leave_type(LeaveType.objects.filter(organisation=actor.organisation), code=type_code)
+    check_has_balance(leave_type)
+    open_leave_year(actor.organisation)
+    employees = Employee.objects.filter(organisation=actor.organisation, status=EmployeeStatus.ACTIVE)
+    if department:
+        employees = employees.filter(department__iexact=department)
+    if employee_ids:
+        employees = employees.filter(id__in=employee_ids)
+    days_by_employee = dict.fromkeys(employees.values_list("id", flat=True), days)
+    if missing_ids := set(employee_ids or ()) - set(days_by_employee):
+        detail = f"employee_ids {sorted(map(str, missing_ids))} are not current employees"
+        message = "Some of these people are no longer current employees."
+        raise RuleError("unknown_employee", detail=detail, message=message, field="employee_ids")
+    if not days_by_employee:
+        detail = f"no current employee is in department {department!r}"
+        raise RuleError("no_employees", detail=detail, message="No one works in this department.", field="department")
+    post_movements(days_by_employee, leave_type=leave_type, actor=actor, action="Allocated leave", reason=reason)
+    return LeaveAllocation.objects.create(
+        id=id or uuid4(),
+        organisation=actor.organisation,
+        leave_type=leave_type,
+        days=days,
+        reason=reason,
+        employee_count=len(days_by_employee),
+    )

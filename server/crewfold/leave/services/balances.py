@@ -1,4 +1,4 @@
-"""Leave types and manual changes to balances."""
+"""Manual changes to one employee's balance."""
 
 from decimal import Decimal
 from uuid import UUID, uuid4
@@ -9,23 +9,20 @@ from crewfold.audit.models import AuditCategory
 from crewfold.audit.services import record_audit_entry
 from crewfold.core.errors import RuleError
 from crewfold.core.formatting import format_count
-from crewfold.leave.models import ANNUAL_CODE, COMPENSATORY_CODE, UNPAID_CODE, LeaveMovement, LeaveType, MovementKind
+from crewfold.leave.models import LeaveMovement, LeaveType, MovementKind
 from crewfold.leave.selectors import get_balance
-from crewfold.organisations.models import Organisation
+from crewfold.notifications.live import publish_stale_paths
+from crewfold.organisations.models import Role
 from crewfold.people.locks import lock_employee
 from crewfold.people.models import Employee, User
 
-DEFAULT_TYPE_NAMES = {
-    ANNUAL_CODE: "Annual",
-    "sick": "Sick",
-    COMPENSATORY_CODE: "Time off in lieu",
-    UNPAID_CODE: "Unpaid",
-}
+BALANCE_PATHS = ("/leave", "/requests", "/home")
 
 
-def create_default_leave_types(organisation: Organisation) -> None:
-    for code, name in DEFAULT_TYPE_NAMES.items():
-        LeaveType.objects.create(organisation=organisation, code=code, name=name, is_paid=code != UNPAID_CODE)
+def check_has_balance(leave_type: LeaveType) -> None:
+    if not leave_type.is_paid:
+        detail = f"leave type {leave_type.code} is unpaid"
+        raise RuleError("no_balance", detail=detail, message="Unpaid leave has no balance.", field="type")
 
 
 @transaction.atomic
@@ -34,9 +31,7 @@ def adjust_balance(
 ) -> LeaveMovement:
     lock_employee(employee.id)
     balance = get_balance(employee=employee, type_code=type_code)
-    if not balance.is_paid:
-        detail = f"leave type {type_code} is unpaid"
-        raise RuleError("no_balance", detail=detail, message="Unpaid leave has no balance.", field="type")
+    check_has_balance(balance)
     if not days:
         raise RuleError(
             "zero_days", detail="days must not be 0", message="Enter the days to add or remove.", field="days"
@@ -53,6 +48,8 @@ def adjust_balance(
         before={"type": balance.name, "days": balance.days},
         after={"type": balance.name, "days": balance.days + days, "reason": reason},
     )
+    user_ids = list(User.objects.filter(employee=employee).values_list("id", flat=True))
+    publish_stale_paths(BALANCE_PATHS, organisation_id=employee.organisation_id, user_ids=user_ids, roles=[Role.HR])
     return LeaveMovement.objects.create(
         id=id or uuid4(),
         organisation_id=employee.organisation_id,

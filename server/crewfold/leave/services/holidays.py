@@ -14,13 +14,16 @@ from crewfold.core.constraints import translate_violation
 from crewfold.core.errors import RuleError
 from crewfold.leave.models import LeaveMovement, LeaveRequest
 from crewfold.leave.selectors import count_leave_days
+from crewfold.leave.services.balances import BALANCE_PATHS
 from crewfold.leave.services.requests import build_leave_movement
-from crewfold.organisations.models import Holiday
+from crewfold.notifications.live import publish_stale_paths
+from crewfold.organisations.models import Holiday, Role
 from crewfold.people.locks import lock_all_employees
 from crewfold.people.models import User
 from crewfold.people.selectors import get_working_days
 
 CATEGORY = AuditCategory.ORGANISATION
+HOLIDAY_PATHS = ("/holidays", "/calendar", *BALANCE_PATHS)
 
 
 def recount_requests(*, actor: User, changed_dates: Collection[date]) -> None:
@@ -47,6 +50,7 @@ def recount_requests(*, actor: User, changed_dates: Collection[date]) -> None:
         changed_requests.append(request)
     LeaveRequest.objects.bulk_update(changed_requests, ["days"], batch_size=500)
     LeaveMovement.objects.bulk_create(movements)
+    publish_stale_paths(HOLIDAY_PATHS, organisation_id=organisation.id, roles=list(Role))
 
 
 def build_duplicate_error(day: date) -> RuleError:

@@ -108,3 +108,11 @@ def test_approval_takes_at_most_14_queries(pending_path, manager, django_assert_
 
     with django_assert_max_num_queries(14):
         assert client.post(f"{pending_path}/approve").status_code == 200
+
+
+def test_second_approver_is_told_who_decided(pending_path, manager, hr):
+    create_client(hr).post(f"{pending_path}/approve")
+
+    response = create_client(manager).post(f"{pending_path}/refuse", {"reason": "Handover week"})
+
+    assert response.json()["message"] == f"This request was already approved by {hr.employee.name}."

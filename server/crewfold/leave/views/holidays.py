@@ -1,11 +1,14 @@
 from django_filters import rest_framework as filters
+from rest_framework.request import Request
+from rest_framework.response import Response
 
 from crewfold.core.filters import FilterSet
-from crewfold.leave.serializers import HolidaySerializer
+from crewfold.leave.serializers import HolidaySerializer, WorkingCalendarSerializer
 from crewfold.leave.services.holidays import create_holiday, delete_holiday, update_holiday
 from crewfold.organisations.access import SIGNED_IN, Access
-from crewfold.organisations.models import Holiday, Role
-from crewfold.organisations.viewsets import CreateMixin, DestroyMixin, ListMixin, UpdateMixin, Values
+from crewfold.organisations.models import Holiday, Module, Role
+from crewfold.organisations.viewsets import CreateMixin, DestroyMixin, ListMixin, ScopedViewSet, UpdateMixin, Values
+from crewfold.people.selectors import get_working_days
 
 
 class HolidayFilterSet(FilterSet):
@@ -28,3 +31,15 @@ class HolidayViewSet(ListMixin[Holiday], CreateMixin[Holiday], UpdateMixin[Holid
 
     def delete_record(self, record: Holiday) -> None:
         delete_holiday(actor=self.actor, holiday=record)
+
+
+class WorkingCalendarViewSet(ScopedViewSet[Holiday]):
+    queryset = Holiday.objects.order_by("date")
+    serializer_class = WorkingCalendarSerializer
+    access = {"get_working_calendar": Access(modules=[Module.HR])}
+
+    def get_working_calendar(self, request: Request) -> Response:
+        """The caller's working week, and the holidays from last year on, for previewing a request's days."""
+        working_days = get_working_days(employee=self.actor.employee, organisation=self.organisation)
+        holidays = self.get_queryset().filter(date__year__gte=self.organisation.get_today().year - 1)
+        return self.build_response({"working_days": working_days, "holidays": holidays})

@@ -9,8 +9,14 @@ from crewfold.leave.tests.factories import create_pending_leave, fetch_balance
 from crewfold.overtime.pay import calculate_overtime_pay
 from crewfold.overtime.selectors import get_unpaid_cash_overtime
 from crewfold.overtime.services import mark_overtime_paid
-from crewfold.overtime.tests.factories import create_approved_overtime, create_pending_overtime, request_overtime
+from crewfold.overtime.tests.factories import (
+    build_overtime_body,
+    create_approved_overtime,
+    create_pending_overtime,
+    request_overtime,
+)
 from tests.api import create_client, get_status_codes, run_concurrently
+from tests.factories import PayRateFactory
 
 
 def fetch_compensatory_days(user):
@@ -112,3 +118,25 @@ def test_overtime_pay_follows_the_formula(hours, monthly_basic, expected_pay):
     pay = calculate_overtime_pay(hours=Decimal(hours), monthly_basic=Decimal(monthly_basic))
 
     assert round_money(pay, "AED") == Decimal(expected_pay)
+
+
+def test_preview_shows_the_callers_pay_and_leave(worker):
+    PayRateFactory(employee=worker.employee, monthly_basic=30000)
+
+    preview = create_client(worker).get("/overtime/preview", build_overtime_body(amount=4)).json()
+
+    assert (preview["pay"], preview["leaveDays"]) == (625, 0.5)
+
+
+def test_request_takes_at_most_12_queries(worker, django_assert_max_num_queries):
+    client = create_client(worker)
+
+    with django_assert_max_num_queries(12):
+        assert client.post("/overtime", build_overtime_body(id=str(uuid4()))).status_code == 201
+
+
+def test_approval_takes_at_most_14_queries(worker, manager, django_assert_max_num_queries):
+    path, client = f"/overtime/{create_pending_overtime(worker)}/approve", create_client(manager)
+
+    with django_assert_max_num_queries(14):
+        assert client.post(path).status_code == 200

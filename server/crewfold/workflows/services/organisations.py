@@ -9,7 +9,7 @@ from crewfold.audit.services import save_audited_changes
 from crewfold.core.constraints import translate_violation
 from crewfold.core.errors import RuleError
 from crewfold.finance.services.accounts import create_default_accounts
-from crewfold.leave.services.balances import create_default_leave_types
+from crewfold.leave.services.leave_types import create_default_leave_types
 from crewfold.notifications.live import publish_stale_paths
 from crewfold.organisations.models import BUNDLE_MODULES, Module, Organisation, Role
 from crewfold.organisations.selectors import has_recorded_money

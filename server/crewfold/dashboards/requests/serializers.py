@@ -1,0 +1,87 @@
+from typing import Any
+
+from drf_spectacular.utils import extend_schema_field
+from rest_framework import serializers
+
+from crewfold.approvals.models import EmployeeRequest, RequestStatus
+from crewfold.approvals.selectors import get_approvers
+from crewfold.approvals.serializers import REQUEST_FIELDS, EmployeeRequestSerializer
+from crewfold.core.serializers import ModelSerializer
+from crewfold.dashboards.requests.selectors import list_team_absences
+from crewfold.leave.models import LeaveRequest
+from crewfold.overtime.models import OvertimeRequest
+
+
+class LeaveSummarySerializer(ModelSerializer[LeaveRequest]):
+    type = serializers.CharField(source="leave_type.code")
+    type_name = serializers.CharField(source="leave_type.name")
+
+    class Meta:
+        model = LeaveRequest
+        fields = ["type", "type_name", "half_day", "days"]
+
+
+class OvertimeSummarySerializer(ModelSerializer[OvertimeRequest]):
+    leave_days = serializers.FloatField()
+    is_paid = serializers.BooleanField()
+
+    class Meta:
+        model = OvertimeRequest
+        fields = ["unit", "amount", "compensation", "leave_days", "is_paid"]
+
+
+class RequestSummarySerializer(EmployeeRequestSerializer[EmployeeRequest]):
+    """The field named after the request's `kind` holds its own values, and the other kinds' are null. No pay."""
+
+    job_title = serializers.CharField(source="employee.job_title")
+    balance_after = serializers.FloatField(allow_null=True)
+    away_names = serializers.ListField(child=serializers.CharField(), allow_null=True)
+    leave = LeaveSummarySerializer(source="leaverequest", allow_null=True)
+    overtime = OvertimeSummarySerializer(source="overtimerequest", allow_null=True)
+
+    class Meta:
+        model = EmployeeRequest
+        fields = [
+            *REQUEST_FIELDS,
+            "kind",
+            "job_title",
+            "start_date",
+            "end_date",
+            "balance_after",
+            "away_names",
+            "leave",
+            "overtime",
+        ]
+
+    def get_can_cancel(self, request: EmployeeRequest) -> bool:
+        is_paid = hasattr(request, "overtimerequest") and request.overtimerequest.is_paid
+        return super().get_can_cancel(request) and not is_paid
+
+
+class TeamAbsenceSerializer(ModelSerializer[EmployeeRequest]):
+    employee_name = serializers.CharField(source="employee.name")
+
+    class Meta:
+        model = EmployeeRequest
+        fields = ["id", "employee_name", "start_date", "end_date", "status"]
+
+
+class RequestDetailSerializer(RequestSummarySerializer):
+    cancelled_by_name = serializers.CharField(source="cancelled_by.name", allow_null=True)
+    approver_names = serializers.SerializerMethodField()
+    team_absences = serializers.SerializerMethodField()
+
+    class Meta:
+        model = EmployeeRequest
+        fields = [*RequestSummarySerializer.Meta.fields, "cancelled_by_name", "approver_names", "team_absences"]
+
+    def get_approver_names(self, request: EmployeeRequest) -> list[str]:
+        if request.status != RequestStatus.PENDING:
+            return []
+        approvers = get_approvers(employee=request.employee, organisation=self.context["request"].user.organisation)
+        return sorted(user.employee.name for user in approvers)
+
+    @extend_schema_field(TeamAbsenceSerializer(many=True, allow_null=True))
+    def get_team_absences(self, request: EmployeeRequest) -> Any:
+        absences = list_team_absences(actor=self.context["request"].user, request=request)
+        return None if absences is None else TeamAbsenceSerializer(absences, many=True).data
