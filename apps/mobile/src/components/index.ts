@@ -1,3 +1,5 @@
+export { Board } from './board/Board';
+export type { BoardSource, BoardStage } from './board/types';
 export { EmptyState, type EmptyStateProps } from './feedback/EmptyState';
 export { ErrorState, NotAllowedState } from './feedback/ErrorState';
 export { Notice } from './feedback/Notice';
