@@ -17,6 +17,7 @@ PERIODIC_TASKS = {
     "crewfold.notifications.tasks.send_pending_mail": EVERY_MINUTE,
     "crewfold.notifications.tasks.delete_expired_notices": DAILY,
     "crewfold.people.tasks.delete_expired_sign_in_records": DAILY,
+    "crewfold.workflows.tasks.complete_due_exits": HOURLY,
     "crewfold.leave.tasks.allocate_due_leave": EVERY_MINUTE,
     "crewfold.attendance.tasks.delete_expired_selfies": HOURLY,
 }

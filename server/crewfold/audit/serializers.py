@@ -3,8 +3,16 @@ from typing import Any
 from rest_framework import serializers
 
 from crewfold.audit.models import AuditCategory, AuditEntry
-from crewfold.core.serializers import ModelSerializer
+from crewfold.core.fields import DateField
+from crewfold.core.serializers import ModelSerializer, Serializer
 from crewfold.organisations.models import Role
+
+
+class AuditPeriodSerializer(Serializer):
+    """Dates in the organisation's timezone, both included."""
+
+    from_ = DateField(required=False)
+    to = DateField(required=False)
 
 
 class AuditEntrySerializer(ModelSerializer[AuditEntry]):

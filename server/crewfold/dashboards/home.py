@@ -15,6 +15,8 @@ from crewfold.meetings.selectors import get_next_meeting
 from crewfold.notifications.selectors import build_notice_figures
 from crewfold.organisations.models import Module, Organisation, Role
 from crewfold.people.models import User
+from crewfold.people.selectors import build_people_figures
+from crewfold.dashboards.setup import build_setup_figures
 from crewfold.projects.selectors import build_project_figures
 
 # Each returns scalar subqueries for the tile captions that the actor may see. One statement evaluates them all.
@@ -23,6 +25,8 @@ FIGURE_BUILDERS: list[Callable[[User], Figures]] = [
     build_inventory_figures,
     build_leave_figures,
     build_notice_figures,
+    build_people_figures,
+    build_setup_figures,
     build_project_figures,
 ]
 

@@ -17,6 +17,13 @@ class HomeFiguresSerializer(Serializer):
     draft_entry_count = serializers.IntegerField(allow_null=True)
     low_stock_count = serializers.IntegerField(allow_null=True)
     annual_leave_days = serializers.FloatField(allow_null=True)
+    active_employee_count = serializers.IntegerField(allow_null=True)
+    candidate_count = serializers.IntegerField(allow_null=True)
+    login_count = serializers.IntegerField(allow_null=True)
+    has_site = serializers.BooleanField(allow_null=True)
+    has_holidays = serializers.BooleanField(allow_null=True)
+    has_colleagues = serializers.BooleanField(allow_null=True)
+    has_yearly_leave = serializers.BooleanField(allow_null=True)
     own_open_task_count = serializers.IntegerField(allow_null=True)
     active_project_count = serializers.IntegerField(allow_null=True)
 

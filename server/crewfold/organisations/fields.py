@@ -2,7 +2,7 @@
 
 from typing import Any, cast
 
-from django.db.models import QuerySet
+from django.db.models import QuerySet, TextChoices
 from rest_framework import serializers
 
 
@@ -17,6 +17,18 @@ class ScopedRelatedField(serializers.PrimaryKeyRelatedField[Any]):
     def get_queryset(self) -> QuerySet[Any]:
         queryset = cast("QuerySet[Any]", super().get_queryset())
         return queryset.filter(organisation=self.context["request"].user.organisation)
+
+
+class ChoiceSetField(serializers.ListField):
+    """Values of `choices`, in its order and without repeats."""
+
+    def __init__(self, choices: type[TextChoices], **kwargs: Any) -> None:
+        super().__init__(child=serializers.ChoiceField(choices.choices), **kwargs)
+        self.ordered_values = choices.values
+
+    def to_internal_value(self, data: Any) -> list[str]:
+        values = super().to_internal_value(data)
+        return [value for value in self.ordered_values if value in values]
 
 
 class WorkingDaysField(serializers.ListField):

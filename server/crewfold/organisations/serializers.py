@@ -1,14 +1,10 @@
-from functools import cache
-from zoneinfo import available_timezones
-
 from babel.numbers import is_currency
 from rest_framework import serializers
 
 from crewfold.core.serializers import ModelSerializer, Serializer
-from crewfold.organisations.fields import WorkingDaysField
-from crewfold.organisations.models import Organisation
-
-get_timezone_names = cache(available_timezones)
+from crewfold.organisations.fields import ChoiceSetField, WorkingDaysField
+from crewfold.organisations.models import Module, Organisation
+from crewfold.organisations.regions import get_timezone_names
 
 
 def validate_timezone(value: str) -> None:
@@ -31,6 +27,7 @@ class OrganisationSerializer(ModelSerializer[Organisation]):
     code = serializers.CharField(read_only=True)
     currency = serializers.CharField(validators=[validate_currency])
     timezone = serializers.CharField(validators=[validate_timezone])
+    enabled_modules = ChoiceSetField(Module)
     working_days = WorkingDaysField()
     max_shift_hours = serializers.IntegerField(min_value=4, max_value=48, required=False)
 
@@ -49,7 +46,17 @@ class OrganisationSerializer(ModelSerializer[Organisation]):
             "working_days",
             "max_shift_hours",
         ]
-        extra_kwargs = {"enabled_modules": {"allow_empty": True, "max_length": 20}}
+
+
+class RegionOptionSerializer(Serializer):
+    id = serializers.CharField()
+    name = serializers.CharField()
+
+
+class OrganisationOptionsSerializer(Serializer):
+    is_currency_fixed = serializers.BooleanField()
+    currencies = RegionOptionSerializer(many=True)
+    timezones = RegionOptionSerializer(many=True)
 
 
 class HealthSerializer(Serializer):

@@ -3,8 +3,8 @@ import uuid
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
-from django.db.models import F, Q
-from django.db.models.functions import Lower
+from django.db.models import F, Q, Value
+from django.db.models.functions import Concat, Lower
 from django.utils.timezone import now
 
 from crewfold.core.model_fields import MoneyField
@@ -45,11 +45,21 @@ class Employee(OrganisationRecord):
     # The last day of employment. The status stays `active` until it has passed.
     exit_date = models.DateField(null=True)
     exit_reason = models.CharField(max_length=16, choices=ExitReason.choices, null=True)
+    # Takes over the direct reports at the exit. Null hands them to this employee's manager.
+    successor = models.ForeignKey("self", null=True, on_delete=models.PROTECT, related_name="+")
     # Null follows the organisation's week.
     working_days = ArrayField(models.PositiveSmallIntegerField(), null=True)
     iban = models.CharField(max_length=34, blank=True)
     # Gratuity accrued before the first payroll run in Crewfold.
     opening_gratuity = MoneyField(default=0)
+    # Searching this column avoids case-folding four columns of every row in each query.
+    search_text = models.GeneratedField(
+        expression=Lower(
+            Concat("name", Value(" "), "employee_number", Value(" "), "department", Value(" "), "job_title")
+        ),
+        output_field=models.TextField(),
+        db_persist=True,
+    )
 
     class Meta:
         indexes = [models.Index(fields=["organisation", "name", "id"])]
@@ -139,6 +149,17 @@ class LoginSession(models.Model):
 
     def __str__(self) -> str:
         return str(self.id)
+
+
+class PasswordResetCode(models.Model):
+    """The latest code mailed to a user."""
+
+    user = models.OneToOneField(User, primary_key=True, on_delete=models.CASCADE, related_name="+")
+    digest = models.CharField(max_length=64)
+    expires_at = models.DateTimeField()
+
+    def __str__(self) -> str:
+        return str(self.user_id)
 
 
 class FailedSignIn(models.Model):

@@ -1,11 +1,12 @@
 from datetime import date
 from decimal import Decimal
 
-from django.db.models import OuterRef, Q, QuerySet, Subquery, Value
+from django.db.models import Count, OuterRef, Q, QuerySet, Subquery, Value
 from django.db.models.functions import Coalesce, Greatest
 
-from crewfold.organisations.models import Organisation, Role
-from crewfold.people.models import Employee, EmployeeStatus, PayRate, User
+from crewfold.core.queries import Figures, build_count_subquery
+from crewfold.organisations.models import Module, Organisation, Role
+from crewfold.people.models import Employee, EmployeeStatus, PayRate, RecruitStage, User
 
 
 def build_visibility_condition(actor: User, *, prefix: str = "employee__") -> Q:
@@ -23,6 +24,14 @@ def can_supervise(*, actor: User, employee: Employee) -> bool:
     """Return whether `actor` is HR or the manager of `employee`. Nobody supervises themselves."""
     is_manager = actor.has_role(Role.MANAGER) and employee.manager_id == actor.employee_id
     return employee.id != actor.employee_id and (is_manager or actor.has_role(Role.HR))
+
+
+def is_in_reporting_line(*, employee: Employee, head: Employee) -> bool:
+    """Return whether `employee` is `head`, or reports to them at any depth."""
+    ancestor: Employee | None = employee
+    while ancestor is not None and ancestor != head:
+        ancestor = ancestor.manager
+    return ancestor is not None
 
 
 def get_active_users(organisation: Organisation) -> QuerySet[User]:
@@ -44,3 +53,29 @@ def annotate_pay(employees: QuerySet[Employee], *, on_date: date) -> QuerySet[Em
         monthly_basic=Coalesce(Subquery(rates.values("monthly_basic")[:1]), Value(Decimal(0))),
         monthly_allowances=Coalesce(Subquery(rates.values("monthly_allowances")[:1]), Value(Decimal(0))),
     )
+
+
+def get_people_summary(organisation: Organisation) -> dict[str, object]:
+    employees = Employee.objects.filter(organisation=organisation)
+    is_active = Q(status=EmployeeStatus.ACTIVE)
+    has_exited = Q(status=EmployeeStatus.EXITED)
+    counts = employees.aggregate(
+        active_count=Count("pk", filter=is_active),
+        leaving_count=Count("pk", filter=is_active & Q(exit_date__isnull=False)),
+        exited_count=Count("pk", filter=has_exited),
+        candidate_count=Count("pk", filter=Q(status=EmployeeStatus.CANDIDATE)),
+        **{stage: Count("pk", filter=Q(recruit_stage=stage) & ~has_exited) for stage in RecruitStage.values},
+    )
+    departments = employees.values("department").annotate(active_count=Count("pk", filter=is_active))
+    return {**counts, "departments": departments.order_by("-active_count", "department")}
+
+
+def build_people_figures(actor: User) -> Figures:
+    figures: Figures = {}
+    if actor.has_role(Role.HR) and actor.organisation.has_module(Module.HR):
+        employees = Employee.objects.filter(organisation=actor.organisation)
+        figures["active_employee_count"] = build_count_subquery(employees.filter(status=EmployeeStatus.ACTIVE))
+        figures["candidate_count"] = build_count_subquery(employees.filter(status=EmployeeStatus.CANDIDATE))
+    if actor.has_role(Role.ADMIN):
+        figures["login_count"] = build_count_subquery(get_active_users(actor.organisation))
+    return figures

@@ -2,13 +2,12 @@ from django.urls import path
 
 from crewfold.core.routers import create_router
 from crewfold.people.views.auth import AccountViewSet, SignInViewSet
-from crewfold.people.views.employees import DirectoryViewSet, EmployeeViewSet
+from crewfold.people.views.directory import DirectoryViewSet
 from crewfold.people.views.users import UserViewSet
 
 router = create_router()
 router.register("auth", SignInViewSet, basename="auth")
 router.register("directory", DirectoryViewSet, basename="directory")
-router.register("employees", EmployeeViewSet)
 router.register("users", UserViewSet)
 
 urlpatterns = [

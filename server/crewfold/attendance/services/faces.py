@@ -40,6 +40,22 @@ def enrol_face(*, actor: User, content: bytes) -> None:
         record_audit_entry(actor=actor, category=AuditCategory.FACE, action="Enrolled face", subject=actor.employee)
 
 
+@transaction.atomic
+def reset_face(*, actor: User | None, user: User) -> None:
+    """Delete the user's face reference, if any. Its file goes once the transaction commits."""
+    lock_employee(user.employee_id)
+    user.refresh_from_db(fields=["face_encoding", "face_ref_path"])
+    if not user.is_face_enrolled:
+        return
+    storage, file_name = user.face_ref_path.storage, user.face_ref_path.name
+    user.face_encoding = None
+    user.face_ref_path = ""
+    user.save(update_fields=["face_encoding", "face_ref_path"])
+    record_audit_entry(actor=actor, category=AuditCategory.FACE, action="Deleted face reference", subject=user.employee)
+    if file_name:
+        transaction.on_commit(lambda: storage.delete(file_name))
+
+
 def verify_face(*, actor: User, content: bytes, id: UUID | None = None) -> FaceVerification:
     """Score the selfie. Repeating `id` with the same selfie returns the stored verification."""
     if actor.face_encoding is None:

@@ -16,9 +16,17 @@ class OrganisationNameSerializer(Serializer):
     name = serializers.CharField()
 
 
-class CredentialsSerializer(OrganisationCodeSerializer):
+class AccountSerializer(OrganisationCodeSerializer):
     username = serializers.CharField(max_length=64)
+
+
+class CredentialsSerializer(AccountSerializer):
     password = PasswordField()
+
+
+class PasswordResetSerializer(AccountSerializer):
+    code = serializers.CharField(max_length=32)
+    new_password = PasswordField()
 
 
 class RefreshTokenSerializer(Serializer):

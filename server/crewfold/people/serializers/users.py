@@ -3,10 +3,10 @@ from typing import Any
 from rest_framework import serializers
 
 from crewfold.core.serializers import ModelSerializer, Serializer
-from crewfold.organisations.fields import ScopedRelatedField
+from crewfold.organisations.fields import ChoiceSetField, ScopedRelatedField
 from crewfold.organisations.models import Role
 from crewfold.organisations.serializers import RecordIdSerializer
-from crewfold.people.models import Employee, User
+from crewfold.people.models import Employee, EmployeeStatus, User
 
 
 class PasswordField(serializers.CharField):
@@ -24,23 +24,16 @@ class UsernameField(serializers.RegexField):
         return super().to_internal_value(data).lower()
 
 
-class RolesField(serializers.ListField):
-    """Roles in the order of `Role`, without repeats."""
-
-    child = serializers.ChoiceField(Role.choices)
-
+class RolesField(ChoiceSetField):
     def __init__(self, **kwargs: Any) -> None:
-        super().__init__(min_length=1, error_messages={"min_length": "Choose at least one role."}, **kwargs)
-
-    def to_internal_value(self, data: Any) -> list[str]:
-        roles = super().to_internal_value(data)
-        return [role for role in Role.values if role in roles]
+        super().__init__(Role, min_length=1, error_messages={"min_length": "Choose at least one role."}, **kwargs)
 
 
 class UserSerializer(ModelSerializer[User]):
     employee_id = serializers.UUIDField()
     name = serializers.CharField(source="employee.name")
     department = serializers.CharField(source="employee.department")
+    employee_status = serializers.ChoiceField(EmployeeStatus.choices, source="employee.status")
     is_face_enrolled = serializers.BooleanField()
 
     class Meta:
@@ -50,6 +43,7 @@ class UserSerializer(ModelSerializer[User]):
             "employee_id",
             "name",
             "department",
+            "employee_status",
             "username",
             "roles",
             "is_active",

@@ -34,20 +34,24 @@ def find_organisation(code: str) -> Organisation:
         ) from error
 
 
-def check_password_throttled(*, user: User | None, password: str, account: str, address: str) -> bool:
-    """Return whether `password` is the user's, counting a failure against `account` and `address`."""
+def check_throttle(*, account: str, address: str, account_limit: int = MAX_FAILURES_PER_ACCOUNT) -> None:
     recent_failures = FailedSignIn.objects.filter(
         Q(account=account) | Q(address=address), created_at__gt=now() - THROTTLE_WINDOW
     )
     counts = recent_failures.aggregate(
         for_account=Count("pk", filter=Q(account=account)), for_address=Count("pk", filter=Q(address=address))
     )
-    if counts["for_account"] >= MAX_FAILURES_PER_ACCOUNT or counts["for_address"] >= MAX_FAILURES_PER_ADDRESS:
+    if counts["for_account"] >= account_limit or counts["for_address"] >= MAX_FAILURES_PER_ADDRESS:
         raise ThrottledError(
             "too_many_attempts",
             detail=f"too many failed attempts within {THROTTLE_WINDOW}",
-            message="Too many wrong attempts. Try again in 15 minutes.",
+            message="Too many attempts. Try again in 15 minutes.",
         )
+
+
+def check_password_throttled(*, user: User | None, password: str, account: str, address: str) -> bool:
+    """Return whether `password` is the user's, counting a failure against `account` and `address`."""
+    check_throttle(account=account, address=address)
     if user is None:
         # Hash anyway, so the response time does not reveal which usernames exist.
         make_password(password)

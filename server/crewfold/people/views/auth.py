@@ -10,7 +10,7 @@ from crewfold.organisations.viewsets import ScopedViewSet
 from crewfold.people import tokens
 from crewfold.people.models import User
 from crewfold.people.serializers import auth as serializers
-from crewfold.people.services import sign_in
+from crewfold.people.services import password_reset, sign_in
 
 BEFORE_PASSWORD_CHANGE = Access(allows_temporary_password=True)
 
@@ -27,6 +27,8 @@ class SignInViewSet(ScopedViewSet[User]):
         "sign_in": serializers.CredentialsSerializer,
         "refresh_tokens": serializers.RefreshTokenSerializer,
         "sign_out": serializers.RefreshTokenSerializer,
+        "request_password_reset": serializers.AccountSerializer,
+        "confirm_password_reset": serializers.PasswordResetSerializer,
     }
     access = dict.fromkeys(input_serializers, PUBLIC)
 
@@ -46,6 +48,20 @@ class SignInViewSet(ScopedViewSet[User]):
     @action(["post"], detail=False, url_path="logout")
     def sign_out(self, request: Request) -> Response:
         tokens.end_session(self.validate_body()["refresh"])
+        return Response(status=status.HTTP_204_NO_CONTENT)
+
+    @extend_schema(responses={204: None})
+    @action(["post"], detail=False, url_path="password-reset")
+    def request_password_reset(self, request: Request) -> Response:
+        """Mails a code if the login exists and has an email address. The reply is the same either way."""
+        password_reset.send_reset_code(address=get_client_address(request), **self.validate_body())
+        return Response(status=status.HTTP_204_NO_CONTENT)
+
+    @extend_schema(responses={204: None})
+    @action(["post"], detail=False, url_path="password-reset/confirm")
+    def confirm_password_reset(self, request: Request) -> Response:
+        """Sets the password and ends every session of the user."""
+        password_reset.reset_password(address=get_client_address(request), **self.validate_body())
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 

@@ -1,3 +1,4 @@
+from django.db.models import QuerySet
 from django_filters import rest_framework as filters
 
 from crewfold.core.filters import FilterSet
@@ -11,10 +12,14 @@ from crewfold.people.services.users import create_user, update_user
 
 class UserFilterSet(FilterSet):
     employee_id = filters.UUIDFilter()
+    role = filters.ChoiceFilter(choices=Role.choices, method="filter_role")
+
+    def filter_role(self, users: QuerySet[User], name: str, role: str) -> QuerySet[User]:
+        return users.filter(roles__contains=[role])
 
 
 class UserViewSet(ListMixin[User], RetrieveMixin[User], CreateMixin[User], UpdateMixin[User]):
-    queryset = User.objects.select_related("employee").order_by("username")
+    queryset = User.objects.select_related("employee").order_by("employee__name")
     serializer_class = UserSerializer
     input_serializers = {"create": NewUserSerializer, "partial_update": UserChangeSerializer}
     filterset_class = UserFilterSet

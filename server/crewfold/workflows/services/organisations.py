@@ -13,6 +13,7 @@ from crewfold.leave.services.leave_types import create_default_leave_types
 from crewfold.notifications.live import publish_stale_paths
 from crewfold.organisations.models import BUNDLE_MODULES, Module, Organisation, Role
 from crewfold.organisations.selectors import has_recorded_money
+from crewfold.people.locks import lock_organisation
 from crewfold.people.models import User
 from crewfold.people.services.employees import create_employee
 from crewfold.people.services.users import create_user
@@ -63,6 +64,8 @@ def create_organisation(
 @transaction.atomic
 def update_organisation(*, actor: User, **changes: Any) -> None:
     organisation = actor.organisation
+    lock_organisation(organisation)
+    organisation.refresh_from_db()
     if changes.get("currency", organisation.currency) != organisation.currency and has_recorded_money(organisation):
         raise RuleError(
             "currency_fixed",

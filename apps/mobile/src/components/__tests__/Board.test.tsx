@@ -17,7 +17,7 @@ interface BoardOptions {
   isLocked?: () => boolean;
 }
 
-function renderBoard({ move = () => new Promise(() => {}), confirmMove, isLocked }: BoardOptions) {
+function renderBoard({ move = () => Promise.resolve(), confirmMove, isLocked }: BoardOptions) {
   return renderScreen(
     <Board
       columns={COLUMNS}
@@ -43,9 +43,12 @@ async function moveCardToWon(options: BoardOptions) {
 }
 
 it('shows a card in its new column while the move is being saved', async () => {
-  await moveCardToWon({});
+  let finishMove = () => {};
+  await moveCardToWon({ move: () => new Promise<void>((resolve) => (finishMove = resolve)) });
   expect(await screen.findByText('Nothing is open')).toBeOnTheScreen();
   expect(screen.queryByText('Nothing is won')).toBeNull();
+  finishMove();
+  await screen.findByText('Moved to Won');
 });
 
 it('puts the card back and says why when the move is refused', async () => {

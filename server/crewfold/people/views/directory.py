@@ -1,0 +1,24 @@
+from django_filters import rest_framework as filters
+from drf_spectacular.utils import extend_schema, extend_schema_view
+
+from crewfold.core.filters import FilterSet
+from crewfold.organisations.access import SIGNED_IN
+from crewfold.organisations.viewsets import ListMixin
+from crewfold.people.models import Employee, EmployeeStatus
+from crewfold.people.serializers.employees import ColleagueSerializer
+
+
+class ColleagueFilterSet(FilterSet):
+    department = filters.CharFilter()
+    manager_id = filters.UUIDFilter()
+
+
+@extend_schema_view(list=extend_schema(operation_id="listColleagues"))
+class DirectoryViewSet(ListMixin[Employee]):
+    queryset = (
+        Employee.objects.filter(status=EmployeeStatus.ACTIVE).only(*ColleagueSerializer.Meta.fields).order_by("name")
+    )
+    serializer_class = ColleagueSerializer
+    filterset_class = ColleagueFilterSet
+    search_fields = ["name", "department", "job_title"]
+    access = {"list": SIGNED_IN}
