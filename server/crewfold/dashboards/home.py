@@ -10,13 +10,13 @@ from crewfold.attendance.selectors import get_attendance_summary
 from crewfold.core.queries import Figures
 from crewfold.finance.selectors import build_finance_figures
 from crewfold.inventory.selectors import build_inventory_figures
+from crewfold.dashboards.setup import build_setup_figures
 from crewfold.leave.selectors import build_leave_figures
 from crewfold.meetings.selectors import get_next_meeting
 from crewfold.notifications.selectors import build_notice_figures
 from crewfold.organisations.models import Module, Organisation, Role
 from crewfold.people.models import User
 from crewfold.people.selectors import build_people_figures
-from crewfold.dashboards.setup import build_setup_figures
 from crewfold.projects.selectors import build_project_figures
 
 # Each returns scalar subqueries for the tile captions that the actor may see. One statement evaluates them all.

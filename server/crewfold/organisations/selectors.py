@@ -17,7 +17,9 @@ def has_recorded_money(organisation: Organisation) -> bool:
     for model in apps.get_models():
         columns = [field.name for field in model._meta.fields if isinstance(field, MoneyField)]
         if columns and issubclass(model, OrganisationRecord):
-            has_amount = Q(*[(f"{column}__{lookup}", 0) for column in columns for lookup in ("gt", "lt")], _connector=Q.OR)
+            has_amount = Q(
+                *[(f"{column}__{lookup}", 0) for column in columns for lookup in ("gt", "lt")], _connector=Q.OR
+            )
             if model._default_manager.filter(has_amount, organisation=organisation).exists():
                 return True
     return False

@@ -7,6 +7,7 @@ from crewfold.organisations.models import Organisation
 from dev.server.demo.attendance import load_attendance
 from dev.server.demo.company import DEMO_CODE, create_demo_company, create_empty_organisation
 from dev.server.demo.leave import load_leave
+from dev.server.demo.people import load_people
 from dev.server.demo.projects import load_projects
 
 
@@ -19,6 +20,7 @@ class Command(BaseCommand):
             return
         create_empty_organisation()
         company = create_demo_company()
+        load_people(company)
         load_leave(company)
         load_projects(company)
         load_attendance(company)

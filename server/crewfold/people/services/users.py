@@ -55,10 +55,17 @@ def create_user(
     validate_new_password(password, field="password")
     if employee.status != EmployeeStatus.ACTIVE:
         detail = f"employee {employee.id} has status {employee.status}"
-        raise RuleError("employee_not_active", detail=detail, message="Only a current employee can have a login.", field="employee_id")
+        raise RuleError(
+            "employee_not_active",
+            detail=detail,
+            message="Only a current employee can have a login.",
+            field="employee_id",
+        )
     if User.objects.filter(employee=employee).exists():
         detail = f"employee {employee.id} already has a user"
-        raise RuleError("login_exists", detail=detail, message=f"{employee.name} already has a login.", field="employee_id")
+        raise RuleError(
+            "login_exists", detail=detail, message=f"{employee.name} already has a login.", field="employee_id"
+        )
     user = User(
         id=id or uuid4(),
         organisation_id=employee.organisation_id,

@@ -1,3 +1,5 @@
+from django.db.models import QuerySet, Value
+from django.db.models.functions import Lower
 from django_filters import rest_framework as filters
 from drf_spectacular.utils import extend_schema, extend_schema_view
 
@@ -11,6 +13,12 @@ from crewfold.people.serializers.employees import ColleagueSerializer
 class ColleagueFilterSet(FilterSet):
     department = filters.CharFilter()
     manager_id = filters.UUIDFilter()
+    search = filters.CharFilter(method="filter_search", max_length=200)
+
+    def filter_search(self, employees: QuerySet[Employee], name: str, search: str) -> QuerySet[Employee]:
+        for word in search.split():
+            employees = employees.filter(search_text__contains=Lower(Value(word)))
+        return employees
 
 
 @extend_schema_view(list=extend_schema(operation_id="listColleagues"))
@@ -20,5 +28,5 @@ class DirectoryViewSet(ListMixin[Employee]):
     )
     serializer_class = ColleagueSerializer
     filterset_class = ColleagueFilterSet
-    search_fields = ["name", "department", "job_title"]
+    filter_backends = [filters.DjangoFilterBackend]
     access = {"list": SIGNED_IN}

@@ -1,7 +1,6 @@
 from uuid import UUID
 
-from django.db.models import QuerySet, Value
-from django.db.models.functions import Lower
+from django.db.models import QuerySet
 from django_filters import rest_framework as filters
 from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
@@ -27,12 +26,6 @@ class EmployeeFilterSet(ColleagueFilterSet):
     status = filters.ChoiceFilter(choices=EmployeeStatus.choices)
     recruit_stage = filters.ChoiceFilter(choices=RecruitStage.choices)
     has_exit_date = filters.BooleanFilter(field_name="exit_date", lookup_expr="isnull", exclude=True)
-    search = filters.CharFilter(method="filter_search", max_length=200)
-
-    def filter_search(self, employees: QuerySet[Employee], name: str, search: str) -> QuerySet[Employee]:
-        for word in search.split():
-            employees = employees.filter(search_text__contains=Lower(Value(word)))
-        return employees
 
 
 class EmployeeViewSet(
