@@ -294,6 +294,11 @@ paths:
       operationId: listAuditEntries
       parameters:
       - in: query
+        name: actorEmployeeId
+        schema:
+          type: string
+          format: uuid
+      - in: query
         name: category
         schema:
           type: string
@@ -314,6 +319,11 @@ paths:
         required: false
         schema:
           type: string
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
       - name: search
         required: false
         in: query
@@ -325,6 +335,11 @@ paths:
         schema:
           type: string
           format: uuid
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
       tags:
       - audit
       security:
@@ -437,6 +452,49 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /auth/password-reset:
+    post:
+      operationId: requestPasswordReset
+      description: Mails a code if the login exists and has an email address. The
+        reply is the same either way.
+      tags:
+      - people
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AccountRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /auth/password-reset/confirm:
+    post:
+      operationId: confirmPasswordReset
+      description: Sets the password and ends every session of the user.
+      tags:
+      - people
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordResetRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /auth/refresh:
     post:
       operationId: refreshTokens
@@ -508,10 +566,8 @@ paths:
         schema:
           type: string
           format: uuid
-      - name: search
-        required: false
-        in: query
-        description: A search term.
+      - in: query
+        name: search
         schema:
           type: string
       tags:
@@ -545,6 +601,10 @@ paths:
         schema:
           type: string
       - in: query
+        name: hasExitDate
+        schema:
+          type: boolean
+      - in: query
         name: managerId
         schema:
           type: string
@@ -560,10 +620,8 @@ paths:
           - hired
           - interview
           - offer
-      - name: search
-        required: false
-        in: query
-        description: A search term.
+      - in: query
+        name: search
         schema:
           type: string
       - in: query
@@ -576,7 +634,7 @@ paths:
           - candidate
           - exited
       tags:
-      - people
+      - workflows
       security:
       - bearer: []
       responses:
@@ -595,7 +653,7 @@ paths:
     post:
       operationId: createEmployee
       tags:
-      - people
+      - workflows
       requestBody:
         content:
           application/json:
@@ -628,7 +686,7 @@ paths:
           format: uuid
         required: true
       tags:
-      - people
+      - workflows
       security:
       - bearer: []
       responses:
@@ -654,7 +712,7 @@ paths:
           format: uuid
         required: true
       tags:
-      - people
+      - workflows
       requestBody:
         content:
           application/json:
@@ -668,6 +726,180 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Employee'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteEmployee
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workflows
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /employees/{id}/exit:
+    post:
+      operationId: exitEmployee
+      description: Takes effect once `exitDate` has passed. Setting the employee's
+        `exitDate` to null cancels it.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workflows
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ExitRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Employee'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /employees/{id}/hire:
+    post:
+      operationId: hireEmployee
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workflows
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HireRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Employee'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /employees/{id}/history:
+    get:
+      operationId: listEmployeeHistory
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workflows
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAuditEntryList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /employees/{id}/pay-rates:
+    get:
+      operationId: listPayRates
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workflows
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPayRateList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /employees/summary:
+    get:
+      operationId: getPeopleSummary
+      tags:
+      - workflows
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PeopleSummary'
           description: ''
         4XX:
           description: The request was refused.
@@ -2340,6 +2572,26 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /organisation/options:
+    get:
+      operationId: getOrganisationOptions
+      tags:
+      - workflows
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrganisationOptions'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /overtime:
     get:
       operationId: listOvertimeRequests
@@ -3349,6 +3601,18 @@ paths:
         schema:
           type: string
           format: uuid
+      - in: query
+        name: role
+        schema:
+          type: string
+          enum:
+          - accountant
+          - admin
+          - employee
+          - hr
+          - manager
+          - operator
+          - sales
       - name: search
         required: false
         in: query
@@ -3518,6 +3782,20 @@ components:
       - isArchived
       - systemKey
       - balance
+    AccountRequest:
+      type: object
+      properties:
+        organisationCode:
+          type: string
+          minLength: 1
+          maxLength: 64
+        username:
+          type: string
+          minLength: 1
+          maxLength: 64
+      required:
+      - organisationCode
+      - username
     AttendanceDay:
       type: object
       properties:
@@ -3794,6 +4072,16 @@ components:
       - organisationCode
       - password
       - username
+    Department:
+      type: object
+      properties:
+        name:
+          type: string
+        activeCount:
+          type: integer
+      required:
+      - name
+      - activeCount
     Employee:
       type: object
       properties:
@@ -3861,6 +4149,10 @@ components:
           type: string
           x-spec-enum-id: 8e67a2505a349fc1
           nullable: true
+        successorId:
+          type: string
+          format: uuid
+          nullable: true
         workingDays:
           type: array
           items:
@@ -3890,6 +4182,10 @@ components:
         managerName:
           type: string
           nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
       required:
       - id
       - employeeNumber
@@ -3904,12 +4200,14 @@ components:
       - joinDate
       - exitDate
       - exitReason
+      - successorId
       - workingDays
       - monthlyBasic
       - monthlyAllowances
       - iban
       - openingGratuity
       - managerName
+      - createdAt
     EmployeeInputRequest:
       type: object
       properties:
@@ -3978,6 +4276,10 @@ components:
           type: string
           x-spec-enum-id: 8e67a2505a349fc1
           nullable: true
+        successorId:
+          type: string
+          format: uuid
+          nullable: true
         workingDays:
           type: array
           items:
@@ -4009,6 +4311,26 @@ components:
       required:
       - department
       - name
+    ExitRequest:
+      type: object
+      properties:
+        exitDate:
+          type: string
+          format: date
+        exitReason:
+          enum:
+          - resignation
+          - termination
+          - retirement
+          type: string
+          x-spec-enum-id: 8e67a2505a349fc1
+        successorId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - exitDate
+      - exitReason
     FaceEnrolment:
       type: object
       properties:
@@ -4141,6 +4463,32 @@ components:
           type: string
       required:
       - status
+    HireRequest:
+      type: object
+      properties:
+        joinDate:
+          type: string
+          format: date
+        monthlyBasic:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        monthlyAllowances:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        managerId:
+          type: string
+          format: uuid
+          nullable: true
+        employeeNumber:
+          type: string
+          maxLength: 32
+      required:
+      - joinDate
+      - monthlyBasic
     Holiday:
       type: object
       properties:
@@ -4228,6 +4576,27 @@ components:
           type: number
           format: double
           nullable: true
+        activeEmployeeCount:
+          type: integer
+          nullable: true
+        candidateCount:
+          type: integer
+          nullable: true
+        loginCount:
+          type: integer
+          nullable: true
+        hasSite:
+          type: boolean
+          nullable: true
+        hasHolidays:
+          type: boolean
+          nullable: true
+        hasColleagues:
+          type: boolean
+          nullable: true
+        hasYearlyLeave:
+          type: boolean
+          nullable: true
         ownOpenTaskCount:
           type: integer
           nullable: true
@@ -4239,6 +4608,13 @@ components:
       - draftEntryCount
       - lowStockCount
       - annualLeaveDays
+      - activeEmployeeCount
+      - candidateCount
+      - loginCount
+      - hasSite
+      - hasHolidays
+      - hasColleagues
+      - hasYearlyLeave
       - ownOpenTaskCount
       - activeProjectCount
     ImportReport:
@@ -5687,8 +6063,6 @@ components:
             - construction
             type: string
             x-spec-enum-id: c4af1c8353a9e9fa
-            title: Enabled modules
-          maxItems: 20
         workingDays:
           type: array
           items:
@@ -5731,6 +6105,23 @@ components:
       required:
       - code
       - name
+    OrganisationOptions:
+      type: object
+      properties:
+        isCurrencyFixed:
+          type: boolean
+        currencies:
+          type: array
+          items:
+            $ref: '#/components/schemas/RegionOption'
+        timezones:
+          type: array
+          items:
+            $ref: '#/components/schemas/RegionOption'
+      required:
+      - isCurrencyFixed
+      - currencies
+      - timezones
     OvertimePreview:
       type: object
       properties:
@@ -6130,6 +6521,20 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedPayRateList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PayRate'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedProjectList:
       type: object
       required:
@@ -6242,6 +6647,30 @@ components:
       required:
       - currentPassword
       - newPassword
+    PasswordResetRequest:
+      type: object
+      properties:
+        organisationCode:
+          type: string
+          minLength: 1
+          maxLength: 64
+        username:
+          type: string
+          minLength: 1
+          maxLength: 64
+        code:
+          type: string
+          minLength: 1
+          maxLength: 32
+        newPassword:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - code
+      - newPassword
+      - organisationCode
+      - username
     PatchedEmployeeInputRequest:
       type: object
       properties:
@@ -6309,6 +6738,10 @@ components:
           - null
           type: string
           x-spec-enum-id: 8e67a2505a349fc1
+          nullable: true
+        successorId:
+          type: string
+          format: uuid
           nullable: true
         workingDays:
           type: array
@@ -6573,8 +7006,6 @@ components:
             - construction
             type: string
             x-spec-enum-id: c4af1c8353a9e9fa
-            title: Enabled modules
-          maxItems: 20
         workingDays:
           type: array
           items:
@@ -6677,6 +7108,31 @@ components:
           minItems: 1
         isActive:
           type: boolean
+    PayRate:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        effectiveMonth:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+        monthlyBasic:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        monthlyAllowances:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+      required:
+      - id
+      - effectiveMonth
+      - monthlyBasic
+      - monthlyAllowances
     PaymentRequest:
       type: object
       description: 'The base of a create body: an optional client-generated id makes
@@ -6703,6 +7159,30 @@ components:
       - amount
       - date
       - paymentAccount
+    PeopleSummary:
+      type: object
+      properties:
+        activeCount:
+          type: integer
+        leavingCount:
+          type: integer
+        exitedCount:
+          type: integer
+        candidateCount:
+          type: integer
+        stageCounts:
+          $ref: '#/components/schemas/StageCounts'
+        departments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Department'
+      required:
+      - activeCount
+      - leavingCount
+      - exitedCount
+      - candidateCount
+      - stageCounts
+      - departments
     ProfitAndLoss:
       type: object
       properties:
@@ -6802,6 +7282,16 @@ components:
           maxLength: 2000
       required:
       - refresh
+    RegionOption:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+      required:
+      - id
+      - name
     ReportRow:
       type: object
       description: '`amount` is the balance, positive on the side that is normal for
@@ -7101,6 +7591,22 @@ components:
           format: binary
       required:
       - selfie
+    StageCounts:
+      type: object
+      properties:
+        applied:
+          type: integer
+        interview:
+          type: integer
+        offer:
+          type: integer
+        hired:
+          type: integer
+      required:
+      - applied
+      - interview
+      - offer
+      - hired
     StockAdjustmentRequest:
       type: object
       description: 'The base of a create body: an optional client-generated id makes
@@ -7371,6 +7877,13 @@ components:
           type: string
         department:
           type: string
+        employeeStatus:
+          enum:
+          - candidate
+          - active
+          - exited
+          type: string
+          x-spec-enum-id: 67491b3df520b543
         username:
           type: string
           maxLength: 64
@@ -7398,6 +7911,7 @@ components:
       - employeeId
       - name
       - department
+      - employeeStatus
       - username
       - roles
       - isActive

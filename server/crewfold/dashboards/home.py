@@ -8,9 +8,9 @@ from django.db.models import Count, Min
 from crewfold.approvals.selectors import get_requests_to_decide
 from crewfold.attendance.selectors import get_attendance_summary
 from crewfold.core.queries import Figures
+from crewfold.dashboards.setup import build_setup_figures
 from crewfold.finance.selectors import build_finance_figures
 from crewfold.inventory.selectors import build_inventory_figures
-from crewfold.dashboards.setup import build_setup_figures
 from crewfold.leave.selectors import build_leave_figures
 from crewfold.meetings.selectors import get_next_meeting
 from crewfold.notifications.selectors import build_notice_figures

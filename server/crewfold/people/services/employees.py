@@ -13,7 +13,7 @@ from crewfold.audit.models import AuditCategory
 from crewfold.audit.services import record_audit_entry, save_audited_changes
 from crewfold.core.constraints import translate_violation
 from crewfold.core.errors import NotAllowedError, RuleError
-from crewfold.notifications.live import publish_stale_paths
+from crewfold.notifications.live import publish_access_change, publish_stale_paths
 from crewfold.organisations.models import Organisation, Role
 from crewfold.people.locks import lock_organisation
 from crewfold.people.models import Employee, EmployeeStatus, RecruitStage, User
@@ -45,6 +45,8 @@ def check_employment_dates(*, status: str, join_date: date | None, exit_date: da
 
 
 def check_manager(*, employee: Employee, manager: Employee) -> None:
+    """The caller holds the organisation lock. `manager` may have been loaded before it was taken."""
+    manager.refresh_from_db(fields=["status", "manager"])
     if manager.status != EmployeeStatus.ACTIVE:
         detail = f"manager {manager.id} has status {manager.status}"
         raise RuleError("manager_not_active", detail=detail, message="Choose a current employee.", field="manager_id")
@@ -206,6 +208,8 @@ def update_employee(
         monthly_allowances=monthly_allowances,
     )
     publish_people_change(employee)
+    if employee.exit_date and hasattr(employee, "user"):
+        publish_access_change(employee.user.id)
 
 
 @transaction.atomic

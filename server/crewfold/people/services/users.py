@@ -10,7 +10,7 @@ from crewfold.audit.models import AuditCategory
 from crewfold.audit.services import record_audit_entry, save_audited_changes
 from crewfold.core.constraints import translate_violation
 from crewfold.core.errors import NotAllowedError, RuleError
-from crewfold.notifications.live import publish_stale_paths
+from crewfold.notifications.live import publish_access_change, publish_stale_paths
 from crewfold.organisations.models import Role
 from crewfold.people.locks import lock_organisation
 from crewfold.people.models import Employee, EmployeeStatus, User
