@@ -907,6 +907,212 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /estimations:
+    get:
+      operationId: listEstimations
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: 5a1d11c443619c18
+          enum:
+          - draft
+          - sent
+      - in: query
+        name: taskId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - estimations
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedEstimationList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createEstimation
+      tags:
+      - estimations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewEstimationRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Estimation'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /estimations/{id}:
+    get:
+      operationId: getEstimation
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - estimations
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Estimation'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateEstimation
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - estimations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedEstimationChangeRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Estimation'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteEstimation
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - estimations
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /estimations/{id}/document:
+    get:
+      operationId: getEstimationDocument
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - estimations
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PrintableDocument'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /estimations/{id}/send:
+    post:
+      operationId: sendEstimation
+      description: Record that the user shared the document with the customer. The
+        estimation becomes read-only.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - estimations
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Estimation'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /exports/inventory:
     get:
       operationId: exportInventory
@@ -2988,6 +3194,69 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /projects/summaries:
+    get:
+      operationId: listProjectSummaries
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: isArchived
+        schema:
+          type: boolean
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      tags:
+      - timesheets
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedProjectSummaryList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /projects/summaries/{id}:
+    get:
+      operationId: getProjectSummary
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - timesheets
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProjectSummary'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /reports/profit-and-loss:
     get:
       operationId: getProfitAndLoss
@@ -3432,6 +3701,393 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /tasks/{id}/hours:
+    get:
+      operationId: getTaskHours
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - timesheets
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TaskHours'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /timesheets:
+    get:
+      operationId: listTimesheetEntries
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: employeeId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      - in: query
+        name: taskId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+      tags:
+      - timesheets
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTimesheetEntryList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createTimesheetEntry
+      tags:
+      - timesheets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TimesheetEntryInputRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimesheetEntry'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /timesheets/{id}:
+    get:
+      operationId: getTimesheetEntry
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - timesheets
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimesheetEntry'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateTimesheetEntry
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - timesheets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedTimesheetEntryInputRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimesheetEntry'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteTimesheetEntry
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - timesheets
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /timesheets/group:
+    post:
+      operationId: createGroupTimesheet
+      tags:
+      - timesheets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GroupTimesheetRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GroupTimesheetResult'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /timesheets/suggestions:
+    get:
+      operationId: listSuggestedWork
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      tags:
+      - timesheets
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedWorkList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /timesheets/sync:
+    post:
+      operationId: syncTimecard
+      description: Queue a sync. Read the timecard until its `syncStatus` is `idle`
+        or `failed`.
+      tags:
+      - timesheets
+      security:
+      - bearer: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimecardState'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /timesheets/team:
+    get:
+      operationId: listTeamHours
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - timesheets
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTeamMemberHoursList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /timesheets/timecard:
+    get:
+      operationId: getTimecard
+      tags:
+      - timesheets
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimecardState'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: linkTimecard
+      tags:
+      - timesheets
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImportUploadRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimecardReport'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: unlinkTimecard
+      tags:
+      - timesheets
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /timesheets/timecard/file:
+    get:
+      operationId: downloadTimecard
+      description: The file as of the last sync, or the upload before the first one.
+      tags:
+      - timesheets
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
         4XX:
           description: The request was refused.
           content:
@@ -4311,6 +4967,154 @@ components:
       required:
       - department
       - name
+    Estimation:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        reference:
+          type: string
+        taskId:
+          type: string
+          format: uuid
+        taskTitle:
+          type: string
+        projectName:
+          type: string
+        customer:
+          type: string
+        authorName:
+          type: string
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/EstimationLine'
+        overheadPct:
+          type: number
+          format: double
+          maximum: 1000
+          minimum: -1000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+        notes:
+          type: string
+          maxLength: 2000
+        subtotal:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        overheadAmount:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        total:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        status:
+          enum:
+          - draft
+          - sent
+          type: string
+          x-spec-enum-id: 5a1d11c443619c18
+        sentAt:
+          type: string
+          format: date-time
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - id
+      - reference
+      - taskId
+      - taskTitle
+      - projectName
+      - customer
+      - authorName
+      - lines
+      - overheadPct
+      - notes
+      - subtotal
+      - overheadAmount
+      - total
+      - status
+      - sentAt
+      - createdAt
+    EstimationLine:
+      type: object
+      properties:
+        kind:
+          enum:
+          - material
+          - labour
+          - overhead
+          type: string
+          x-spec-enum-id: fdf5fe77757244f3
+        desc:
+          type: string
+          maxLength: 200
+        qty:
+          type: number
+          format: double
+          maximum: 1000000
+          minimum: 0.001
+          exclusiveMaximum: true
+        rate:
+          type: number
+          format: double
+          maximum: 100000000
+          minimum: 0
+          exclusiveMaximum: true
+        amount:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+          readOnly: true
+      required:
+      - kind
+      - desc
+      - qty
+      - rate
+      - amount
+    EstimationLineRequest:
+      type: object
+      properties:
+        kind:
+          enum:
+          - material
+          - labour
+          - overhead
+          type: string
+          x-spec-enum-id: fdf5fe77757244f3
+        desc:
+          type: string
+          minLength: 1
+          maxLength: 200
+        qty:
+          type: number
+          format: double
+          maximum: 1000000
+          minimum: 0.001
+          exclusiveMaximum: true
+        rate:
+          type: number
+          format: double
+          maximum: 100000000
+          minimum: 0
+          exclusiveMaximum: true
+      required:
+      - desc
+      - kind
+      - qty
+      - rate
     ExitRequest:
       type: object
       properties:
@@ -4456,6 +5260,43 @@ components:
       - lng
       - name
       - radiusM
+    GroupTimesheetRequest:
+      type: object
+      description: The service resolves both ids in one query.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+          nullable: true
+        taskId:
+          type: string
+          format: uuid
+          nullable: true
+        date:
+          type: string
+          format: date
+        note:
+          type: string
+          maxLength: 500
+        entries:
+          type: array
+          items:
+            $ref: '#/components/schemas/MemberHoursRequest'
+          maxItems: 500
+          minItems: 1
+      required:
+      - date
+      - entries
+    GroupTimesheetResult:
+      type: object
+      properties:
+        entryCount:
+          type: integer
+      required:
+      - entryCount
     Health:
       type: object
       properties:
@@ -4603,6 +5444,10 @@ components:
         activeProjectCount:
           type: integer
           nullable: true
+        weekLoggedHours:
+          type: number
+          format: double
+          nullable: true
       required:
       - unreadNoticeCount
       - draftEntryCount
@@ -4617,6 +5462,7 @@ components:
       - hasYearlyLeave
       - ownOpenTaskCount
       - activeProjectCount
+      - weekLoggedHours
     ImportReport:
       type: object
       description: What an import did, or would do in a dry run. `cellErrors` holds
@@ -5524,6 +6370,20 @@ components:
       - start
       - end
       - location
+    MemberHoursRequest:
+      type: object
+      properties:
+        employeeId:
+          type: string
+          format: uuid
+        hours:
+          type: number
+          format: double
+          maximum: 24
+          minimum: 0.25
+      required:
+      - employeeId
+      - hours
     MonthFigures:
       type: object
       properties:
@@ -5684,6 +6544,31 @@ components:
       required:
       - date
       - kind
+    NewEstimationRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        taskId:
+          type: string
+          format: uuid
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/EstimationLineRequest'
+          maxItems: 300
+        overheadPct:
+          type: number
+          format: double
+          maximum: 999
+          minimum: 0
+        notes:
+          type: string
+          maxLength: 2000
+      required:
+      - lines
+      - taskId
     NewItemLineRequest:
       type: object
       description: Declare it with `many=True`. `unitPrice` defaults to the item's
@@ -6353,6 +7238,20 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedEstimationList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Estimation'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedGeofenceList:
       type: object
       required:
@@ -6563,6 +7462,20 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedProjectSummaryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProjectSummary'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedRequestSummaryList:
       type: object
       required:
@@ -6605,6 +7518,34 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedTeamMemberHoursList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TeamMemberHours'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedTimesheetEntryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimesheetEntry'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedTodoList:
       type: object
       required:
@@ -6629,6 +7570,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/User'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedWorkList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Work'
         next:
           type: string
           format: uri
@@ -6822,6 +7777,22 @@ components:
             $ref: '#/components/schemas/NewJournalLineRequest'
           maxItems: 200
           minItems: 2
+    PatchedEstimationChangeRequest:
+      type: object
+      properties:
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/EstimationLineRequest'
+          maxItems: 300
+        overheadPct:
+          type: number
+          format: double
+          maximum: 999
+          minimum: 0
+        notes:
+          type: string
+          maxLength: 2000
     PatchedGeofenceRequest:
       type: object
       properties:
@@ -7060,6 +8031,32 @@ components:
           type: string
           format: date
           nullable: true
+    PatchedTimesheetEntryInputRequest:
+      type: object
+      description: The service resolves both ids in one query.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+          nullable: true
+        taskId:
+          type: string
+          format: uuid
+          nullable: true
+        date:
+          type: string
+          format: date
+        note:
+          type: string
+          maxLength: 500
+        hours:
+          type: number
+          format: double
+          maximum: 24
+          minimum: 0.25
     PatchedTodoInputRequest:
       type: object
       properties:
@@ -7183,6 +8180,64 @@ components:
       - candidateCount
       - stageCounts
       - departments
+    PersonHours:
+      type: object
+      properties:
+        employeeId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        totalHours:
+          type: number
+          format: double
+      required:
+      - employeeId
+      - name
+      - totalHours
+    PreviewEntry:
+      type: object
+      properties:
+        projectId:
+          type: string
+          format: uuid
+          nullable: true
+        projectName:
+          type: string
+          nullable: true
+        taskId:
+          type: string
+          format: uuid
+          nullable: true
+        taskTitle:
+          type: string
+          nullable: true
+        date:
+          type: string
+          format: date
+        hours:
+          type: number
+          format: double
+        note:
+          type: string
+      required:
+      - projectId
+      - projectName
+      - taskId
+      - taskTitle
+      - date
+      - hours
+      - note
+    PrintableDocument:
+      type: object
+      properties:
+        html:
+          type: string
+        fileName:
+          type: string
+      required:
+      - html
+      - fileName
     ProfitAndLoss:
       type: object
       properties:
@@ -7264,6 +8319,38 @@ components:
       required:
       - customer
       - name
+    ProjectSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 120
+        customer:
+          type: string
+          maxLength: 120
+        isArchived:
+          type: boolean
+        taskCount:
+          type: integer
+        doingTaskCount:
+          type: integer
+        doneTaskCount:
+          type: integer
+        hours:
+          type: number
+          format: double
+      required:
+      - id
+      - name
+      - customer
+      - isArchived
+      - taskCount
+      - doingTaskCount
+      - doneTaskCount
+      - hours
     ReasonRequest:
       type: object
       properties:
@@ -7737,6 +8824,19 @@ components:
       - assigneeId
       - assigneeName
       - dueDate
+    TaskHours:
+      type: object
+      properties:
+        totalHours:
+          type: number
+          format: double
+        people:
+          type: array
+          items:
+            $ref: '#/components/schemas/PersonHours'
+      required:
+      - totalHours
+      - people
     TeamAbsence:
       type: object
       properties:
@@ -7766,6 +8866,201 @@ components:
       - startDate
       - endDate
       - status
+    TeamMemberHours:
+      type: object
+      description: What every employee may know about another.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 120
+        department:
+          type: string
+          maxLength: 80
+        jobTitle:
+          type: string
+          maxLength: 80
+        hours:
+          type: number
+          format: double
+      required:
+      - id
+      - name
+      - department
+      - jobTitle
+      - hours
+    Timecard:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 255
+        syncStatus:
+          enum:
+          - idle
+          - queued
+          - failed
+          type: string
+          x-spec-enum-id: c46cb1936abcf9f8
+        syncedAt:
+          type: string
+          format: date-time
+          nullable: true
+        unsyncedEntryCount:
+          type: integer
+        deletedEntryCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - name
+      - syncStatus
+      - syncedAt
+      - unsyncedEntryCount
+      - deletedEntryCount
+      - createdAt
+    TimecardReport:
+      type: object
+      description: What an import did, or would do in a dry run. `cellErrors` holds
+        the first 100 of `errorCount`.
+      properties:
+        rowCount:
+          type: integer
+        createdCount:
+          type: integer
+        updatedCount:
+          type: integer
+        unchangedCount:
+          type: integer
+        errorCount:
+          type: integer
+        cellErrors:
+          type: array
+          items:
+            $ref: '#/components/schemas/CellError'
+        ignoredColumns:
+          type: array
+          items:
+            type: string
+        differingRowCount:
+          type: integer
+        firstNewEntries:
+          type: array
+          items:
+            $ref: '#/components/schemas/PreviewEntry'
+      required:
+      - rowCount
+      - createdCount
+      - updatedCount
+      - unchangedCount
+      - errorCount
+      - cellErrors
+      - ignoredColumns
+      - differingRowCount
+      - firstNewEntries
+    TimecardState:
+      type: object
+      properties:
+        timecard:
+          allOf:
+          - $ref: '#/components/schemas/Timecard'
+          nullable: true
+      required:
+      - timecard
+    TimesheetEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        employeeId:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+          nullable: true
+        projectName:
+          type: string
+          nullable: true
+        taskId:
+          type: string
+          format: uuid
+          nullable: true
+        taskTitle:
+          type: string
+          nullable: true
+        date:
+          type: string
+          format: date
+        hours:
+          type: number
+          format: double
+          maximum: 100
+          minimum: -100
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+        note:
+          type: string
+          maxLength: 500
+        source:
+          enum:
+          - quick
+          - group
+          - sheet
+          type: string
+          x-spec-enum-id: 18800ed1507a7a1e
+        syncedToSheet:
+          type: boolean
+      required:
+      - id
+      - employeeId
+      - projectId
+      - projectName
+      - taskId
+      - taskTitle
+      - date
+      - hours
+      - note
+      - source
+      - syncedToSheet
+    TimesheetEntryInputRequest:
+      type: object
+      description: The service resolves both ids in one query.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+          nullable: true
+        taskId:
+          type: string
+          format: uuid
+          nullable: true
+        date:
+          type: string
+          format: date
+        note:
+          type: string
+          maxLength: 500
+        hours:
+          type: number
+          format: double
+          maximum: 24
+          minimum: 0.25
+      required:
+      - date
+      - hours
     Todo:
       type: object
       properties:
@@ -7917,6 +9212,28 @@ components:
       - isActive
       - mustChangePassword
       - isFaceEnrolled
+    Work:
+      type: object
+      properties:
+        projectId:
+          type: string
+          format: uuid
+          nullable: true
+        projectName:
+          type: string
+          nullable: true
+        taskId:
+          type: string
+          format: uuid
+          nullable: true
+        taskTitle:
+          type: string
+          nullable: true
+      required:
+      - projectId
+      - projectName
+      - taskId
+      - taskTitle
     WorkingCalendar:
       type: object
       properties:

@@ -15,6 +15,7 @@ DAILY = crontab(minute="20", hour="1")
 PERIODIC_TASKS = {
     "crewfold.organisations.tasks.delete_expired_receipts": DAILY,
     "crewfold.notifications.tasks.send_pending_mail": EVERY_MINUTE,
+    "crewfold.timesheets.tasks.sync_queued_timecards": EVERY_MINUTE,
     "crewfold.notifications.tasks.delete_expired_notices": DAILY,
     "crewfold.people.tasks.delete_expired_sign_in_records": DAILY,
     "crewfold.workflows.tasks.complete_due_exits": HOURLY,

@@ -24,6 +24,8 @@ DOMAIN_APPS = [
     "crewfold.approvals",
     "crewfold.leave",
     "crewfold.projects",
+    "crewfold.timesheets",
+    "crewfold.estimations",
     "crewfold.inventory",
     "crewfold.todos",
     "crewfold.attendance",

@@ -18,6 +18,7 @@ export function createHomeFigures(overrides: Partial<HomeFigures> = {}): HomeFig
     hasYearlyLeave: null,
     ownOpenTaskCount: null,
     activeProjectCount: null,
+    weekLoggedHours: null,
     ...overrides,
   };
 }

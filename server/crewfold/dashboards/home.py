@@ -18,6 +18,7 @@ from crewfold.organisations.models import Module, Organisation, Role
 from crewfold.people.models import User
 from crewfold.people.selectors import build_people_figures
 from crewfold.projects.selectors import build_project_figures
+from crewfold.timesheets.selectors import build_timesheet_figures
 
 # Each returns scalar subqueries for the tile captions that the actor may see. One statement evaluates them all.
 FIGURE_BUILDERS: list[Callable[[User], Figures]] = [
@@ -28,6 +29,7 @@ FIGURE_BUILDERS: list[Callable[[User], Figures]] = [
     build_people_figures,
     build_setup_figures,
     build_project_figures,
+    build_timesheet_figures,
 ]
 
 

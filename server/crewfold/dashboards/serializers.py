@@ -26,6 +26,7 @@ class HomeFiguresSerializer(Serializer):
     has_yearly_leave = serializers.BooleanField(allow_null=True)
     own_open_task_count = serializers.IntegerField(allow_null=True)
     active_project_count = serializers.IntegerField(allow_null=True)
+    week_logged_hours = serializers.FloatField(allow_null=True)
 
 
 class HomeSerializer(Serializer):

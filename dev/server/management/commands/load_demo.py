@@ -6,9 +6,11 @@ from django.db import transaction
 from crewfold.organisations.models import Organisation
 from dev.server.demo.attendance import load_attendance
 from dev.server.demo.company import DEMO_CODE, create_demo_company, create_empty_organisation
+from dev.server.demo.estimations import load_estimations
 from dev.server.demo.leave import load_leave
 from dev.server.demo.people import load_people
 from dev.server.demo.projects import load_projects
+from dev.server.demo.timesheets import load_timesheets
 
 
 class Command(BaseCommand):
@@ -23,5 +25,7 @@ class Command(BaseCommand):
         load_people(company)
         load_leave(company)
         load_projects(company)
+        load_timesheets(company)
+        load_estimations(company)
         load_attendance(company)
         self.stdout.write(f"Loaded the demo company with code {DEMO_CODE}.")
