@@ -269,9 +269,36 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
-  /attendance/summary:
+  /attendance/corrections:
     get:
-      operationId: getAttendanceSummary
+      operationId: listAttendanceCorrections
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: employeeId
+        schema:
+          type: string
+          format: uuid
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: 57596bb059da1cb2
+          enum:
+          - approved
+          - cancelled
+          - pending
+          - refused
       tags:
       - attendance
       security:
@@ -281,7 +308,389 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/AttendanceSummary'
+                $ref: '#/components/schemas/PaginatedAttendanceCorrectionList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createAttendanceCorrection
+      tags:
+      - attendance
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewCorrectionRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AttendanceCorrection'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /attendance/corrections/{id}:
+    get:
+      operationId: getAttendanceCorrection
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - attendance
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AttendanceCorrection'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /attendance/corrections/{id}/approve:
+    post:
+      operationId: approveAttendanceCorrection
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - attendance
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AttendanceCorrection'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /attendance/corrections/{id}/cancel:
+    post:
+      operationId: cancelAttendanceCorrection
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - attendance
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AttendanceCorrection'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /attendance/corrections/{id}/refuse:
+    post:
+      operationId: refuseAttendanceCorrection
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - attendance
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AttendanceCorrection'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /attendance/export:
+    get:
+      operationId: exportAttendance
+      parameters:
+      - in: query
+        name: format
+        schema:
+          type: string
+          enum:
+          - csv
+          - xlsx
+          default: xlsx
+      - in: query
+        name: month
+        schema:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+        required: true
+      tags:
+      - attendance
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /attendance/manual:
+    post:
+      operationId: recordManualShift
+      tags:
+      - attendance
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ManualShiftRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AttendanceEvent'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /attendance/month:
+    get:
+      operationId: getAttendanceMonth
+      parameters:
+      - in: query
+        name: employeeId
+        schema:
+          type: string
+          format: uuid
+        description: Defaults to the caller.
+      - in: query
+        name: month
+        schema:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+        required: true
+      tags:
+      - attendance
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AttendanceMonth'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /attendance/review:
+    get:
+      operationId: listReviewEvents
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: baf11ebfbb031994
+          enum:
+          - accepted
+          - rejected
+      tags:
+      - attendance
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedReviewEventList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /attendance/review/{id}/selfie:
+    get:
+      operationId: getReviewSelfie
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - attendance
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReviewSelfie'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /attendance/team:
+    get:
+      operationId: listTeamMembers
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: Defaults to today.
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      - in: query
+        name: state
+        schema:
+          enum:
+          - present
+          - missing_check_out
+          - on_leave
+          - not_in
+          - day_off
+          type: string
+          x-spec-enum-id: ac49d1bceaa5aef5
+          minLength: 1
+      tags:
+      - attendance
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTeamMemberList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /attendance/team/counts:
+    get:
+      operationId: countTeamStates
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: Defaults to today.
+      tags:
+      - attendance
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DayStateCounts'
           description: ''
         4XX:
           description: The request was refused.
@@ -1168,6 +1577,28 @@ paths:
               schema:
                 $ref: '#/components/schemas/FaceEnrolment'
           description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /face/reset:
+    post:
+      operationId: resetFace
+      tags:
+      - attendance
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FaceResetRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: The request was refused.
           content:
@@ -4452,6 +4883,84 @@ components:
       required:
       - organisationCode
       - username
+    AttendanceCorrection:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        employeeId:
+          type: string
+          format: uuid
+        employeeName:
+          type: string
+        reason:
+          type: string
+          maxLength: 500
+        status:
+          enum:
+          - pending
+          - approved
+          - refused
+          - cancelled
+          type: string
+          x-spec-enum-id: 57596bb059da1cb2
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        decidedBy:
+          type: string
+          format: uuid
+          nullable: true
+        decidedByName:
+          type: string
+          nullable: true
+        decidedAt:
+          type: string
+          format: date-time
+          nullable: true
+        refuseReason:
+          type: string
+          nullable: true
+          maxLength: 500
+        cancelledAt:
+          type: string
+          format: date-time
+          nullable: true
+        canDecide:
+          type: boolean
+          readOnly: true
+        canCancel:
+          type: boolean
+          readOnly: true
+        date:
+          type: string
+          format: date
+        checkInTime:
+          type: string
+          format: time
+        checkOutTime:
+          type: string
+          format: time
+      required:
+      - id
+      - employeeId
+      - employeeName
+      - reason
+      - status
+      - createdAt
+      - decidedBy
+      - decidedByName
+      - decidedAt
+      - refuseReason
+      - cancelledAt
+      - canDecide
+      - canCancel
+      - date
+      - checkInTime
+      - checkOutTime
     AttendanceDay:
       type: object
       properties:
@@ -4507,6 +5016,8 @@ components:
           maxLength: 500
         isOffline:
           type: boolean
+        isManual:
+          type: boolean
         lat:
           type: number
           format: double
@@ -4545,6 +5056,7 @@ components:
       - status
       - reason
       - isOffline
+      - isManual
       - lat
       - lng
       - accuracyM
@@ -4552,6 +5064,28 @@ components:
       - geofenceName
       - distanceM
       - faceScore
+    AttendanceMonth:
+      type: object
+      properties:
+        employeeId:
+          type: string
+          format: uuid
+        employeeName:
+          type: string
+        minutes:
+          type: integer
+        counts:
+          $ref: '#/components/schemas/DayStateCounts'
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/MonthDay'
+      required:
+      - employeeId
+      - employeeName
+      - minutes
+      - counts
+      - days
     AttendanceSummary:
       type: object
       properties:
@@ -4728,6 +5262,25 @@ components:
       - organisationCode
       - password
       - username
+    DayStateCounts:
+      type: object
+      properties:
+        present:
+          type: integer
+        missingCheckOut:
+          type: integer
+        onLeave:
+          type: integer
+        notIn:
+          type: integer
+        dayOff:
+          type: integer
+      required:
+      - present
+      - missingCheckOut
+      - onLeave
+      - notIn
+      - dayOff
     Department:
       type: object
       properties:
@@ -5152,6 +5705,14 @@ components:
           writeOnly: true
       required:
       - selfie
+    FaceResetRequest:
+      type: object
+      properties:
+        employeeId:
+          type: string
+          format: uuid
+      required:
+      - employeeId
     FaceVerification:
       type: object
       properties:
@@ -5413,6 +5974,12 @@ components:
         lowStockCount:
           type: integer
           nullable: true
+        teamSize:
+          type: integer
+          nullable: true
+        teamCheckedInCount:
+          type: integer
+          nullable: true
         annualLeaveDays:
           type: number
           format: double
@@ -5452,6 +6019,8 @@ components:
       - unreadNoticeCount
       - draftEntryCount
       - lowStockCount
+      - teamSize
+      - teamCheckedInCount
       - annualLeaveDays
       - activeEmployeeCount
       - candidateCount
@@ -6190,6 +6759,36 @@ components:
       - lines
       - journalLines
       - relatedEntries
+    ManualShiftRequest:
+      type: object
+      description: 'The base of a create body: an optional client-generated id makes
+        the request safe to repeat.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        checkInTime:
+          type: string
+          format: time
+        checkOutTime:
+          type: string
+          format: time
+          nullable: true
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 500
+        employeeId:
+          type: string
+          format: uuid
+      required:
+      - checkInTime
+      - date
+      - employeeId
+      - reason
     Me:
       type: object
       properties:
@@ -6384,6 +6983,32 @@ components:
       required:
       - employeeId
       - hours
+    MonthDay:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        state:
+          enum:
+          - present
+          - missing_check_out
+          - on_leave
+          - not_in
+          - day_off
+          type: string
+          x-spec-enum-id: ac49d1bceaa5aef5
+        minutes:
+          type: integer
+        shifts:
+          type: array
+          items:
+            $ref: '#/components/schemas/Shift'
+      required:
+      - date
+      - state
+      - minutes
+      - shifts
     MonthFigures:
       type: object
       properties:
@@ -6479,6 +7104,32 @@ components:
       - lat
       - lng
       - type
+    NewCorrectionRequest:
+      type: object
+      description: 'The base of a create body: an optional client-generated id makes
+        the request safe to repeat.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        checkInTime:
+          type: string
+          format: time
+        checkOutTime:
+          type: string
+          format: time
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 500
+      required:
+      - checkInTime
+      - checkOutTime
+      - date
+      - reason
     NewEntryRequest:
       type: object
       description: 'The base of a create body: an optional client-generated id makes
@@ -7182,6 +7833,20 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedAttendanceCorrectionList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AttendanceCorrection'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedAttendanceEventList:
       type: object
       required:
@@ -7490,6 +8155,20 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedReviewEventList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReviewEvent'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedStockMovementList:
       type: object
       required:
@@ -7528,6 +8207,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/TeamMemberHours'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedTeamMemberList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TeamMember'
         next:
           type: string
           format: uri
@@ -8665,6 +9358,108 @@ components:
         reason:
           type: string
           maxLength: 300
+    ReviewEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        employeeId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - in
+          - out
+          type: string
+          x-spec-enum-id: 0f24e466029e9822
+        at:
+          type: string
+          format: date-time
+        receivedAt:
+          type: string
+          format: date-time
+        shiftDate:
+          type: string
+          format: date
+        status:
+          enum:
+          - accepted
+          - rejected
+          type: string
+          x-spec-enum-id: baf11ebfbb031994
+        reason:
+          type: string
+          nullable: true
+          maxLength: 500
+        isOffline:
+          type: boolean
+        isManual:
+          type: boolean
+        lat:
+          type: number
+          format: double
+          nullable: true
+        lng:
+          type: number
+          format: double
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          nullable: true
+        geofenceId:
+          type: string
+          format: uuid
+          nullable: true
+        geofenceName:
+          type: string
+          nullable: true
+          maxLength: 80
+        distanceM:
+          type: number
+          format: double
+          nullable: true
+        faceScore:
+          type: number
+          format: double
+          nullable: true
+        employeeName:
+          type: string
+      required:
+      - id
+      - employeeId
+      - type
+      - at
+      - receivedAt
+      - shiftDate
+      - status
+      - reason
+      - isOffline
+      - isManual
+      - lat
+      - lng
+      - accuracyM
+      - geofenceId
+      - geofenceName
+      - distanceM
+      - faceScore
+      - employeeName
+    ReviewSelfie:
+      type: object
+      properties:
+        selfie:
+          type: string
+          nullable: true
+          description: A JPEG data URL; null once the selfie is deleted.
+        reference:
+          type: string
+          nullable: true
+          description: The enrolled photo, likewise.
+      required:
+      - selfie
+      - reference
     SelfieRequest:
       type: object
       description: 'The base of a create body: an optional client-generated id makes
@@ -8678,6 +9473,22 @@ components:
           format: binary
       required:
       - selfie
+    Shift:
+      type: object
+      properties:
+        startedAt:
+          type: string
+          format: date-time
+        endedAt:
+          type: string
+          format: date-time
+          nullable: true
+        isMissingCheckOut:
+          type: boolean
+      required:
+      - startedAt
+      - endedAt
+      - isMissingCheckOut
     StageCounts:
       type: object
       properties:
@@ -8866,6 +9677,38 @@ components:
       - startDate
       - endDate
       - status
+    TeamMember:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        department:
+          type: string
+        jobTitle:
+          type: string
+        state:
+          enum:
+          - present
+          - missing_check_out
+          - on_leave
+          - not_in
+          - day_off
+          type: string
+          x-spec-enum-id: ac49d1bceaa5aef5
+        shifts:
+          type: array
+          items:
+            $ref: '#/components/schemas/Shift'
+      required:
+      - id
+      - name
+      - department
+      - jobTitle
+      - state
+      - shifts
     TeamMemberHours:
       type: object
       description: What every employee may know about another.

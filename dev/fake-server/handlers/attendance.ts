@@ -34,6 +34,7 @@ export function createCheckInEvent(overrides: Partial<AttendanceEvent> = {}): At
     status: 'accepted',
     reason: null,
     isOffline: false,
+    isManual: false,
     lat: 25.081,
     lng: 55.1403,
     accuracyM: 12,
@@ -62,7 +63,6 @@ export function createAttendanceSummary(
 export const attendanceHandlers = [
   replyWithPage<Geofence>('/geofences', [createMarinaGeofence()]),
   replyWithPage<AttendanceEvent>('/attendance', []),
-  replyWith<AttendanceSummary>('get', '/attendance/summary', createAttendanceSummary()),
   replyWithError('get', '/attendance/:id', 404),
   replyWith<FaceEnrolment>('post', '/face/enrol', { isFaceEnrolled: true }),
   replyWith<FaceVerification>('post', '/face/verify', { id: 'verification-1', faceScore: 0.93, reason: null }),

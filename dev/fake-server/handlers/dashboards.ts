@@ -8,6 +8,8 @@ export function createHomeFigures(overrides: Partial<HomeFigures> = {}): HomeFig
     unreadNoticeCount: 0,
     draftEntryCount: null,
     lowStockCount: null,
+    teamSize: null,
+    teamCheckedInCount: null,
     annualLeaveDays: null,
     activeEmployeeCount: null,
     candidateCount: null,

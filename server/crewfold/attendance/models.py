@@ -2,11 +2,13 @@ from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
 from django.db.models import Q
 
+from crewfold.approvals.models import EmployeeRequest
 from crewfold.organisations.models import OrganisationRecord
 from crewfold.people.models import Employee, User
 
 MIN_RADIUS_M = 50
 MAX_RADIUS_M = 2000
+REPLACED_REASON = "replaced by a manual entry"
 
 
 class Geofence(OrganisationRecord):
@@ -54,6 +56,18 @@ class EventStatus(models.TextChoices):
     REJECTED = "rejected"
 
 
+# The events whose selfie HR may see.
+NEEDS_REVIEW = Q(status=EventStatus.REJECTED) | Q(is_offline=True)
+
+
+class DayState(models.TextChoices):
+    PRESENT = "present", "Present"
+    MISSING_CHECK_OUT = "missing_check_out", "Missing check-out"
+    ON_LEAVE = "on_leave", "On leave"
+    NOT_IN = "not_in", "Not in"
+    DAY_OFF = "day_off", "Day off"
+
+
 class AttendanceEvent(OrganisationRecord):
     """A check-in or check-out. `created_at` is when the server received it, and `at` when it happened."""
 
@@ -63,7 +77,10 @@ class AttendanceEvent(OrganisationRecord):
     # The organisation's date of `at`; for an accepted check-out, the date of its check-in.
     shift_date = models.DateField()
     status = models.CharField(max_length=16, choices=EventStatus.choices)
+    # Why the event was rejected, or why it was recorded manually.
     reason = models.CharField(max_length=500, null=True)
+    # Set on a manual event, which has no position or selfie.
+    recorded_by = models.ForeignKey(Employee, null=True, on_delete=models.PROTECT, related_name="+", db_index=False)
     # The check-in that an accepted check-out closes.
     check_in = models.OneToOneField("self", null=True, on_delete=models.PROTECT, related_name="check_out")
     is_offline = models.BooleanField(default=False)
@@ -81,7 +98,11 @@ class AttendanceEvent(OrganisationRecord):
     )
 
     class Meta:
-        indexes = [models.Index(fields=["employee", "-at"]), models.Index(fields=["organisation", "shift_date"])]
+        indexes = [
+            models.Index(fields=["employee", "-at"]),
+            models.Index(fields=["organisation", "shift_date"]),
+            models.Index(name="event_to_review", fields=["organisation", "-created_at"], condition=NEEDS_REVIEW),
+        ]
         constraints = [
             models.CheckConstraint(
                 name="accepted_check_out_has_check_in",
@@ -91,3 +112,14 @@ class AttendanceEvent(OrganisationRecord):
 
     def __str__(self) -> str:
         return f"Check-{self.type} at {self.at:%Y-%m-%d %H:%M} UTC"
+
+    @property
+    def is_manual(self) -> bool:
+        return self.recorded_by_id is not None
+
+
+class AttendanceCorrection(EmployeeRequest):
+    """A request to record a shift on `start_date`. The times are in the organisation's timezone."""
+
+    check_in_time = models.TimeField()
+    check_out_time = models.TimeField()

@@ -1,41 +1,45 @@
 """Shifts are derived from accepted events: a check-in, and the check-out that closes it."""
 
-from collections.abc import Collection
+from collections import defaultdict
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import date, datetime, timedelta
+from uuid import UUID
+
+from django.db.models import QuerySet
+from django.utils.timezone import now
 
 from crewfold.attendance.models import AttendanceEvent, EventStatus, EventType
 from crewfold.organisations.models import Organisation
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, slots=True)
 class Shift:
-    check_in: AttendanceEvent
-    check_out: AttendanceEvent | None
+    check_in_id: UUID
+    date: date
+    started_at: datetime
+    ended_at: datetime | None
     is_missing_check_out: bool
 
     @property
     def is_open(self) -> bool:
-        return self.check_out is None and not self.is_missing_check_out
+        return self.ended_at is None and not self.is_missing_check_out
 
     @property
     def minutes(self) -> int:
         """The minutes worked. A shift counts none until it is closed."""
-        return (self.check_out.at - self.check_in.at) // timedelta(minutes=1) if self.check_out else 0
+        return (self.ended_at - self.started_at) // timedelta(minutes=1) if self.ended_at else 0
 
 
-def is_past_shift_limit(check_in: AttendanceEvent, *, organisation: Organisation, instant: datetime) -> bool:
-    return instant - check_in.at > timedelta(hours=organisation.max_shift_hours)
+def get_check_ins(organisation: Organisation) -> QuerySet[AttendanceEvent]:
+    return AttendanceEvent.objects.filter(organisation=organisation, type=EventType.IN, status=EventStatus.ACCEPTED)
 
 
-def build_shifts(events: Collection[AttendanceEvent], *, organisation: Organisation, instant: datetime) -> list[Shift]:
-    """Pair `events` into shifts as they stand at `instant`, in the order of their check-ins."""
-    accepted = [event for event in events if event.status == EventStatus.ACCEPTED]
-    check_outs = {event.check_in_id: event for event in accepted if event.type == EventType.OUT}
-    shifts = []
-    for event in accepted:
-        if event.type == EventType.IN:
-            check_out = check_outs.get(event.id)
-            is_missing = check_out is None and is_past_shift_limit(event, organisation=organisation, instant=instant)
-            shifts.append(Shift(check_in=event, check_out=check_out, is_missing_check_out=is_missing))
+def load_shifts(check_ins: QuerySet[AttendanceEvent], organisation: Organisation) -> defaultdict[UUID, list[Shift]]:
+    """Return the shifts that `check_ins` start, by employee id and oldest first."""
+    earliest_open_start = now() - organisation.max_shift_duration
+    rows = check_ins.order_by("at").values_list("employee_id", "id", "shift_date", "at", "check_out__at")
+    shifts: defaultdict[UUID, list[Shift]] = defaultdict(list)
+    for employee_id, check_in_id, shift_date, started_at, ended_at in rows:
+        is_missing_check_out = ended_at is None and started_at < earliest_open_start
+        shifts[employee_id].append(Shift(check_in_id, shift_date, started_at, ended_at, is_missing_check_out))
     return shifts

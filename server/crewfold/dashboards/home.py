@@ -6,7 +6,8 @@ from typing import Any
 from django.db.models import Count, Min
 
 from crewfold.approvals.selectors import get_requests_to_decide
-from crewfold.attendance.selectors import get_attendance_summary
+from crewfold.attendance.selectors.summary import get_attendance_summary
+from crewfold.attendance.selectors.team import build_team_figures
 from crewfold.core.queries import Figures
 from crewfold.dashboards.setup import build_setup_figures
 from crewfold.finance.selectors import build_finance_figures
@@ -28,6 +29,7 @@ FIGURE_BUILDERS: list[Callable[[User], Figures]] = [
     build_notice_figures,
     build_people_figures,
     build_setup_figures,
+    build_team_figures,
     build_project_figures,
     build_timesheet_figures,
 ]

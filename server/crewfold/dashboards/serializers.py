@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from crewfold.attendance.serializers import AttendanceSummarySerializer
+from crewfold.attendance.serializers.events import AttendanceSummarySerializer
 from crewfold.core.serializers import Serializer
 from crewfold.meetings.serializers import MeetingSummarySerializer
 
@@ -16,6 +16,8 @@ class HomeFiguresSerializer(Serializer):
     unread_notice_count = serializers.IntegerField()
     draft_entry_count = serializers.IntegerField(allow_null=True)
     low_stock_count = serializers.IntegerField(allow_null=True)
+    team_size = serializers.IntegerField(allow_null=True)
+    team_checked_in_count = serializers.IntegerField(allow_null=True)
     annual_leave_days = serializers.FloatField(allow_null=True)
     active_employee_count = serializers.IntegerField(allow_null=True)
     candidate_count = serializers.IntegerField(allow_null=True)

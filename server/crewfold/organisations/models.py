@@ -1,5 +1,5 @@
 import uuid
-from datetime import date, datetime, time
+from datetime import date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
 from django.contrib.postgres.fields import ArrayField
@@ -63,6 +63,10 @@ class Organisation(models.Model):
     @property
     def zone(self) -> ZoneInfo:
         return ZoneInfo(self.timezone)
+
+    @property
+    def max_shift_duration(self) -> timedelta:
+        return timedelta(hours=self.max_shift_hours)
 
     def get_today(self) -> date:
         return self.get_local_date(now())

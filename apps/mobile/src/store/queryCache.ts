@@ -28,8 +28,9 @@ const PERSISTED_PATHS = [
 ];
 
 export function isPersistedKey(queryKey: QueryKey): boolean {
-  const [path, params] = queryKey as [unknown, { search?: string } | undefined];
-  return matchesPathPrefix(queryKey, PERSISTED_PATHS) && !String(path).includes('selfie') && !params?.search;
+  const [path, params] = queryKey as [unknown, string | { search?: string } | undefined];
+  const isSearch = typeof params === 'object' && Boolean(params.search);
+  return matchesPathPrefix(queryKey, PERSISTED_PATHS) && !String(path).includes('selfie') && !isSearch;
 }
 
 function shouldRetry(failureCount: number, error: unknown): boolean {

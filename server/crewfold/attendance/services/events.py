@@ -8,7 +8,6 @@ from django.utils.timezone import now
 
 from crewfold.attendance.geometry import GeofenceMatch, match_geofence
 from crewfold.attendance.models import AttendanceEvent, EventStatus, EventType, FaceVerification, Geofence
-from crewfold.attendance.shifts import is_past_shift_limit
 from crewfold.core.errors import ConflictError, NotFoundError
 from crewfold.people.locks import lock_employee
 from crewfold.people.models import User
@@ -62,7 +61,7 @@ def find_sequence_failure(event: AttendanceEvent, *, previous: AttendanceEvent |
     is_checked_in = (
         previous is not None
         and previous.type == EventType.IN
-        and not is_past_shift_limit(previous, organisation=event.organisation, instant=event.at)
+        and event.at - previous.at <= event.organisation.max_shift_duration
     )
     if event.type == EventType.IN:
         return "already checked in" if is_checked_in else None

@@ -2,8 +2,10 @@
 
 import hashlib
 from datetime import timedelta
+from functools import partial
 from uuid import UUID, uuid4
 
+from django.core.files.storage import default_storage
 from django.db import transaction
 from django.utils.timezone import now
 
@@ -13,6 +15,7 @@ from crewfold.attendance.models import FaceVerification
 from crewfold.audit.models import AuditCategory
 from crewfold.audit.services import record_audit_entry
 from crewfold.core.errors import ConflictError, RuleError
+from crewfold.notifications.live import publish_stale_paths
 from crewfold.people.locks import lock_employee
 from crewfold.people.models import User
 
@@ -43,6 +46,7 @@ def enrol_face(*, actor: User, content: bytes) -> None:
 @transaction.atomic
 def reset_face(*, actor: User | None, user: User) -> None:
     """Delete the user's face reference, if any. Its file goes once the transaction commits."""
+    """Delete the reference photo and its encoding, so that `user` can enrol again."""
     lock_employee(user.employee_id)
     user.refresh_from_db(fields=["face_encoding", "face_ref_path"])
     if not user.is_face_enrolled:
@@ -54,6 +58,11 @@ def reset_face(*, actor: User | None, user: User) -> None:
     record_audit_entry(actor=actor, category=AuditCategory.FACE, action="Deleted face reference", subject=user.employee)
     if file_name:
         transaction.on_commit(lambda: storage.delete(file_name))
+    if reference_name := user.face_ref_path.name:
+        transaction.on_commit(partial(default_storage.delete, reference_name))
+    User.objects.filter(id=user.id).update(face_encoding=None, face_ref_path="")
+    record_audit_entry(actor=actor, category=AuditCategory.FACE, action="Reset face", subject=user.employee)
+    publish_stale_paths(["/me"], organisation_id=user.organisation_id, user_ids=[user.id])
 
 
 def verify_face(*, actor: User, content: bytes, id: UUID | None = None) -> FaceVerification:

@@ -49,3 +49,14 @@ def encode_image(image=None, format="JPEG", **options):
 def upload_selfie(user, path, content=None, **fields):
     selfie = SimpleUploadedFile("selfie.jpg", content or encode_image())
     return create_client(user).post(path, {"selfie": selfie, **fields}, format="multipart")
+
+
+def record_shift(supervisor, user, date="2027-02-26", check_in="07:00", check_out="16:00", **overrides):
+    times = {"checkInTime": check_in, "checkOutTime": check_out}
+    body = {"employeeId": user.employee_id, "date": date, **times, "reason": "No phone", **overrides}
+    return create_client(supervisor).post("/attendance/manual", body)
+
+
+def fetch_month_day(user, date):
+    days = create_client(user).get("/attendance/month", {"month": date[:7]}).json()["days"]
+    return next(day for day in days if day["date"] == date)

@@ -1,14 +1,10 @@
 from django.db.models import QuerySet
 from django_filters import rest_framework as filters
-from rest_framework.decorators import action
-from rest_framework.request import Request
 from rest_framework.response import Response
 
 from crewfold.attendance.models import AttendanceEvent, EventStatus
-from crewfold.attendance.selectors import get_attendance_summary
-from crewfold.attendance.serializers import (
+from crewfold.attendance.serializers.events import (
     AttendanceEventSerializer,
-    AttendanceSummarySerializer,
     NewAttendanceEventSerializer,
 )
 from crewfold.attendance.services.events import record_attendance_event
@@ -32,9 +28,7 @@ class AttendanceEventViewSet(ListMixin[AttendanceEvent], RetrieveMixin[Attendanc
     serializer_class = AttendanceEventSerializer
     input_serializers = {"create": NewAttendanceEventSerializer}
     filterset_class = AttendanceEventFilterSet
-    access = dict.fromkeys(
-        ["list", "retrieve", "create", "get_attendance_summary"], Access(modules=[Module.ATTENDANCE])
-    )
+    access = dict.fromkeys(["list", "retrieve", "create"], Access(modules=[Module.ATTENDANCE]))
 
     def restrict_queryset(self, queryset: QuerySet[AttendanceEvent]) -> QuerySet[AttendanceEvent]:
         if self.action == "list" and not self.request.query_params.get("employeeId"):
@@ -50,7 +44,3 @@ class AttendanceEventViewSet(ListMixin[AttendanceEvent], RetrieveMixin[Attendanc
             detail = f"attendance event {record.id} was stored as rejected: {record.reason}"
             raise RuleError("attendance_rejected", detail=detail, message=str(record.reason))
         return super().build_created_response(record)
-
-    @action(["get"], detail=False, url_path="summary", serializer_class=AttendanceSummarySerializer)
-    def get_attendance_summary(self, request: Request) -> Response:
-        return self.build_response(get_attendance_summary(self.actor))

@@ -6,7 +6,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from crewfold.attendance.models import FaceVerification
-from crewfold.attendance.serializers import FaceEnrolmentSerializer, FaceVerificationSerializer, SelfieSerializer
+from crewfold.attendance.serializers.events import FaceEnrolmentSerializer, FaceVerificationSerializer, SelfieSerializer
 from crewfold.attendance.services.faces import enrol_face, verify_face
 from crewfold.organisations.access import Access
 from crewfold.organisations.models import Module

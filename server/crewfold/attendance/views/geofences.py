@@ -1,5 +1,5 @@
 from crewfold.attendance.models import Geofence
-from crewfold.attendance.serializers import GeofenceSerializer
+from crewfold.attendance.serializers.events import GeofenceSerializer
 from crewfold.audit.models import AuditCategory
 from crewfold.audit.services import record_audit_entry, save_audited_changes
 from crewfold.organisations.access import Access

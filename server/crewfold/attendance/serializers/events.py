@@ -35,6 +35,7 @@ class FaceVerificationSerializer(ModelSerializer[FaceVerification]):
 class AttendanceEventSerializer(ModelSerializer[AttendanceEvent]):
     employee_id = serializers.UUIDField()
     geofence_id = serializers.UUIDField(allow_null=True)
+    is_manual = serializers.BooleanField()
     received_at = serializers.DateTimeField(source="created_at")
 
     class Meta:
@@ -49,6 +50,7 @@ class AttendanceEventSerializer(ModelSerializer[AttendanceEvent]):
             "status",
             "reason",
             "is_offline",
+            "is_manual",
             "lat",
             "lng",
             "accuracy_m",
