@@ -3,11 +3,17 @@ import { setupServer } from 'msw/node';
 
 import { attendanceHandlers } from './handlers/attendance';
 import { dashboardHandlers } from './handlers/dashboards';
+import { inventoryHandlers } from './handlers/inventory';
 import { peopleHandlers } from './handlers/people';
 import { getApiUrl, type HttpMethod } from './replies';
 
 /** Canned replies with no business rules. A test overrides one with `fakeServer.use(replyWith(…))`. */
-export const fakeServer = setupServer(...attendanceHandlers, ...dashboardHandlers, ...peopleHandlers);
+export const fakeServer = setupServer(
+  ...attendanceHandlers,
+  ...dashboardHandlers,
+  ...inventoryHandlers,
+  ...peopleHandlers,
+);
 
 /** Starts the server for the calling test file. A request without a handler fails and never reaches a network. */
 export function setUpFakeServer(): void {

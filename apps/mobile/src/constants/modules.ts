@@ -3,7 +3,7 @@ import type { Home, Me } from '@crewfold/api-client';
 import type { IconName } from '../components';
 import type { Format } from '../hooks';
 import type { RootNavigation } from '../navigation/types';
-import { formatDuration } from '../utils/numbers';
+import { formatCount, formatDuration } from '../utils/numbers';
 import { ACCESS, isAllowed, type AccessRule } from './access';
 import type { Accent } from './theme';
 
@@ -31,6 +31,15 @@ export const MODULE_TILES: readonly ModuleTile[] = [
       return weekMinutes ? `${formatDuration(weekMinutes)} this week` : null;
     },
     open: (navigation) => navigation.navigate('Attendance', { screen: 'AttendanceHome' }),
+  },
+  {
+    title: 'Inventory',
+    icon: 'package-variant-closed',
+    accent: 'orange',
+    access: ACCESS.inventory,
+    description: 'Items and stock levels',
+    getCaption: ({ figures }) => (figures.lowStockCount ? `${formatCount(figures.lowStockCount, 'item')} low` : null),
+    open: (navigation) => navigation.navigate('Inventory', { screen: 'InventoryHome' }),
   },
   {
     title: 'Settings',

@@ -22,5 +22,6 @@ function defineStack<ParamList extends object>(
 // prettier-ignore
 export const STACKS = {
   Attendance: defineStack<import('./AttendanceStack').AttendanceStackParamList>(ACCESS.attendance, () => require('./AttendanceStack').AttendanceStack),
+  Inventory: defineStack<import('./InventoryStack').InventoryStackParamList>(ACCESS.inventory, () => require('./InventoryStack').InventoryStack),
   Settings: defineStack<import('./SettingsStack').SettingsStackParamList>(ACCESS.everyone, () => require('./SettingsStack').SettingsStack),
 };

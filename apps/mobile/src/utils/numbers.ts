@@ -16,6 +16,13 @@ export function getCurrencyDecimals(currency: string): number {
   return getFormatter({ style: 'currency', currency }).resolvedOptions().maximumFractionDigits ?? 2;
 }
 
+/** Rounds half up to `currency`'s minor unit, as the server does. */
+export function roundMoney(value: number, currency: string): number {
+  const scale = 10 ** getCurrencyDecimals(currency);
+  // toPrecision drops the binary error that makes 1.005 × 100 come out below 100.5.
+  return Math.round(Number((value * scale).toPrecision(15))) / scale;
+}
+
 /** "1,250.5" */
 export function formatNumber(value: number, maximumFractionDigits = 2): string {
   return getFormatter({ maximumFractionDigits }).format(value);

@@ -1,0 +1,96 @@
+import {
+  createInventoryItem,
+  updateInventoryItem,
+  useGetInventoryItem,
+  type InventoryItem,
+} from '@crewfold/api-client';
+import { useNavigation } from '@react-navigation/native';
+import { z } from 'zod';
+
+import { Card, Columns, FormScreen, MoneyField, NumberField, QueryView, Screen, TextField } from '../../components';
+import { useApiForm } from '../../hooks';
+import type { InventoryStackParamList } from '../../navigation/InventoryStack';
+import type { DomainScreenProps } from '../../navigation/types';
+import { allowNumber, allowText, requireText } from '../../utils/fieldSchemas';
+import { INVENTORY_PATHS } from './stockStatus';
+
+const quantitySchema = allowNumber({ min: 0, maxDecimals: 3 });
+const schema = z.object({
+  name: requireText('Enter a name', 120),
+  sku: requireText('Enter a SKU', 40),
+  barcode: allowText(64),
+  unit: requireText('Enter a unit', 16),
+  unitPrice: allowNumber({ min: 0 }).transform((price) => price ?? 0),
+  qty: quantitySchema,
+  reorderLevel: quantitySchema,
+});
+
+function ItemForm({ item }: { item?: InventoryItem }) {
+  const navigation = useNavigation();
+  const form = useApiForm({
+    schema,
+    defaultValues: {
+      name: item?.name ?? '',
+      sku: item?.sku ?? '',
+      barcode: item?.barcode ?? '',
+      unit: item?.unit ?? 'pcs',
+      unitPrice: String(item?.unitPrice ?? ''),
+      qty: '',
+      reorderLevel: String(item?.reorderLevel ?? ''),
+    },
+    send: ({ qty, ...details }, { id }) =>
+      item ? updateInventoryItem(item.id, details) : createInventoryItem({ id, qty: qty ?? 0, ...details }),
+    invalidates: INVENTORY_PATHS,
+    successMessage: item ? 'Item saved' : 'Item added',
+    onSuccess: () => navigation.goBack(),
+  });
+  const { control } = form;
+
+  return (
+    <FormScreen title={item ? 'Edit item' : 'New item'} form={form} submitLabel={item ? 'Save item' : 'Add item'}>
+      <Card>
+        <TextField control={control} name="name" label="Name" returnKeyType="next" />
+        <TextField
+          control={control}
+          name="sku"
+          label="SKU"
+          hint="Your own code for this item"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          returnKeyType="next"
+        />
+        <TextField control={control} name="barcode" label="Barcode" placeholder="Optional" autoCorrect={false} />
+      </Card>
+      <Card>
+        <Columns>
+          <MoneyField control={control} name="unitPrice" label="Unit price" />
+          <TextField control={control} name="unit" label="Unit" autoCapitalize="none" />
+        </Columns>
+        {!item && <NumberField control={control} name="qty" label="Opening stock" placeholder="0" />}
+        <NumberField
+          control={control}
+          name="reorderLevel"
+          label="Low stock level"
+          placeholder="Optional"
+          hint="The item is marked low at or below this quantity."
+        />
+      </Card>
+    </FormScreen>
+  );
+}
+
+function EditItemScreen({ id }: { id: string }) {
+  const query = useGetInventoryItem(id);
+  if (query.data) {
+    return <ItemForm item={query.data} />;
+  }
+  return (
+    <Screen title="Edit item">
+      <QueryView query={query}>{() => null}</QueryView>
+    </Screen>
+  );
+}
+
+export function ItemFormScreen({ route }: DomainScreenProps<InventoryStackParamList, 'ItemForm'>) {
+  return route.params ? <EditItemScreen id={route.params.id} /> : <ItemForm />;
+}
