@@ -23,6 +23,7 @@ DOMAIN_APPS = [
     "crewfold.people",
     "crewfold.approvals",
     "crewfold.leave",
+    "crewfold.letters",
     "crewfold.projects",
     "crewfold.timesheets",
     "crewfold.estimations",

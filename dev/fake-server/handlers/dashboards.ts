@@ -11,6 +11,7 @@ export function createHomeFigures(overrides: Partial<HomeFigures> = {}): HomeFig
     teamSize: null,
     teamCheckedInCount: null,
     annualLeaveDays: null,
+    letterCount: null,
     activeEmployeeCount: null,
     candidateCount: null,
     loginCount: null,

@@ -13,6 +13,7 @@ from crewfold.dashboards.setup import build_setup_figures
 from crewfold.finance.selectors import build_finance_figures
 from crewfold.inventory.selectors import build_inventory_figures
 from crewfold.leave.selectors import build_leave_figures
+from crewfold.letters.selectors import build_letter_figures
 from crewfold.meetings.selectors import get_next_meeting
 from crewfold.notifications.selectors import build_notice_figures
 from crewfold.organisations.models import Module, Organisation, Role
@@ -26,6 +27,7 @@ FIGURE_BUILDERS: list[Callable[[User], Figures]] = [
     build_finance_figures,
     build_inventory_figures,
     build_leave_figures,
+    build_letter_figures,
     build_notice_figures,
     build_people_figures,
     build_setup_figures,

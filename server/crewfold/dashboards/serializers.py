@@ -18,6 +18,7 @@ class HomeFiguresSerializer(Serializer):
     low_stock_count = serializers.IntegerField(allow_null=True)
     team_size = serializers.IntegerField(allow_null=True)
     team_checked_in_count = serializers.IntegerField(allow_null=True)
+    letter_count = serializers.IntegerField(allow_null=True)
     annual_leave_days = serializers.FloatField(allow_null=True)
     active_employee_count = serializers.IntegerField(allow_null=True)
     candidate_count = serializers.IntegerField(allow_null=True)
