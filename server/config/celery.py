@@ -13,6 +13,8 @@ DAILY = crontab(minute="20", hour="1")
 
 # Every periodic task is idempotent and catches up after downtime.
 PERIODIC_TASKS = {
+    "crewfold.workflows.tasks.create_queued_logins": EVERY_MINUTE,
+    "crewfold.workflows.tasks.delete_spent_one_time_logins": HOURLY,
     "crewfold.organisations.tasks.delete_expired_receipts": DAILY,
     "crewfold.notifications.tasks.send_pending_mail": EVERY_MINUTE,
     "crewfold.timesheets.tasks.sync_queued_timecards": EVERY_MINUTE,

@@ -115,6 +115,7 @@ def create_demo_company() -> DemoCompany:
     update_employee(
         actor=hr,
         employee=hr.employee,
+        employee_number="1000",
         department="People",
         job_title="HR manager",
         email="noor@alnoor.example",

@@ -12,6 +12,7 @@ from crewfold.core.fields import MAX_AMOUNT, MAX_YEAR, MIN_YEAR
 from crewfold.core.formatting import format_date, format_number
 from crewfold.core.tables.notation import Notation, list_date_readings, list_number_readings
 
+SHORTENED_NUMBER = re.compile(r"\d[.,]\d+E\+\d+")
 CLOCK_DURATION = re.compile(r"(\d{1,3}):([0-5]\d)(?::([0-5]\d))?")
 WORDED_DURATION = re.compile(r"(?:(\d{1,3}) ?h(?:ou)?r?s? ?)?([0-5]?\d) ?m(?:in(?:ute)?s?)?", re.IGNORECASE)
 HOURS_SUFFIX = re.compile(r" ?h(?:ou)?r?s?$", re.IGNORECASE)
@@ -42,6 +43,8 @@ class TextCell:
         if isinstance(cell, date | time | timedelta):
             raise InvalidCellError("This cell holds a date or a time. Format it as text and type it again.")
         text = format_number(Decimal(str(cell))) if isinstance(cell, float) else str(cell)
+        if SHORTENED_NUMBER.fullmatch(text):
+            raise InvalidCellError(f"The spreadsheet shortened this to {text}. Format it as text and type it again.")
         if len(text) > self.max_length:
             raise InvalidCellError(f"Use at most {self.max_length} characters. This has {len(text)}.")
         return text

@@ -53,6 +53,8 @@ def create_organisation(
     employee = create_employee(
         actor=None,
         organisation=organisation,
+        # A generated number could belong to someone else in the first import.
+        employee_number="ADMIN",
         name=admin_name or admin_username,
         department="Administration",
         join_date=organisation.get_today(),

@@ -1,6 +1,13 @@
 from tests.permissions import EVERYONE, Allowed
 
 PERMISSIONS = {
+    "POST /imports/employees": Allowed("hr", "hr"),
+    "GET /imports/employees/template": Allowed("hr", "hr"),
+    "GET /exports/employees": Allowed("hr", "hr"),
+    "GET /one-time-logins": Allowed("hr", "hr"),
+    "GET /one-time-logins/progress": Allowed("hr", "hr"),
+    "POST /one-time-logins/issue": Allowed("hr", "hr"),
+    "GET /one-time-logins/export": Allowed("hr", "hr"),
     "GET /employees": Allowed("hr", "hr"),
     "POST /employees": Allowed("hr", "hr"),
     "GET /employees/summary": Allowed("hr", "hr"),
