@@ -6,6 +6,7 @@ export * from './estimations/estimations';
 export * from './finance/finance';
 export * from './inventory/inventory';
 export * from './leave/leave';
+export * from './letters/letters';
 export * from './meetings/meetings';
 export * from './notifications/notifications';
 export * from './organisations/organisations';
