@@ -5,6 +5,7 @@ import { attendanceHandlers } from './handlers/attendance';
 import { dashboardHandlers } from './handlers/dashboards';
 import { inventoryHandlers } from './handlers/inventory';
 import { peopleHandlers } from './handlers/people';
+import { requestHandlers } from './handlers/requests';
 import { getApiUrl, type HttpMethod } from './replies';
 
 /** Canned replies with no business rules. A test overrides one with `fakeServer.use(replyWith(…))`. */
@@ -13,6 +14,7 @@ export const fakeServer = setupServer(
   ...dashboardHandlers,
   ...inventoryHandlers,
   ...peopleHandlers,
+  ...requestHandlers,
 );
 
 /** Starts the server for the calling test file. A request without a handler fails and never reaches a network. */

@@ -1,17 +1,24 @@
-from datetime import date, timedelta
+from datetime import date, datetime, timedelta
 from decimal import Decimal
 
-from crewfold.approvals.models import RequestStatus
+from django.utils.timezone import now
+
+from crewfold.approvals.models import EmployeeRequest, RequestStatus
 from crewfold.approvals.services import decide_request
 from crewfold.core.dates import list_working_dates
-from crewfold.leave.models import LeaveType
+from crewfold.leave.models import LeaveMovement, LeaveType
+from crewfold.leave.services.allocation import allocate_extra_days
 from crewfold.leave.services.balances import adjust_balance
 from crewfold.leave.services.holidays import create_holiday
+from crewfold.leave.services.leave_types import update_leave_type
 from crewfold.leave.services.requests import approve_leave_request, submit_leave_request
 from crewfold.organisations.selectors import get_holiday_dates
 from dev.server.demo.company import DemoCompany
 
-YEARLY_DAYS = {"annual": 30, "sick": 15}
+ALLOWANCES = {
+    "annual": {"yearly_days": Decimal(30), "carry_forward_cap": Decimal(10)},
+    "sick": {"yearly_days": Decimal(15), "carry_forward_cap": Decimal(0)},
+}
 HOLIDAYS = [(1, 1, "New Year's Day"), (12, 2, "National Day"), (12, 3, "National Day holiday")]
 # Username, type, first working date counted from today, working days, reason and status.
 REQUESTS = [
@@ -26,17 +33,33 @@ REQUESTS = [
 ]
 
 
+def backdate_request(request: EmployeeRequest, *, sent_at: datetime) -> None:
+    """Move the request into the past, with its decision and movements a day after it was sent."""
+    decided_at = request.decided_at and sent_at + timedelta(hours=22)
+    EmployeeRequest.objects.filter(id=request.id).update(created_at=sent_at, decided_at=decided_at)
+    if decided_at:
+        request.movements.update(created_at=decided_at)
+
+
 def load_leave(company: DemoCompany) -> None:
     organisation, today = company.organisation, company.today
     for year in (today.year, today.year + 1):
         for month, day, name in HOLIDAYS:
             create_holiday(actor=company.hr, date=date(year, month, day), name=name)
-    for code, days in YEARLY_DAYS.items():
-        LeaveType.objects.filter(organisation=organisation, code=code).update(yearly_days=days)
-        for employee in company.employees:
-            adjust_balance(
-                actor=company.hr, employee=employee, type_code=code, days=Decimal(days), reason="Opening balance"
-            )
+    for code, allowance in ALLOWANCES.items():
+        leave_type = LeaveType.objects.get(organisation=organisation, code=code)
+        update_leave_type(actor=company.hr, leave_type=leave_type, **allowance)
+    allocate_extra_days(
+        actor=company.hr, type_code="annual", days=Decimal(1), reason="Early handover of Tower A", department="Facade"
+    )
+    adjust_balance(
+        actor=company.hr,
+        employee=company.users["omar"].employee,
+        type_code="annual",
+        days=Decimal(2),
+        reason="Carried over from last year",
+    )
+    LeaveMovement.objects.filter(organisation=organisation).update(created_at=now() - timedelta(days=60))
 
     start_date, end_date = today - timedelta(days=60), today + timedelta(days=60)
     holidays = get_holiday_dates(organisation=organisation, start_date=start_date, end_date=end_date)
@@ -55,3 +78,4 @@ def load_leave(company: DemoCompany) -> None:
             approve_leave_request(actor=manager, leave_request=request)
         elif status == RequestStatus.REFUSED:
             decide_request(actor=manager, request=request, status=status, reason="The concrete pour is that week.")
+        backdate_request(request, sent_at=now() - timedelta(days=max(4 - offset, 2), hours=offset % 5))

@@ -42,6 +42,7 @@ export const ACCESS = {
   payslips: { modules: ['payroll'] },
   people: { roles: ['hr'], modules: ['hr'] },
   projects: { modules: ['projects'] },
+  requests: { modules: ['hr', 'attendance'] },
   teamAttendance: { roles: ['manager', 'hr'], modules: ['attendance'] },
   timesheets: { modules: ['timesheets'] },
 } as const satisfies Record<string, AccessRule>;

@@ -3,7 +3,7 @@ import type { Home, Me } from '@crewfold/api-client';
 import type { IconName } from '../components';
 import type { Format } from '../hooks';
 import type { RootNavigation } from '../navigation/types';
-import { formatCount, formatDuration } from '../utils/numbers';
+import { formatCount, formatDays, formatDuration } from '../utils/numbers';
 import { ACCESS, isAllowed, type AccessRule } from './access';
 import type { Accent } from './theme';
 
@@ -31,6 +31,15 @@ export const MODULE_TILES: readonly ModuleTile[] = [
       return weekMinutes ? `${formatDuration(weekMinutes)} this week` : null;
     },
     open: (navigation) => navigation.navigate('Attendance', { screen: 'AttendanceHome' }),
+  },
+  {
+    title: 'Leave',
+    icon: 'beach',
+    accent: 'primary',
+    access: ACCESS.leave,
+    description: 'Balances and holidays',
+    getCaption: ({ figures: { annualLeaveDays } }) => (annualLeaveDays ? `${formatDays(annualLeaveDays)} left` : null),
+    open: (navigation) => navigation.navigate('Leave', { screen: 'LeaveHome' }),
   },
   {
     title: 'Inventory',

@@ -77,7 +77,11 @@ export function useApiForm<Input extends FieldValues, Output, Result>(
         crashReporter.recordError(error);
       }
       haptics.notifyError();
-      showError(toApiError(error));
+      const apiError = toApiError(error);
+      showError(apiError);
+      if (apiError.status === 409) {
+        void invalidatePaths(queryClient, invalidates);
+      }
       return;
     }
     attempt.id = null;

@@ -26,4 +26,5 @@ function defineTab<Params extends object | undefined = undefined>(
 // prettier-ignore
 export const TABS = {
   Home: defineTab('Home', 'view-grid-outline', ACCESS.everyone, () => require('../screens/home/HomeScreen').HomeScreen),
+  Requests: defineTab<import('../screens/requests/types').RequestsTabParams>('Requests', 'inbox-outline', ACCESS.requests, () => require('../screens/requests/RequestsScreen').RequestsScreen),
 };

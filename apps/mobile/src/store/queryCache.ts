@@ -22,6 +22,7 @@ const PERSISTED_PATHS = [
   '/leave',
   '/meetings',
   '/projects',
+  '/requests',
   '/tasks',
   '/timesheets',
   '/todos',

@@ -1,16 +1,12 @@
 import type { HomeApprovals } from '@crewfold/api-client';
+import { useNavigation } from '@react-navigation/native';
 
 import { Row } from '../../components';
 import { useFormat } from '../../hooks';
 import { formatCount } from '../../utils/numbers';
 
-export function ApprovalsRow({
-  approvals: { count, oldestAt },
-  onPress,
-}: {
-  approvals: HomeApprovals;
-  onPress?: () => void;
-}) {
+export function ApprovalsRow({ approvals: { count, oldestAt } }: { approvals: HomeApprovals }) {
+  const navigation = useNavigation();
   const format = useFormat();
   const oldestDate = oldestAt && format.dateOf(oldestAt);
   return (
@@ -21,7 +17,7 @@ export function ApprovalsRow({
       subtitle={
         oldestDate && `Oldest from ${oldestDate === format.today() ? 'today' : format.date(oldestDate, 'weekday')}`
       }
-      onPress={onPress}
+      onPress={() => navigation.navigate('Tabs', { screen: 'Requests', params: { scope: 'team' } })}
     />
   );
 }

@@ -1,0 +1,122 @@
+import {
+  createLeaveRequest,
+  useGetWorkingCalendar,
+  useListLeaveBalances,
+  type LeaveBalance,
+  type WorkingCalendar,
+} from '@crewfold/api-client';
+import { useWatch } from 'react-hook-form';
+import { z } from 'zod';
+
+import {
+  Card,
+  Columns,
+  DateField,
+  FilterChips,
+  FormScreen,
+  QueryView,
+  Screen,
+  SwitchField,
+  TextField,
+} from '../../components';
+import { useApiForm, useFormat } from '../../hooks';
+import type { LeaveStackParamList } from '../../navigation/LeaveStack';
+import type { DomainScreenProps } from '../../navigation/types';
+import { allowText } from '../../utils/fieldSchemas';
+import { ApproverCard } from '../requests/components/ApproverCard';
+import { REQUEST_PATHS } from '../requests/constants';
+import { LeavePreviewPanel } from './components/LeavePreviewPanel';
+import { findNextWorkingDate, previewLeave } from './leavePreview';
+
+const TITLE = 'Request leave';
+// A cached balance must not block a request that now fits.
+const ALWAYS_REFETCH = { query: { staleTime: 0 } };
+
+const schema = z.object({
+  type: z.string(),
+  from: z.string(),
+  to: z.string(),
+  halfDay: z.boolean(),
+  reason: allowText(500),
+});
+
+interface LeaveFormProps {
+  balances: LeaveBalance[];
+  calendar: WorkingCalendar;
+  onSent: () => void;
+}
+
+function LeaveForm({ balances, calendar, onSent }: LeaveFormProps) {
+  const firstDate = findNextWorkingDate(useFormat().today(), calendar);
+  const form = useApiForm({
+    schema,
+    defaultValues: { type: 'annual', from: firstDate, to: firstDate, halfDay: false, reason: '' },
+    send: (values, { id }) => createLeaveRequest({ id, ...values }),
+    invalidates: REQUEST_PATHS,
+    successMessage: 'Leave request sent',
+    onSuccess: onSent,
+  });
+  const { control } = form;
+  const [type, from, to, halfDay] = useWatch({ control, name: ['type', 'from', 'to', 'halfDay'] });
+  const balance = balances.find((candidate) => candidate.type === type);
+  const preview = balance && previewLeave({ from, to, halfDay }, balance, calendar);
+
+  function moveLastDay(nextFrom: string) {
+    const isSingleDate = from === to;
+    if (isSingleDate || nextFrom > to) {
+      form.setValue('to', nextFrom);
+    }
+  }
+
+  return (
+    <FormScreen title={TITLE} form={form} submitLabel="Send request" isSubmitDisabled={Boolean(preview?.problem)}>
+      <FilterChips
+        label="Leave type"
+        options={balances.map((option) => ({ value: option.type, label: option.name }))}
+        value={type}
+        onChange={(nextType) => form.setValue('type', nextType)}
+      />
+      <Card>
+        <Columns>
+          <DateField control={control} name="from" label="From" onPicked={moveLastDay} />
+          <DateField
+            control={control}
+            name="to"
+            label="To"
+            minDate={from}
+            onPicked={(nextTo) => form.setValue('halfDay', halfDay && nextTo === from)}
+          />
+        </Columns>
+        <SwitchField
+          control={control}
+          name="halfDay"
+          label="Half day"
+          hint="For a single date"
+          isDisabled={from !== to}
+        />
+        <TextField control={control} name="reason" label="Reason" placeholder="Optional" multiline />
+      </Card>
+      {preview && <LeavePreviewPanel preview={preview} balance={balance} />}
+      <ApproverCard />
+    </FormScreen>
+  );
+}
+
+export function LeaveFormScreen({ navigation }: DomainScreenProps<LeaveStackParamList, 'LeaveForm'>) {
+  const balancesQuery = useListLeaveBalances(undefined, ALWAYS_REFETCH);
+  const calendarQuery = useGetWorkingCalendar(ALWAYS_REFETCH);
+  if (balancesQuery.data && calendarQuery.data) {
+    return (
+      <LeaveForm
+        balances={balancesQuery.data.results}
+        calendar={calendarQuery.data}
+        onSent={() => navigation.popTo('Tabs', { screen: 'Requests', params: { scope: 'own' } })}
+      />
+    );
+  }
+  return (
+    <Screen title={TITLE}>
+      <QueryView<unknown> query={balancesQuery.data ? calendarQuery : balancesQuery}>{() => null}</QueryView>
+    </Screen>
+  );
+}

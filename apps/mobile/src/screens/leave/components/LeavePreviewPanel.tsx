@@ -1,0 +1,52 @@
+import type { LeaveBalance } from '@crewfold/api-client';
+
+import { Panel, ProgressBar, Text } from '../../../components';
+import { formatCount, formatNumber } from '../../../utils/numbers';
+import type { LeavePreview } from '../leavePreview';
+import { describeBalanceAfter } from '../leaveText';
+
+function describeUsage({ takenDays, pendingDays, yearlyDays }: LeaveBalance, requestDays: number): string {
+  return [
+    `${formatNumber(takenDays)} taken`,
+    pendingDays > 0 && `${formatNumber(pendingDays)} pending`,
+    `${formatNumber(requestDays)} in this request`,
+    yearlyDays > 0 && `${formatNumber(yearlyDays)} a year`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function LeavePreviewPanel({ preview, balance }: { preview: LeavePreview; balance: LeaveBalance }) {
+  const { days, daysLeft, holidays, problem } = preview;
+  const title = formatCount(days, 'working day');
+  if (problem) {
+    return (
+      <Panel title={title} accent="error">
+        <Text variant="label" color="error" role="alert">
+          {problem}
+        </Text>
+      </Panel>
+    );
+  }
+  const holidayNames = [...new Set(holidays.map(({ name }) => name))].join(', ');
+  const holidayCaption = holidayNames ? `Not counted: ${holidayNames}` : undefined;
+  if (daysLeft === null) {
+    return (
+      <Panel title={title} value="Unpaid" caption={holidayCaption}>
+        <Text variant="caption">These days are deducted from your pay.</Text>
+      </Panel>
+    );
+  }
+  const totalDays = balance.takenDays + balance.days;
+  return (
+    <Panel title={title} value={describeBalanceAfter(daysLeft)} caption={holidayCaption}>
+      <ProgressBar
+        label="Balance used"
+        trackColor="card"
+        value={(balance.takenDays + balance.pendingDays) / totalDays}
+        pendingValue={days / totalDays}
+      />
+      <Text variant="caption">{describeUsage(balance, days)}</Text>
+    </Panel>
+  );
+}

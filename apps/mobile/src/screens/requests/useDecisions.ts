@@ -1,0 +1,39 @@
+import type { RequestSummary } from '@crewfold/api-client';
+import { useState } from 'react';
+import { useThrottledCallback } from 'use-debounce';
+
+import { useApiAction, useDisclosure } from '../../hooks';
+import { REQUEST_PATHS } from './constants';
+import { getRequestKind } from './requestKinds';
+
+/** An approved card leaves the list, so the second tap of a double tap would land on the next request. */
+const DOUBLE_TAP_MS = 700;
+
+/** The state of Approve and Refuse for one screen. Pass it to `DecisionButtons`, and once to `RefuseSheet`. */
+export function useDecisions() {
+  const refuseSheet = useDisclosure();
+  const [refusedRequest, setRefusedRequest] = useState<RequestSummary | null>(null);
+  const approval = useApiAction({
+    send: (request: RequestSummary) => getRequestKind(request).approve(request.id),
+    invalidates: REQUEST_PATHS,
+    successMessage: 'Request approved',
+  });
+  const approve = useThrottledCallback((request: RequestSummary) => approval.mutate(request), DOUBLE_TAP_MS, {
+    trailing: false,
+  });
+
+  function startRefusal(request: RequestSummary) {
+    setRefusedRequest(request);
+    refuseSheet.open();
+  }
+
+  return {
+    approve,
+    approvingId: approval.isPending ? approval.variables.id : null,
+    startRefusal,
+    refusedRequest,
+    refuseSheet,
+  };
+}
+
+export type Decisions = ReturnType<typeof useDecisions>;
