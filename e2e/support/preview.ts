@@ -33,6 +33,12 @@ export async function pressButton(page: Page, name: string | RegExp): Promise<vo
   await page.getByRole('button', { name }).first().click();
 }
 
+export async function pressButtons(page: Page, ...names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) {
+    await pressButton(page, name);
+  }
+}
+
 /** Opens the date or time field `label` and picks `value`: 2027-03-08 or 14:30. */
 export async function pickDateTime(page: Page, label: string | RegExp, value: string): Promise<void> {
   await pressButton(page, label);

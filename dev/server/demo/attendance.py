@@ -1,8 +1,9 @@
-from datetime import date, datetime, timedelta
+from datetime import date, datetime, time, timedelta
 
 from django.utils.timezone import now
 
 from crewfold.attendance.models import AttendanceEvent, EventStatus, EventType, Geofence
+from crewfold.attendance.services.manual_shifts import submit_correction
 from crewfold.core.dates import list_working_dates
 from crewfold.leave.selectors import get_approved_leave
 from crewfold.organisations.selectors import get_holiday_dates
@@ -38,6 +39,37 @@ def build_event(
     )
 
 
+def load_exceptions(company: DemoCompany, *, site: Geofence) -> None:
+    """Add what needs attention: a forgotten check-out with its correction, rejections and an offline event."""
+    events = AttendanceEvent.objects.filter(organisation=company.organisation, shift_date__lt=company.today)
+
+    def get_latest_event(username: str, event_type: str) -> AttendanceEvent:
+        return events.filter(employee=company.users[username].employee, type=event_type).latest("at")
+
+    forgotten = get_latest_event("arjun", EventType.OUT)
+    forgotten.delete()
+    submit_correction(
+        actor=company.users["arjun"],
+        day=forgotten.shift_date,
+        check_in_time=time(7, 10),
+        check_out_time=time(16, 0),
+        reason="My battery died before I could check out.",
+    )
+    offline = get_latest_event("marco", EventType.IN)
+    events.filter(id=offline.id).update(is_offline=True, created_at=offline.at + timedelta(hours=3))
+    rejections: list[tuple[str, str, int, float]] = [
+        ("omar", "outside geofence", 510, FIXED_SCORE),
+        ("imran", "face not recognised", 40, 0.62),
+    ]
+    for username, reason, distance_m, face_score in rejections:
+        accepted = get_latest_event(username, EventType.IN)
+        at = accepted.at - timedelta(minutes=8)
+        event = build_event(accepted.employee, site, day=accepted.shift_date, at=at, check_in=None)
+        event.status, event.reason = EventStatus.REJECTED, reason
+        event.distance_m, event.face_score = distance_m, face_score
+        event.save()
+
+
 def load_attendance(company: DemoCompany) -> None:
     organisation, today = company.organisation, company.today
     marina, workshop = (
@@ -61,3 +93,4 @@ def load_attendance(company: DemoCompany) -> None:
             check_out = build_event(user.employee, site, day=day, at=ended_at, check_in=check_in)
             events += [event for event in (check_in, check_out) if event.at <= now()]
     AttendanceEvent.objects.bulk_create(events)
+    load_exceptions(company, site=marina)

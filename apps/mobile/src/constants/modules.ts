@@ -51,6 +51,24 @@ export const MODULE_TILES: readonly ModuleTile[] = [
     open: (navigation) => navigation.navigate('Inventory', { screen: 'InventoryHome' }),
   },
   {
+    title: 'Team',
+    icon: 'account-clock-outline',
+    accent: 'cyan',
+    access: ACCESS.teamAttendance,
+    description: 'Who is in today',
+    getCaption: ({ figures }) =>
+      figures.teamSize ? `${figures.teamCheckedInCount} of ${figures.teamSize} checked in` : null,
+    open: (navigation) => navigation.navigate('Attendance', { screen: 'Team' }),
+  },
+  {
+    title: 'Sites',
+    icon: 'map-marker-radius-outline',
+    accent: 'teal',
+    access: ACCESS.geofences,
+    description: 'Where people check in',
+    open: (navigation) => navigation.navigate('Attendance', { screen: 'Sites' }),
+  },
+  {
     title: 'Settings',
     icon: 'cog-outline',
     accent: 'slate',

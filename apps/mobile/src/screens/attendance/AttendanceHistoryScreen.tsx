@@ -3,6 +3,8 @@ import { useState } from 'react';
 
 import { FilterChips, PagedList, Screen } from '../../components';
 import { useFormat, usePagedQuery } from '../../hooks';
+import type { AttendanceStackParamList } from '../../navigation/AttendanceStack';
+import type { DomainScreenProps } from '../../navigation/types';
 import { useQueueItems } from '../../services/queue';
 import { mergeEntries } from './attendanceEntries';
 import { attendanceKind } from './attendanceQueue';
@@ -14,13 +16,16 @@ const STATUS_OPTIONS = [
   { value: 'rejected', label: 'Rejected' },
 ] as const;
 
-export function AttendanceHistoryScreen() {
+export function AttendanceHistoryScreen({ route }: DomainScreenProps<AttendanceStackParamList, 'AttendanceHistory'>) {
+  const employeeId = route.params?.employeeId;
   const format = useFormat();
   const [status, setStatus] = useState<AttendanceEvent['status']>();
-  const query = usePagedQuery(getListAttendanceEventsQueryKey({ status }), (cursor, signal) =>
-    listAttendanceEvents({ status, cursor }, signal),
+  const query = usePagedQuery(getListAttendanceEventsQueryKey({ status, employeeId }), (cursor, signal) =>
+    listAttendanceEvents({ status, employeeId, cursor }, signal),
   );
-  const queueItems = useQueueItems(attendanceKind).filter((item) => status === undefined || item.status === status);
+  const queueItems = useQueueItems(attendanceKind).filter(
+    (item) => !employeeId && (status === undefined || item.status === status),
+  );
 
   return (
     <Screen

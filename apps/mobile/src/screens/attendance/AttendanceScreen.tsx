@@ -56,7 +56,12 @@ export function AttendanceScreen({ navigation }: DomainScreenProps<AttendanceSta
   return (
     <Screen
       title="Attendance"
-      actions={<IconButton icon="history" label="History" onPress={() => navigation.navigate('AttendanceHistory')} />}
+      actions={
+        <>
+          <IconButton icon="calendar-month-outline" label="My month" onPress={() => navigation.navigate('Month')} />
+          <IconButton icon="history" label="History" onPress={() => navigation.navigate('AttendanceHistory')} />
+        </>
+      }
       onRefresh={() => Promise.all([home.refetch(), geofences.refetch()])}
       footer={
         state && (

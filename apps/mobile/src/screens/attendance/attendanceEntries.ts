@@ -8,7 +8,7 @@ export type EventType = QueuedEvent['type'];
 /** An event as the screens show it, whether it is on the server or still in the queue. */
 export interface AttendanceEntry extends Pick<
   AttendanceEvent,
-  'id' | 'at' | 'reason' | 'geofenceName' | 'distanceM' | 'isOffline'
+  'id' | 'at' | 'reason' | 'geofenceName' | 'distanceM' | 'isOffline' | 'isManual' | 'receivedAt'
 > {
   type: EventType;
   status: 'accepted' | 'rejected' | 'pending_sync';
@@ -24,6 +24,8 @@ export function toEntry({ id, payload, status, reason }: QueueItem<QueuedEvent>)
     geofenceName: null,
     distanceM: null,
     isOffline: false,
+    isManual: false,
+    receivedAt: payload.capturedAt,
   };
 }
 

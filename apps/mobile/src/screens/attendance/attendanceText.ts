@@ -36,9 +36,19 @@ export function getAdvice(reason: string | null): string {
 }
 
 /** The line under an event's title, such as "Marina site" or "Outside geofence · 500 m away". */
-export function describeEntry({ status, reason, distanceM, geofenceName, isOffline }: AttendanceEntry): string {
+export function describeEntry({
+  status,
+  reason,
+  distanceM,
+  geofenceName,
+  isOffline,
+  isManual,
+}: AttendanceEntry): string {
   if (status === 'pending_sync') {
     return 'Saved on this phone';
+  }
+  if (isManual && status === 'accepted') {
+    return `Manual entry · ${reason}`;
   }
   const isOutside = reason === OUTSIDE_GEOFENCE_REASON && distanceM !== null;
   const parts = [

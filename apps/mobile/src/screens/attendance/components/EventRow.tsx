@@ -24,7 +24,7 @@ export function EventRow({ entry, headingDate }: EventRowProps) {
       icon={entry.type === 'in' ? 'login' : 'logout'}
       accent={status.accent}
       title={`${EVENT_TEXT[entry.type].noun} · ${time}`}
-      subtitle={describeEntry(entry)}
+      subtitle={describeEntry(entry) + (entry.isOffline ? ` · synced ${format.dateTime(entry.receivedAt)}` : '')}
       status={status}
     />
   );

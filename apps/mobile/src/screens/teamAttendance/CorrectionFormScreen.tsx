@@ -1,0 +1,31 @@
+import { createAttendanceCorrection } from '@crewfold/api-client';
+
+import { FormScreen } from '../../components';
+import { useApiForm, useFormat } from '../../hooks';
+import type { AttendanceStackParamList } from '../../navigation/AttendanceStack';
+import type { DomainScreenProps } from '../../navigation/types';
+import { requireChoice } from '../../utils/fieldSchemas';
+import { getShiftDefaults, ShiftFields, shiftSchema } from './components/ShiftFields';
+
+const schema = shiftSchema.extend({ checkOutTime: requireChoice('Choose a time') });
+
+export function CorrectionFormScreen({
+  navigation,
+  route,
+}: DomainScreenProps<AttendanceStackParamList, 'CorrectionForm'>) {
+  const format = useFormat();
+  const form = useApiForm({
+    schema,
+    defaultValues: getShiftDefaults(route.params, format.today()),
+    send: ({ date, checkInTime, checkOutTime, reason }, { id }) =>
+      createAttendanceCorrection({ id, date, checkInTime, checkOutTime, reason }),
+    invalidates: ['/requests', '/home'],
+    successMessage: 'Request sent',
+    onSuccess: () => navigation.goBack(),
+  });
+  return (
+    <FormScreen title="Correct attendance" form={form} submitLabel="Send request">
+      <ShiftFields control={form.control} />
+    </FormScreen>
+  );
+}
