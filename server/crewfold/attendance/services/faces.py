@@ -45,19 +45,11 @@ def enrol_face(*, actor: User, content: bytes) -> None:
 
 @transaction.atomic
 def reset_face(*, actor: User | None, user: User) -> None:
-    """Delete the user's face reference, if any. Its file goes once the transaction commits."""
     """Delete the reference photo and its encoding, so that `user` can enrol again."""
     lock_employee(user.employee_id)
     user.refresh_from_db(fields=["face_encoding", "face_ref_path"])
     if not user.is_face_enrolled:
         return
-    storage, file_name = user.face_ref_path.storage, user.face_ref_path.name
-    user.face_encoding = None
-    user.face_ref_path = ""
-    user.save(update_fields=["face_encoding", "face_ref_path"])
-    record_audit_entry(actor=actor, category=AuditCategory.FACE, action="Deleted face reference", subject=user.employee)
-    if file_name:
-        transaction.on_commit(lambda: storage.delete(file_name))
     if reference_name := user.face_ref_path.name:
         transaction.on_commit(partial(default_storage.delete, reference_name))
     User.objects.filter(id=user.id).update(face_encoding=None, face_ref_path="")

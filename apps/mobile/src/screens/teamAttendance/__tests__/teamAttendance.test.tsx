@@ -1,0 +1,43 @@
+import type { DayStateCounts, TeamMember } from '@crewfold/api-client';
+import { fakeServer, recordRequests, replyWith, replyWithError, replyWithPage } from '@crewfold/fake-server';
+import { screen } from '@testing-library/react-native';
+
+import { renderRoute } from '../../../__tests__/renderApp';
+
+describe('Team attendance', () => {
+  it('counts the present among those who are due in or on leave', async () => {
+    const counts: DayStateCounts = { present: 3, notIn: 1, onLeave: 1, missingCheckOut: 0, dayOff: 2 };
+    fakeServer.use(
+      replyWith('get', '/attendance/team/counts', counts),
+      replyWithPage<TeamMember>('/attendance/team', []),
+    );
+
+    await renderRoute('Attendance', { screen: 'Team' }, { user: { roles: ['manager'] } });
+
+    expect(await screen.findByText('3 of 5')).toBeOnTheScreen();
+  });
+});
+
+describe('Correction form', () => {
+  const draft = { date: '2027-01-04', checkInTime: '20:00', checkOutTime: '05:00' };
+
+  it('says that a night shift ends the next day', async () => {
+    await renderRoute('Attendance', { screen: 'CorrectionForm', params: draft });
+
+    expect(await screen.findByText('Ends the next day')).toBeOnTheScreen();
+    expect(screen.getByText(/^9 h/)).toBeOnTheScreen();
+  });
+
+  it('keeps the input when the server refuses it', async () => {
+    fakeServer.use(replyWithError('post', '/attendance/corrections', 422, { message: 'These times overlap.' }));
+    const requests = recordRequests('post', '/attendance/corrections');
+    const { user } = await renderRoute('Attendance', { screen: 'CorrectionForm', params: draft });
+
+    await user.paste(await screen.findByLabelText('Reason'), 'Phone died');
+    await user.press(screen.getByRole('button', { name: 'Send request' }));
+
+    expect(await screen.findByText('These times overlap.')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Phone died')).toBeOnTheScreen();
+    expect(requests[0]?.body).toMatchObject(draft);
+  });
+});
