@@ -1522,6 +1522,40 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /exports/employees:
+    get:
+      operationId: exportEmployees
+      parameters:
+      - in: query
+        name: format
+        schema:
+          type: string
+          enum:
+          - csv
+          - xlsx
+          default: xlsx
+      tags:
+      - workflows
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /exports/inventory:
     get:
       operationId: exportInventory
@@ -1921,6 +1955,68 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Home'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /imports/employees:
+    post:
+      operationId: importEmployees
+      description: A dry run reports invalid cells in its reply. An import with any
+        answers 422 and saves nothing.
+      tags:
+      - workflows
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImportUploadRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EmployeeImportReport'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /imports/employees/template:
+    get:
+      operationId: getEmployeeTemplate
+      parameters:
+      - in: query
+        name: format
+        schema:
+          type: string
+          enum:
+          - csv
+          - xlsx
+          default: xlsx
+      tags:
+      - workflows
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+            text/csv:
+              schema:
+                type: string
+                format: binary
           description: ''
         4XX:
           description: The request was refused.
@@ -2916,6 +3012,249 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /letters:
+    get:
+      operationId: listLetters
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: employeeId
+        schema:
+          type: string
+          format: uuid
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      - in: query
+        name: template
+        schema:
+          type: string
+          x-spec-enum-id: 64b8dd46aad2b041
+          enum:
+          - appreciation
+          - employee_of_month
+          - experience
+      tags:
+      - letters
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedLetterList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createLetter
+      tags:
+      - letters
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewLetterRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Letter'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /letters/{id}:
+    get:
+      operationId: getLetter
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - letters
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Letter'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /letters/{id}/document:
+    get:
+      operationId: getLetterDocument
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - letters
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PrintableDocument'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /letters/{id}/pdf:
+    get:
+      operationId: getLetterPdf
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - letters
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: uploadLetterPdf
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - letters
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/UploadRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Letter'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /letters/preview:
+    post:
+      operationId: previewLetter
+      tags:
+      - letters
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LetterDraftRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LetterContent'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /letters/recipients:
+    get:
+      operationId: listLetterRecipients
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      tags:
+      - letters
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedLetterRecipientList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /me:
     get:
       operationId: getMe
@@ -3159,6 +3498,113 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /one-time-logins:
+    get:
+      operationId: listOneTimeLogins
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      tags:
+      - workflows
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOneTimeLoginList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /one-time-logins/export:
+    get:
+      operationId: exportLogins
+      parameters:
+      - in: query
+        name: format
+        schema:
+          type: string
+          enum:
+          - csv
+          - xlsx
+          default: xlsx
+      tags:
+      - workflows
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /one-time-logins/issue:
+    post:
+      operationId: issueLogins
+      description: Queue a login for every current employee without one.
+      tags:
+      - workflows
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LoginProgress'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /one-time-logins/progress:
+    get:
+      operationId: getLoginProgress
+      tags:
+      - workflows
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LoginProgress'
+          description: ''
         4XX:
           description: The request was refused.
           content:
@@ -5417,6 +5863,42 @@ components:
       - openingGratuity
       - managerName
       - createdAt
+    EmployeeImportReport:
+      type: object
+      description: What an import did, or would do in a dry run. `cellErrors` holds
+        the first 100 of `errorCount`.
+      properties:
+        rowCount:
+          type: integer
+        createdCount:
+          type: integer
+        updatedCount:
+          type: integer
+        unchangedCount:
+          type: integer
+        errorCount:
+          type: integer
+        cellErrors:
+          type: array
+          items:
+            $ref: '#/components/schemas/CellError'
+        ignoredColumns:
+          type: array
+          items:
+            type: string
+        sampleRows:
+          type: array
+          items:
+            $ref: '#/components/schemas/EmployeeSampleRow'
+      required:
+      - rowCount
+      - createdCount
+      - updatedCount
+      - unchangedCount
+      - errorCount
+      - cellErrors
+      - ignoredColumns
+      - sampleRows
     EmployeeInputRequest:
       type: object
       properties:
@@ -5520,6 +6002,37 @@ components:
       required:
       - department
       - name
+    EmployeeSampleRow:
+      type: object
+      properties:
+        employeeNumber:
+          type: string
+        name:
+          type: string
+        department:
+          type: string
+        joinDate:
+          type: string
+          format: date
+        monthlyBasic:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        isNew:
+          type: boolean
+        changedColumns:
+          type: array
+          items:
+            type: string
+      required:
+      - employeeNumber
+      - name
+      - department
+      - joinDate
+      - monthlyBasic
+      - isNew
+      - changedColumns
     Estimation:
       type: object
       properties:
@@ -5980,6 +6493,9 @@ components:
         teamCheckedInCount:
           type: integer
           nullable: true
+        letterCount:
+          type: integer
+          nullable: true
         annualLeaveDays:
           type: number
           format: double
@@ -6021,6 +6537,7 @@ components:
       - lowStockCount
       - teamSize
       - teamCheckedInCount
+      - letterCount
       - annualLeaveDays
       - activeEmployeeCount
       - candidateCount
@@ -6759,6 +7276,146 @@ components:
       - lines
       - journalLines
       - relatedEntries
+    Letter:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        employeeId:
+          type: string
+          format: uuid
+        employeeName:
+          type: string
+        template:
+          enum:
+          - appreciation
+          - employee_of_month
+          - experience
+          type: string
+          x-spec-enum-id: 64b8dd46aad2b041
+        reference:
+          type: string
+          maxLength: 24
+        issuedAt:
+          type: string
+          format: date-time
+        pdfPath:
+          type: string
+          readOnly: true
+          description: The API path of the PDF. Empty until it is uploaded.
+        content:
+          $ref: '#/components/schemas/LetterContent'
+      required:
+      - id
+      - employeeId
+      - employeeName
+      - template
+      - reference
+      - issuedAt
+      - pdfPath
+      - content
+    LetterContent:
+      type: object
+      properties:
+        organisationName:
+          type: string
+        organisationAddress:
+          type: string
+        date:
+          type: string
+        title:
+          type: string
+        subtitle:
+          type: string
+        recipientName:
+          type: string
+        recipientRole:
+          type: string
+        paragraphs:
+          type: array
+          items:
+            type: string
+        signatoryName:
+          type: string
+        signatoryTitle:
+          type: string
+      required:
+      - organisationName
+      - organisationAddress
+      - date
+      - title
+      - subtitle
+      - recipientName
+      - recipientRole
+      - paragraphs
+      - signatoryName
+      - signatoryTitle
+    LetterDraftRequest:
+      type: object
+      properties:
+        employeeId:
+          type: string
+          format: uuid
+        template:
+          enum:
+          - appreciation
+          - employee_of_month
+          - experience
+          type: string
+          x-spec-enum-id: 64b8dd46aad2b041
+        month:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+        message:
+          type: string
+          maxLength: 1000
+      required:
+      - employeeId
+      - template
+    LetterRecipient:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 120
+        department:
+          type: string
+          maxLength: 80
+        jobTitle:
+          type: string
+          maxLength: 80
+        status:
+          enum:
+          - candidate
+          - active
+          - exited
+          type: string
+          x-spec-enum-id: 67491b3df520b543
+      required:
+      - id
+      - name
+      - department
+      - jobTitle
+      - status
+    LoginProgress:
+      type: object
+      properties:
+        withoutLoginCount:
+          type: integer
+        queuedCount:
+          type: integer
+        readyCount:
+          type: integer
+      required:
+      - withoutLoginCount
+      - queuedCount
+      - readyCount
     ManualShiftRequest:
       type: object
       description: 'The base of a create body: an optional client-generated id makes
@@ -7392,6 +8049,33 @@ components:
           default: true
       required:
       - name
+    NewLetterRequest:
+      type: object
+      description: 'The base of a create body: an optional client-generated id makes
+        the request safe to repeat.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        employeeId:
+          type: string
+          format: uuid
+        template:
+          enum:
+          - appreciation
+          - employee_of_month
+          - experience
+          type: string
+          x-spec-enum-id: 64b8dd46aad2b041
+        month:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+        message:
+          type: string
+          maxLength: 1000
+      required:
+      - employeeId
+      - template
     NewOvertimeRequest:
       type: object
       description: 'The base of a create body: an optional client-generated id makes
@@ -7550,6 +8234,27 @@ components:
       - targetId
       - createdAt
       - readAt
+    OneTimeLogin:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+        department:
+          type: string
+        username:
+          type: string
+        password:
+          type: string
+      required:
+      - id
+      - name
+      - department
+      - username
+      - password
     Organisation:
       type: object
       properties:
@@ -8043,6 +8748,34 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedLetterList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Letter'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedLetterRecipientList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/LetterRecipient'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedMeetingList:
       type: object
       required:
@@ -8067,6 +8800,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Notice'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedOneTimeLoginList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/OneTimeLogin'
         next:
           type: string
           format: uri
@@ -10001,6 +10748,14 @@ components:
       - rows
       - totalDebit
       - totalCredit
+    UploadRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+      required:
+      - file
     User:
       type: object
       properties:

@@ -67,6 +67,13 @@ export const MODULE_TILES: readonly ModuleTile[] = [
     access: ACCESS.geofences,
     description: 'Where people check in',
     open: (navigation) => navigation.navigate('Attendance', { screen: 'Sites' }),
+    title: 'Letters',
+    icon: 'file-certificate-outline',
+    accent: 'pink',
+    access: ACCESS.letters,
+    description: 'Awards and certificates',
+    getCaption: ({ figures }) => (figures.letterCount ? formatCount(figures.letterCount, 'letter') : null),
+    open: (navigation) => navigation.navigate('Letters', { screen: 'LetterList' }),
   },
   {
     title: 'Settings',

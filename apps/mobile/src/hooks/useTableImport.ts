@@ -1,17 +1,8 @@
+import type { ImportReport } from '@crewfold/api-client';
 import { useState } from 'react';
 
 import { useServices, type LocalFile } from '../services';
 import { useApiAction } from './useApiAction';
-
-export interface ImportReport {
-  rowCount: number;
-  createdCount: number;
-  updatedCount: number;
-  unchangedCount: number;
-  errorCount: number;
-  cellErrors: { row: number; column: string; message: string }[];
-  ignoredColumns: string[];
-}
 
 export interface TableImportOptions<Report extends ImportReport> {
   /** The generated function of an import route. */

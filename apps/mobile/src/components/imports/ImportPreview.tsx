@@ -1,7 +1,7 @@
+import type { ImportReport } from '@crewfold/api-client';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import type { ImportReport } from '../../hooks/useTableImport';
 import { formatCount, formatNumber } from '../../utils/numbers';
 import { Notice } from '../feedback/Notice';
 import { Card, RowGroup } from '../layout/Card';

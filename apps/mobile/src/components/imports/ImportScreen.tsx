@@ -1,8 +1,8 @@
-import { toApiError } from '@crewfold/api-client';
+import { toApiError, type ImportReport } from '@crewfold/api-client';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import type { ImportReport, TableImport } from '../../hooks/useTableImport';
+import type { TableImport } from '../../hooks/useTableImport';
 import { formatCount, formatNumber } from '../../utils/numbers';
 import { EmptyState } from '../feedback/EmptyState';
 import { Notice } from '../feedback/Notice';
