@@ -5,7 +5,7 @@ import * as environment from './e2e/support/environment';
 const { API_PORT, API_URL, OUTPUT_DIRECTORY, PREVIEW_PORT, PREVIEW_URL, SERVER_ENVIRONMENT, SERVER_SCRIPT } =
   environment;
 
-const needsDemoData = process.argv.includes('screenshots');
+const needsDemoData = process.argv.some((argument) => argument.endsWith('screenshots'));
 const prepareDatabase = `python manage.py prepare_database --reset ${needsDemoData ? '--demo' : ''}`;
 const startWorker = 'celery --quiet --app config worker --pool solo';
 const startApi = `daphne --verbosity 0 --port ${API_PORT} config.asgi:application`;
