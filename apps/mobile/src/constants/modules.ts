@@ -67,6 +67,8 @@ export const MODULE_TILES: readonly ModuleTile[] = [
     access: ACCESS.geofences,
     description: 'Where people check in',
     open: (navigation) => navigation.navigate('Attendance', { screen: 'Sites' }),
+  },
+  {
     title: 'Letters',
     icon: 'file-certificate-outline',
     accent: 'pink',

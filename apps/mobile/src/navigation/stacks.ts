@@ -24,8 +24,8 @@ export const STACKS = {
   Attendance: defineStack<import('./AttendanceStack').AttendanceStackParamList>(ACCESS.attendance, () => require('./AttendanceStack').AttendanceStack),
   Inventory: defineStack<import('./InventoryStack').InventoryStackParamList>(ACCESS.inventory, () => require('./InventoryStack').InventoryStack),
   Leave: defineStack<import('./LeaveStack').LeaveStackParamList>(ACCESS.leave, () => require('./LeaveStack').LeaveStack),
-  Request: defineStack<import('./RequestStack').RequestStackParamList>(ACCESS.requests, () => require('./RequestStack').RequestStack),
   Letters: defineStack<import('./LettersStack').LettersStackParamList>(ACCESS.letters, () => require('./LettersStack').LettersStack),
   PeopleImport: defineStack<import('./PeopleImportStack').PeopleImportStackParamList>(ACCESS.people, () => require('./PeopleImportStack').PeopleImportStack),
+  Request: defineStack<import('./RequestStack').RequestStackParamList>(ACCESS.requests, () => require('./RequestStack').RequestStack),
   Settings: defineStack<import('./SettingsStack').SettingsStackParamList>(ACCESS.everyone, () => require('./SettingsStack').SettingsStack),
 };
