@@ -11,6 +11,7 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheetMock'));
+jest.mock('react-native-sortables', () => require('./sortablesMock'));
 
 jest.mock('expo-crypto', () => ({
   getRandomBytes: (byteCount) => new Uint8Array(require('node:crypto').randomBytes(byteCount)),

@@ -4,8 +4,11 @@ import { setupServer } from 'msw/node';
 import { attendanceHandlers } from './handlers/attendance';
 import { dashboardHandlers } from './handlers/dashboards';
 import { inventoryHandlers } from './handlers/inventory';
+import { meetingHandlers } from './handlers/meetings';
+import { notificationHandlers } from './handlers/notifications';
 import { peopleHandlers } from './handlers/people';
 import { requestHandlers } from './handlers/requests';
+import { todoHandlers } from './handlers/todos';
 import { getApiUrl, type HttpMethod } from './replies';
 
 /** Canned replies with no business rules. A test overrides one with `fakeServer.use(replyWith(…))`. */
@@ -13,8 +16,11 @@ export const fakeServer = setupServer(
   ...attendanceHandlers,
   ...dashboardHandlers,
   ...inventoryHandlers,
+  ...meetingHandlers,
+  ...notificationHandlers,
   ...peopleHandlers,
   ...requestHandlers,
+  ...todoHandlers,
 );
 
 /** Starts the server for the calling test file. A request without a handler fails and never reaches a network. */

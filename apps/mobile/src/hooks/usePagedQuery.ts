@@ -23,7 +23,7 @@ export interface PagedQuery<Item> {
   retry: () => void;
 }
 
-function getNextCursor({ next }: Page<unknown>): string | undefined {
+export function getNextCursor({ next }: Page<unknown>): string | undefined {
   const cursor = next && /[?&]cursor=([^&]+)/.exec(next)?.[1];
   return cursor ? decodeURIComponent(cursor) : undefined;
 }

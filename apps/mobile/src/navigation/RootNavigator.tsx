@@ -2,6 +2,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 
 import { FirstPasswordScreen } from '../screens/auth/FirstPasswordScreen';
 import { useCurrentUser, useSessionStore } from '../store/sessionStore';
+import { useLiveUpdates } from '../store/useLiveUpdates';
 import { useUserSync } from '../store/useUserSync';
 import { requireAccess } from './AccessGuard';
 import { AuthStack } from './AuthStack';
@@ -14,6 +15,7 @@ const Stack = createStackNavigator();
 function SignedInNavigator() {
   const { mustChangePassword } = useCurrentUser();
   useUserSync();
+  useLiveUpdates({ isEnabled: !mustChangePassword });
 
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>

@@ -22,9 +22,11 @@ function defineStack<ParamList extends object>(
 // prettier-ignore
 export const STACKS = {
   Attendance: defineStack<import('./AttendanceStack').AttendanceStackParamList>(ACCESS.attendance, () => require('./AttendanceStack').AttendanceStack),
+  Inbox: defineStack<import('./InboxStack').InboxStackParamList>(ACCESS.everyone, () => require('./InboxStack').InboxStack),
   Inventory: defineStack<import('./InventoryStack').InventoryStackParamList>(ACCESS.inventory, () => require('./InventoryStack').InventoryStack),
   Leave: defineStack<import('./LeaveStack').LeaveStackParamList>(ACCESS.leave, () => require('./LeaveStack').LeaveStack),
   Letters: defineStack<import('./LettersStack').LettersStackParamList>(ACCESS.letters, () => require('./LettersStack').LettersStack),
+  Meetings: defineStack<import('./MeetingsStack').MeetingsStackParamList>(ACCESS.everyone, () => require('./MeetingsStack').MeetingsStack),
   PeopleImport: defineStack<import('./PeopleImportStack').PeopleImportStackParamList>(ACCESS.people, () => require('./PeopleImportStack').PeopleImportStack),
   Request: defineStack<import('./RequestStack').RequestStackParamList>(ACCESS.requests, () => require('./RequestStack').RequestStack),
   Settings: defineStack<import('./SettingsStack').SettingsStackParamList>(ACCESS.everyone, () => require('./SettingsStack').SettingsStack),

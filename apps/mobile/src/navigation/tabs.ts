@@ -26,5 +26,7 @@ function defineTab<Params extends object | undefined = undefined>(
 // prettier-ignore
 export const TABS = {
   Home: defineTab('Home', 'view-grid-outline', ACCESS.everyone, () => require('../screens/home/HomeScreen').HomeScreen),
+  Todo: defineTab('To-do', 'checkbox-marked-circle-outline', ACCESS.everyone, () => require('../screens/todos/TodoScreen').TodoScreen),
+  Calendar: defineTab<{ date?: string } | undefined>('Calendar', 'calendar-month-outline', ACCESS.everyone, () => require('../screens/meetings/CalendarScreen').CalendarScreen),
   Requests: defineTab<import('../screens/requests/types').RequestsTabParams>('Requests', 'inbox-outline', ACCESS.requests, () => require('../screens/requests/RequestsScreen').RequestsScreen),
 };

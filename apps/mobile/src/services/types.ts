@@ -16,6 +16,12 @@ export interface ConnectivityService {
   subscribe: (listener: (isOnline: boolean) => void) => Unsubscribe;
 }
 
+export type Socket = Pick<WebSocket, 'send' | 'close'> & {
+  onopen: ((event: Event) => void) | null;
+  onmessage: ((event: MessageEvent) => void) | null;
+  onclose: ((event: CloseEvent) => void) | null;
+};
+
 /** Never throws: a report that cannot be delivered is dropped. */
 export interface CrashReporterService {
   setUserId: (userId: string | null) => void;
@@ -150,6 +156,7 @@ export interface Services {
   apiUrl: string;
   secureStore: SecureStoreService;
   connectivity: ConnectivityService;
+  createSocket: (url: string) => Socket;
   crashReporter: CrashReporterService;
   haptics: HapticsService;
   camera: CameraService;

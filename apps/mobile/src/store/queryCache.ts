@@ -16,11 +16,13 @@ const MAX_RETRY_COUNT = 1;
 /** The API paths that are kept on the phone for offline use. Never add one whose response contains pay. */
 const PERSISTED_PATHS = [
   '/attendance',
+  '/calendar',
   '/geofences',
   '/holidays',
   '/home',
   '/leave',
   '/meetings',
+  '/notices',
   '/projects',
   '/requests',
   '/tasks',

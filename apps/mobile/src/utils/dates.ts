@@ -2,7 +2,7 @@
  * A date is a `YYYY-MM-DD` string, a month `YYYY-MM` and a time `HH:mm`: none has a timezone.
  * A timestamp is an ISO 8601 instant, and is always shown in the organisation's timezone.
  */
-import { addDays, differenceInCalendarDays, format, parseISO } from 'date-fns';
+import { addDays, addMonths, differenceInCalendarDays, format, getDaysInMonth, parseISO } from 'date-fns';
 // Unlike @date-fns/tz, this library needs no Intl polyfills on Hermes.
 import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
 
@@ -12,6 +12,14 @@ export function toIsoDate(date: Date): string {
 
 export function addDaysToDate(date: string, dayCount: number): string {
   return toIsoDate(addDays(parseISO(date), dayCount));
+}
+
+export function addMonthsToMonth(month: string, monthCount: number): string {
+  return format(addMonths(parseISO(month), monthCount), 'yyyy-MM');
+}
+
+export function listMonthDates(month: string): string[] {
+  return Array.from({ length: getDaysInMonth(parseISO(month)) }, (_, index) => addDaysToDate(`${month}-01`, index));
 }
 
 /** Formats `timestamp` with a date-fns `pattern`, as a clock in `timezone` shows it. */

@@ -28,6 +28,7 @@ export function createBrowserServices({ apiUrl, device, onOpenSettings, onOpenUr
       setItem: async (key, value) => localStorage.setItem(SECURE_STORE_PREFIX + key, value),
       deleteItem: async (key) => localStorage.removeItem(SECURE_STORE_PREFIX + key),
     },
+    createSocket: (url) => new WebSocket(url),
     crashReporter: { setUserId: () => undefined, recordError: (error) => console.warn('Crash report:', error) },
     camera: createFakeCameraService(device, drawPortrait()),
     system: {

@@ -7,6 +7,7 @@ import { createFakeLocationService } from './createFakeLocationService';
 import { createDeviceStore, type DeviceStore } from './deviceState';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { FakeGeofenceMap } from './FakeGeofenceMap';
+import { FakeSocket } from './FakeSocket';
 
 function createDataUrl(mimeType: string, content: string): string {
   return `data:${mimeType};base64,${btoa(content)}`;
@@ -37,6 +38,7 @@ export function createFakeServices(apiUrl: string, device: DeviceStore = createD
         return device.subscribe(({ isOnline }, previous) => isOnline !== previous.isOnline && listener(isOnline));
       },
     },
+    createSocket: (url) => new FakeSocket(url),
     crashReporter: { setUserId: doNothing, recordError: doNothing },
     haptics: { notifySuccess: doNothing, notifyError: doNothing, playImpact: doNothing, playSelection: doNothing },
     camera: createFakeCameraService(device, createDataUrl('image/jpeg', 'selfie')),

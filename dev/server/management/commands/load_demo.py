@@ -8,10 +8,12 @@ from dev.server.demo.attendance import load_attendance
 from dev.server.demo.company import DEMO_CODE, create_demo_company, create_empty_organisation
 from dev.server.demo.estimations import load_estimations
 from dev.server.demo.leave import load_leave
+from dev.server.demo.meetings import load_meetings
 from dev.server.demo.overtime import load_overtime
 from dev.server.demo.people import load_people
 from dev.server.demo.projects import load_projects
 from dev.server.demo.timesheets import load_timesheets
+from dev.server.demo.todos import load_todos
 
 
 class Command(BaseCommand):
@@ -26,6 +28,8 @@ class Command(BaseCommand):
         load_people(company)
         load_leave(company)
         load_overtime(company)
+        load_todos(company)
+        load_meetings(company)
         load_projects(company)
         load_timesheets(company)
         load_estimations(company)

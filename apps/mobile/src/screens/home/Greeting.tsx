@@ -5,6 +5,7 @@ import { Avatar, Text, Touchable } from '../../components';
 import { spacing } from '../../constants/theme';
 import { useFormat, useNow } from '../../hooks';
 import { useCurrentUser } from '../../store/sessionStore';
+import { InboxButton } from '../inbox/InboxButton';
 
 function getSalutation(time: string): string {
   if (time < '12:00') {
@@ -32,6 +33,7 @@ export function Greeting() {
           </Text>
         </Text>
       </View>
+      <InboxButton />
       <Touchable label="Your profile" onPress={() => navigation.navigate('Settings', { screen: 'SettingsHome' })}>
         <Avatar name={name} accent="primary" />
       </Touchable>

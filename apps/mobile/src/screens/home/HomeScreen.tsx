@@ -4,6 +4,7 @@ import { Notice, RowGroup, Screen } from '../../components';
 import { ACCESS } from '../../constants/access';
 import { useAccess } from '../../hooks';
 import { AttendanceCard } from '../attendance/components/AttendanceCard';
+import { NextMeetingRow } from '../meetings/components/NextMeetingRow';
 import { ApprovalsRow } from './ApprovalsRow';
 import { Greeting } from './Greeting';
 import { ModuleTiles } from './ModuleTiles';
@@ -23,7 +24,10 @@ export function HomeScreen() {
       )}
       {!home && isPaused && <Notice message="Your day appears here once you're back online." />}
       {hasAttendance && (home?.attendance || isLoading) && <AttendanceCard summary={home?.attendance} />}
-      <RowGroup>{home?.approvals && home.approvals.count > 0 && <ApprovalsRow approvals={home.approvals} />}</RowGroup>
+      <RowGroup>
+        {home?.approvals && home.approvals.count > 0 && <ApprovalsRow approvals={home.approvals} />}
+        {home?.nextMeeting && <NextMeetingRow meeting={home.nextMeeting} />}
+      </RowGroup>
       <ModuleTiles home={home} />
     </Screen>
   );

@@ -23,6 +23,7 @@ export function createNativeServices(apiUrl: string | undefined): Services {
     apiUrl,
     secureStore,
     connectivity,
+    createSocket: (url) => new WebSocket(url),
     crashReporter: createCrashReporter(isFeatureConfigured('hasFirebase')),
     haptics,
     camera,

@@ -1,0 +1,26 @@
+import type { NoticeTarget } from '@crewfold/api-client';
+
+import type { IconName } from '../../components';
+import type { Accent } from '../../constants/theme';
+import type { RootNavigation } from '../../navigation/types';
+
+interface TargetDefinition {
+  icon: IconName;
+  accent: Accent;
+  open?: (navigation: RootNavigation, id: string) => void;
+}
+
+/** How each kind of notice looks, and the screen that it opens. */
+export const NOTICE_TARGETS: Record<NoticeTarget, TargetDefinition> = {
+  leave: { icon: 'beach', accent: 'success' },
+  overtime: { icon: 'clock-plus-outline', accent: 'warning' },
+  correction: { icon: 'clock-edit-outline', accent: 'blue' },
+  meeting: {
+    icon: 'account-group-outline',
+    accent: 'primary',
+    open: (navigation, id) => navigation.navigate('Meetings', { screen: 'MeetingDetail', params: { id } }),
+  },
+  letter: { icon: 'file-certificate-outline', accent: 'pink' },
+  payslip: { icon: 'cash-multiple', accent: 'teal' },
+  task: { icon: 'clipboard-check-outline', accent: 'indigo' },
+};
