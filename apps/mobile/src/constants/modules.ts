@@ -42,6 +42,16 @@ export const MODULE_TILES: readonly ModuleTile[] = [
     open: (navigation) => navigation.navigate('Leave', { screen: 'LeaveHome' }),
   },
   {
+    title: 'Finance',
+    icon: 'finance',
+    accent: 'teal',
+    access: ACCESS.finance,
+    description: 'Books and reports',
+    getCaption: ({ figures }) =>
+      figures.draftEntryCount ? `${formatCount(figures.draftEntryCount, 'draft')} to post` : null,
+    open: (navigation) => navigation.navigate('Finance', { screen: 'FinanceHome' }),
+  },
+  {
     title: 'Inventory',
     icon: 'package-variant-closed',
     accent: 'orange',

@@ -22,6 +22,7 @@ function defineStack<ParamList extends object>(
 // prettier-ignore
 export const STACKS = {
   Attendance: defineStack<import('./AttendanceStack').AttendanceStackParamList>(ACCESS.attendance, () => require('./AttendanceStack').AttendanceStack),
+  Finance: defineStack<import('./FinanceStack').FinanceStackParamList>(ACCESS.finance, () => require('./FinanceStack').FinanceStack),
   Inbox: defineStack<import('./InboxStack').InboxStackParamList>(ACCESS.everyone, () => require('./InboxStack').InboxStack),
   Inventory: defineStack<import('./InventoryStack').InventoryStackParamList>(ACCESS.inventory, () => require('./InventoryStack').InventoryStack),
   Leave: defineStack<import('./LeaveStack').LeaveStackParamList>(ACCESS.leave, () => require('./LeaveStack').LeaveStack),

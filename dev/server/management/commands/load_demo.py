@@ -7,6 +7,8 @@ from crewfold.organisations.models import Organisation
 from dev.server.demo.attendance import load_attendance
 from dev.server.demo.company import DEMO_CODE, create_demo_company, create_empty_organisation
 from dev.server.demo.estimations import load_estimations
+from dev.server.demo.finance import load_finance
+from dev.server.demo.inventory import load_inventory
 from dev.server.demo.leave import load_leave
 from dev.server.demo.meetings import load_meetings
 from dev.server.demo.overtime import load_overtime
@@ -34,4 +36,6 @@ class Command(BaseCommand):
         load_timesheets(company)
         load_estimations(company)
         load_attendance(company)
+        load_inventory(company)
+        load_finance(company)
         self.stdout.write(f"Loaded the demo company with code {DEMO_CODE}.")

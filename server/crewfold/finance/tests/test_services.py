@@ -13,14 +13,9 @@ from crewfold.finance.services.journals import build_system_postings, create_jou
 from crewfold.finance.services.posting import post_entry
 from crewfold.finance.services.reversals import reverse_entry, reverse_entry_part
 from crewfold.inventory.lines import ItemLine
-from crewfold.inventory.tests.factories import InventoryItemFactory, get_qty
+from crewfold.inventory.tests.factories import get_qty
 
 TODAY = date(2027, 3, 1)
-
-
-@pytest.fixture
-def item(organisation):
-    return InventoryItemFactory(organisation=organisation, name="Cement", qty=10)
 
 
 def build_lines(item, qty, unit_price="50"):
@@ -104,3 +99,34 @@ def test_reversal_after_a_return_covers_the_remainder(operator, item):
     reversal = reverse_entry(actor=operator, entry=sale, date=TODAY)
 
     assert (reversal.amount, get_qty(item)) == (150, 10)
+
+
+@pytest.mark.parametrize(("method", "action"), [("patch", ""), ("delete", ""), ("post", "/post")])
+def test_finance_cannot_change_a_payroll_draft(client, organisation, method, action):
+    journal = create_gratuity_journal(organisation, 1750)
+
+    response = getattr(client, method)(f"/ledger/{journal.id}{action}", {"description": "Changed"})
+
+    assert (response.status_code, response.json()["code"]) == (422, "entry_managed_elsewhere")
+
+
+def test_finance_cannot_reverse_a_payroll_journal(client, hr, organisation):
+    journal = create_gratuity_journal(organisation, 1750)
+    post_entry(actor=hr, entry=journal, source=EntrySource.PAYROLL)
+
+    assert client.post(f"/ledger/{journal.id}/reverse").json()["code"] == "entry_managed_elsewhere"
+
+
+@pytest.mark.parametrize("method", ["patch", "delete"])
+def test_finance_cannot_change_the_sale_of_an_opportunity(client, salesperson, item, method):
+    sale = create_sale(salesperson, build_lines(item, 3), source=EntrySource.OPPORTUNITY, moves_stock=False)
+
+    response = getattr(client, method)(f"/ledger/{sale.id}", {"amount": 1})
+
+    assert response.json()["message"] == "This sale comes from a won opportunity, so it is changed in CRM."
+
+
+def test_finance_posts_the_sale_of_an_opportunity(client, salesperson, item):
+    sale = create_sale(salesperson, build_lines(item, 3), source=EntrySource.OPPORTUNITY, moves_stock=False)
+
+    assert client.post(f"/ledger/{sale.id}/post").json()["status"] == "posted"

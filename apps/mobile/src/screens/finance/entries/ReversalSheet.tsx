@@ -1,0 +1,35 @@
+import { reverseLedgerEntry } from '@crewfold/api-client';
+import { z } from 'zod';
+
+import { DateField, FormSheet, TextField } from '../../../components';
+import { useApiForm, useFormat } from '../../../hooks';
+import { requireChoice, requireText } from '../../../utils/fieldSchemas';
+import { FINANCE_PATHS } from '../financePaths';
+import type { EntrySheetProps } from './PaymentSheet';
+
+const schema = z.object({ reason: requireText('Enter a reason', 300), date: requireChoice('Choose a date') });
+
+export function ReversalSheet({ entry, ...sheetProps }: EntrySheetProps) {
+  const today = useFormat().today();
+  const form = useApiForm({
+    schema,
+    defaultValues: { reason: '', date: entry.date > today ? entry.date : today },
+    send: (values) => reverseLedgerEntry(entry.id, values),
+    invalidates: FINANCE_PATHS,
+    successMessage: 'Entry reversed',
+    onSuccess: sheetProps.onClose,
+  });
+  return (
+    <FormSheet
+      {...sheetProps}
+      title="Reverse this entry"
+      subtitle="This posts its opposite and moves any stock back. Both stay in the books."
+      form={form}
+      submitLabel="Post reversal"
+      submitVariant="danger"
+    >
+      <TextField control={form.control} name="reason" label="Reason" />
+      <DateField control={form.control} name="date" label="Date" minDate={entry.date} />
+    </FormSheet>
+  );
+}

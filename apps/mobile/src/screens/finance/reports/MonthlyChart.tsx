@@ -1,0 +1,116 @@
+import type { MonthFigures } from '@crewfold/api-client';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Svg, { Line, Rect, Text as SvgText } from 'react-native-svg';
+
+import { Card, Text, Touchable } from '../../../components';
+import { fonts, MIN_TARGET_SIZE, radius, spacing } from '../../../constants/theme';
+import { useFormat, useTheme } from '../../../hooks';
+import { formatAxisValue, listAxisTicks, listBarGroups } from './chartData';
+import { LegendItem } from './LegendItem';
+
+const HEIGHT = 150;
+const PADDING = 8;
+const AXIS_WIDTH = 40;
+const BAR_WIDTH = 13;
+const SERIES = [
+  { key: 'income', name: 'Income', accent: 'cyan', offset: -BAR_WIDTH - 1 },
+  { key: 'costs', name: 'Costs', accent: 'primary', offset: 1 },
+] as const;
+
+/** Income and costs side by side. Tapping a month shows its figures. */
+export function MonthlyChart({ months }: { months: readonly MonthFigures[] }) {
+  const format = useFormat();
+  const { colors } = useTheme();
+  const [selectedTitle, setSelectedTitle] = useState<string>();
+  const groups = listBarGroups(months);
+  const selected =
+    groups.find(({ title }) => title === selectedTitle) ?? groups.findLast(({ income, costs }) => income || costs);
+  const ticks = listAxisTicks(groups.flatMap(({ income, costs }) => [income, costs]));
+  const [min, max] = [Math.min(...ticks), Math.max(...ticks)];
+  const getY = (value: number) => PADDING + ((max - value) / (max - min)) * (HEIGHT - 2 * PADDING);
+
+  return (
+    <Card>
+      <Text variant="title" role="heading">
+        Income and costs
+      </Text>
+      <View>
+        <Svg aria-hidden width="100%" height={HEIGHT} style={styles.grid}>
+          {ticks.map((tick) => (
+            <Line
+              key={tick}
+              x1={AXIS_WIDTH}
+              x2="100%"
+              y1={getY(tick)}
+              y2={getY(tick)}
+              stroke={tick ? colors.border : colors.fieldBorder}
+            />
+          ))}
+          {ticks.map((tick) => (
+            <SvgText
+              key={tick}
+              x={AXIS_WIDTH - 6}
+              y={getY(tick) + 4}
+              textAnchor="end"
+              fontSize={11}
+              fontFamily={fonts.medium}
+              fill={colors.textSecondary}
+            >
+              {formatAxisValue(tick)}
+            </SvgText>
+          ))}
+        </Svg>
+        <ScrollView horizontal style={styles.plot} contentContainerStyle={styles.groups}>
+          {groups.map((group) => (
+            <Touchable
+              key={group.title}
+              label={`${group.title}, income ${format.money(group.income)}, costs ${format.money(group.costs)}`}
+              onPress={() => setSelectedTitle(group.title)}
+              style={styles.group}
+            >
+              <Svg width={MIN_TARGET_SIZE} height={HEIGHT}>
+                {SERIES.map(({ key, accent, offset }) => (
+                  <Rect
+                    key={key}
+                    x={MIN_TARGET_SIZE / 2 + offset}
+                    y={getY(Math.max(group[key], 0))}
+                    width={BAR_WIDTH}
+                    height={Math.abs(getY(group[key]) - getY(0))}
+                    rx={3}
+                    fill={colors[accent]}
+                  />
+                ))}
+              </Svg>
+              <Text
+                variant="pill"
+                color={group === selected ? 'primary' : 'textSecondary'}
+                maxFontSizeMultiplier={1.3}
+                style={[styles.axisLabel, group === selected && { backgroundColor: colors.primaryTint }]}
+              >
+                {group.axisLabel}
+              </Text>
+            </Touchable>
+          ))}
+        </ScrollView>
+      </View>
+      {selected && (
+        <View aria-live="polite" style={styles.legend}>
+          <Text variant="label">{selected.title}</Text>
+          {SERIES.map(({ key, name, accent }) => (
+            <LegendItem key={key} accent={accent} name={name} value={format.amount(selected[key])} />
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { position: 'absolute' },
+  plot: { marginStart: AXIS_WIDTH },
+  groups: { flexGrow: 1 },
+  group: { flexGrow: 1, alignItems: 'center' },
+  axisLabel: { paddingHorizontal: 6, paddingVertical: 3, borderRadius: radius.field, overflow: 'hidden' },
+  legend: { gap: spacing.xs },
+});

@@ -1,0 +1,18 @@
+import type { Page } from '@playwright/test';
+
+import { defineScreen } from '../support/defineScreen';
+import { pressButton } from '../support/preview';
+
+function openInventory(...buttons: RegExp[]) {
+  return async (page: Page) => {
+    for (const button of [/^Inventory/, ...buttons]) {
+      await pressButton(page, button);
+    }
+  };
+}
+
+defineScreen('inventory', { username: 'meera', apiPath: '/inventory', open: openInventory() });
+defineScreen('inventory-item', { username: 'meera', open: openInventory(/^Cement/) });
+defineScreen('inventory-adjustment', { username: 'meera', open: openInventory(/^Cement/, /^Adjust stock/) });
+defineScreen('inventory-item-form', { username: 'meera', open: openInventory(/^Add an item/) });
+defineScreen('inventory-import', { username: 'meera', open: openInventory(/^Import or export/) });
