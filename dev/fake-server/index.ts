@@ -1,5 +1,6 @@
 export * from './handlers/attendance';
 export * from './handlers/dashboards';
+export * from './handlers/finance';
 export * from './handlers/inventory';
 export * from './handlers/meetings';
 export * from './handlers/notifications';

@@ -3,6 +3,7 @@ import { setupServer } from 'msw/node';
 
 import { attendanceHandlers } from './handlers/attendance';
 import { dashboardHandlers } from './handlers/dashboards';
+import { financeHandlers } from './handlers/finance';
 import { inventoryHandlers } from './handlers/inventory';
 import { meetingHandlers } from './handlers/meetings';
 import { notificationHandlers } from './handlers/notifications';
@@ -15,6 +16,7 @@ import { getApiUrl, type HttpMethod } from './replies';
 export const fakeServer = setupServer(
   ...attendanceHandlers,
   ...dashboardHandlers,
+  ...financeHandlers,
   ...inventoryHandlers,
   ...meetingHandlers,
   ...notificationHandlers,

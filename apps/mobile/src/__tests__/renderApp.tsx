@@ -21,7 +21,7 @@ import { useSessionStore } from '../store/sessionStore';
 setUpFakeServer();
 beforeEach(() => AsyncStorage.clear());
 
-interface RenderOptions {
+export interface RenderOptions {
   /** Overrides for the signed-in user, or null to start signed out. */
   user?: Partial<Me> | null;
   device?: Partial<DeviceState>;
