@@ -3,7 +3,7 @@ import type { Home, Me } from '@crewfold/api-client';
 import type { IconName } from '../components';
 import type { Format } from '../hooks';
 import type { RootNavigation } from '../navigation/types';
-import { formatCount, formatDays, formatDuration } from '../utils/numbers';
+import { formatCount, formatDays, formatDuration, formatHours } from '../utils/numbers';
 import { ACCESS, isAllowed, type AccessRule } from './access';
 import type { Accent } from './theme';
 
@@ -31,6 +31,29 @@ export const MODULE_TILES: readonly ModuleTile[] = [
       return weekMinutes ? `${formatDuration(weekMinutes)} this week` : null;
     },
     open: (navigation) => navigation.navigate('Attendance', { screen: 'AttendanceHome' }),
+  },
+  {
+    title: 'Timesheet',
+    icon: 'timer-outline',
+    accent: 'blue',
+    access: ACCESS.timesheets,
+    description: 'Log your hours',
+    getCaption: ({ figures }) => (figures.weekLoggedHours ? `${formatHours(figures.weekLoggedHours)} this week` : null),
+    open: (navigation) => navigation.navigate('Timesheets', { screen: 'TimesheetHome' }),
+  },
+  {
+    title: 'Projects',
+    icon: 'clipboard-list-outline',
+    accent: 'indigo',
+    access: ACCESS.projects,
+    description: 'Tasks and hours',
+    getCaption: ({ figures: { ownOpenTaskCount, activeProjectCount } }) => {
+      if (ownOpenTaskCount) {
+        return formatCount(ownOpenTaskCount, 'open task');
+      }
+      return activeProjectCount ? formatCount(activeProjectCount, 'active project') : null;
+    },
+    open: (navigation) => navigation.navigate('Projects', { screen: 'ProjectsHome' }),
   },
   {
     title: 'Leave',

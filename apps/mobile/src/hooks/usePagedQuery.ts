@@ -1,5 +1,5 @@
 import { useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import { isAccessRevoked } from '../utils/queries';
 
@@ -31,12 +31,13 @@ export function getNextCursor({ next }: Page<unknown>): string | undefined {
 /**
  * Pages through a generated list function. `queryKey` is its generated key:
  * `usePagedQuery(getListLeadsQueryKey(params), (cursor, signal) => listLeads({ ...params, cursor }, signal))`.
- * `firstPage` exposes what an endpoint sends beside `results`, such as counts.
+ * `firstPage` exposes what an endpoint sends beside `results`, such as counts. With `loadsAllPages`, each page is
+ * followed by the next.
  */
 export function usePagedQuery<ListPage extends Page<unknown>>(
   queryKey: QueryKey,
   fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<ListPage>,
-  { enabled = true }: { enabled?: boolean } = {},
+  { enabled = true, loadsAllPages = false }: { enabled?: boolean; loadsAllPages?: boolean } = {},
 ): PagedQuery<ListPage['results'][number]> & { firstPage: ListPage | undefined } {
   const query = useInfiniteQuery({
     // The suffix keeps paged data apart from the generated hook's single page under the same key.
@@ -48,6 +49,14 @@ export function usePagedQuery<ListPage extends Page<unknown>>(
   });
   const pages = isAccessRevoked(query.error) ? undefined : query.data?.pages;
   const items = useMemo(() => pages?.flatMap((page) => page.results) ?? [], [pages]);
+  const { fetchNextPage } = query;
+  const isNextPageDue = loadsAllPages && query.hasNextPage && query.fetchStatus === 'idle' && !query.isError;
+
+  useEffect(() => {
+    if (isNextPageDue) {
+      void fetchNextPage({ cancelRefetch: false });
+    }
+  }, [isNextPageDue, fetchNextPage, pages]);
 
   return {
     items,

@@ -29,6 +29,8 @@ export const STACKS = {
   Letters: defineStack<import('./LettersStack').LettersStackParamList>(ACCESS.letters, () => require('./LettersStack').LettersStack),
   Meetings: defineStack<import('./MeetingsStack').MeetingsStackParamList>(ACCESS.everyone, () => require('./MeetingsStack').MeetingsStack),
   PeopleImport: defineStack<import('./PeopleImportStack').PeopleImportStackParamList>(ACCESS.people, () => require('./PeopleImportStack').PeopleImportStack),
+  Projects: defineStack<import('./ProjectsStack').ProjectsStackParamList>(ACCESS.projects, () => require('./ProjectsStack').ProjectsStack),
   Request: defineStack<import('./RequestStack').RequestStackParamList>(ACCESS.requests, () => require('./RequestStack').RequestStack),
   Settings: defineStack<import('./SettingsStack').SettingsStackParamList>(ACCESS.everyone, () => require('./SettingsStack').SettingsStack),
+  Timesheets: defineStack<import('./TimesheetsStack').TimesheetsStackParamList>(ACCESS.timesheets, () => require('./TimesheetsStack').TimesheetsStack),
 };

@@ -49,18 +49,24 @@ function Counts({ report }: { report: ImportReport }) {
   );
 }
 
+interface ImportPreviewProps {
+  report: ImportReport;
+  /** False for a file that is kept even when it changes no record. */
+  needsChanges: boolean;
+}
+
 /** The result of a dry run: its errors by row and column, or what the import would do. */
-export function ImportPreview({ report }: { report: ImportReport }) {
+export function ImportPreview({ report, needsChanges }: ImportPreviewProps) {
   if (report.errorCount > 0) {
     return <CellErrors report={report} />;
   }
-  if (report.rowCount === 0) {
+  if (needsChanges && report.rowCount === 0) {
     return <Notice tone="warning" message="This file has no rows under its header. Add some, then choose it again." />;
   }
   return (
     <>
       <Counts report={report} />
-      {report.unchangedCount === report.rowCount && (
+      {needsChanges && report.unchangedCount === report.rowCount && (
         <Notice tone="success" message="Everything in this file is already up to date." />
       )}
       {report.ignoredColumns.length > 0 && (

@@ -112,7 +112,7 @@ export function ImportScreen<Report extends ImportReport>(props: ImportScreenPro
       </RowGroup>
       {isChecking && <SkeletonRows rowCount={3} />}
       {previewError ? <PreviewError error={previewError} onRetry={tableImport.retryPreview} /> : null}
-      {previewReport && <ImportPreview report={previewReport} />}
+      {previewReport && <ImportPreview report={previewReport} needsChanges={submitLabel === undefined} />}
       {previewReport?.errorCount === 0 && renderPreview?.(previewReport)}
     </Screen>
   );

@@ -1,0 +1,55 @@
+import { deleteTimesheetEntry, updateTimesheetEntry, useGetTimesheetEntry } from '@crewfold/api-client';
+
+import { IconButton, QueryView, Screen, useConfirm } from '../../components';
+import { useApiAction } from '../../hooks';
+import type { TimesheetsStackParamList } from '../../navigation/TimesheetsStack';
+import type { DomainScreenProps } from '../../navigation/types';
+import { EntryForm } from './components/EntryForm';
+import { TIMESHEET_PATHS } from './timesheetQueue';
+import { pickWork } from './work';
+
+const TITLE = 'Edit hours';
+
+export function EditEntryScreen({ navigation, route }: DomainScreenProps<TimesheetsStackParamList, 'EditEntry'>) {
+  const { entryId } = route.params;
+  const confirm = useConfirm();
+  // Never cached, so that the form does not start from the values before an earlier edit.
+  const query = useGetTimesheetEntry(entryId, { query: { gcTime: 0 } });
+  const remove = useApiAction({
+    send: () => deleteTimesheetEntry(entryId),
+    invalidates: TIMESHEET_PATHS,
+    successMessage: 'Hours deleted',
+    onSuccess: () => navigation.goBack(),
+  });
+  const entry = query.data;
+
+  async function confirmDeletion() {
+    const message = 'A linked timecard loses the row at its next sync.';
+    if (await confirm({ title: 'Delete these hours?', message, confirmLabel: 'Delete', isDestructive: true })) {
+      remove.mutate();
+    }
+  }
+
+  if (!entry) {
+    return (
+      <Screen title={TITLE}>
+        <QueryView query={query}>{() => null}</QueryView>
+      </Screen>
+    );
+  }
+  return (
+    <EntryForm
+      title={TITLE}
+      employeeId={entry.employeeId}
+      entryId={entryId}
+      initialValues={{ work: pickWork(entry), date: entry.date, hours: entry.hours, note: entry.note }}
+      actions={<IconButton icon="trash-can-outline" label="Delete hours" onPress={() => void confirmDeletion()} />}
+      send={({ work: { projectId, taskId }, ...values }) =>
+        updateTimesheetEntry(entryId, { projectId, taskId, ...values })
+      }
+      invalidates={TIMESHEET_PATHS}
+      successMessage="Hours saved"
+      onSuccess={() => navigation.goBack()}
+    />
+  );
+}
