@@ -22,5 +22,9 @@ export const NOTICE_TARGETS: Record<NoticeTarget, TargetDefinition> = {
   },
   letter: { icon: 'file-certificate-outline', accent: 'pink' },
   payslip: { icon: 'cash-multiple', accent: 'teal' },
-  task: { icon: 'clipboard-check-outline', accent: 'indigo' },
+  task: {
+    icon: 'clipboard-check-outline',
+    accent: 'indigo',
+    open: (navigation, taskId) => navigation.navigate('Projects', { screen: 'TaskDetail', params: { taskId } }),
+  },
 };
