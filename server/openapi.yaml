@@ -2285,6 +2285,184 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /leads:
+    get:
+      operationId: listLeads
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: 2cf2255d8b446fb6
+          enum:
+          - contacted
+          - converted
+          - lost
+          - new
+          - qualified
+      tags:
+      - crm
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedLeadList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createLead
+      tags:
+      - crm
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LeadInputRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Lead'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /leads/{id}:
+    get:
+      operationId: getLead
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - crm
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Lead'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateLead
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - crm
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedLeadInputRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Lead'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /leads/{id}/convert:
+    post:
+      operationId: convertLead
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - crm
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ConversionRequest'
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OpportunityDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /leads/counts:
+    get:
+      operationId: countLeads
+      tags:
+      - crm
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeadCounts'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /leave:
     get:
       operationId: listLeaveRequests
@@ -3604,6 +3782,159 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/LoginProgress'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /opportunities:
+    get:
+      operationId: listOpportunities
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      - in: query
+        name: stage
+        schema:
+          type: string
+          x-spec-enum-id: 768918965708efc9
+          enum:
+          - lost
+          - negotiation
+          - proposal
+          - prospect
+          - won
+      tags:
+      - crm
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOpportunityList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /opportunities/{id}:
+    get:
+      operationId: getOpportunity
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - crm
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OpportunityDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateOpportunity
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - crm
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedOpportunityChangeRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OpportunityDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /opportunities/{id}/history:
+    get:
+      operationId: listStageChanges
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - crm
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedStageChangeList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /opportunities/pipeline:
+    get:
+      operationId: getPipeline
+      tags:
+      - crm
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Pipeline'
           description: ''
         4XX:
           description: The request was refused.
@@ -5689,6 +6020,17 @@ components:
       - name
       - department
       - jobTitle
+    ConversionRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          maxLength: 200
+        value:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
     CredentialsRequest:
       type: object
       properties:
@@ -6487,6 +6829,9 @@ components:
         lowStockCount:
           type: integer
           nullable: true
+        openOpportunityCount:
+          type: integer
+          nullable: true
         teamSize:
           type: integer
           nullable: true
@@ -6535,6 +6880,7 @@ components:
       - unreadNoticeCount
       - draftEntryCount
       - lowStockCount
+      - openOpportunityCount
       - teamSize
       - teamCheckedInCount
       - letterCount
@@ -6713,6 +7059,106 @@ components:
       - accountName
       - debit
       - credit
+    Lead:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 120
+        contactName:
+          type: string
+          maxLength: 120
+        contactPhone:
+          type: string
+          maxLength: 40
+        source:
+          type: string
+          maxLength: 60
+        notes:
+          type: string
+          maxLength: 2000
+        status:
+          enum:
+          - new
+          - contacted
+          - qualified
+          - lost
+          - converted
+          type: string
+          x-spec-enum-id: 2cf2255d8b446fb6
+        opportunityId:
+          type: string
+          format: uuid
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - id
+      - name
+      - contactName
+      - contactPhone
+      - source
+      - notes
+      - status
+      - opportunityId
+      - createdAt
+    LeadCounts:
+      type: object
+      properties:
+        new:
+          type: integer
+        contacted:
+          type: integer
+        qualified:
+          type: integer
+        lost:
+          type: integer
+        converted:
+          type: integer
+      required:
+      - new
+      - contacted
+      - qualified
+      - lost
+      - converted
+    LeadInputRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        contactName:
+          type: string
+          maxLength: 120
+        contactPhone:
+          type: string
+          maxLength: 40
+        source:
+          type: string
+          maxLength: 60
+        notes:
+          type: string
+          maxLength: 2000
+        status:
+          enum:
+          - new
+          - contacted
+          - qualified
+          - lost
+          type: string
+          x-spec-enum-id: 1314ec90c6328e3b
+      required:
+      - name
     LeaveAdjustmentRequest:
       type: object
       description: 'The base of a create body: an optional client-generated id makes
@@ -8255,6 +8701,111 @@ components:
       - department
       - username
       - password
+    Opportunity:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        leadId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        title:
+          type: string
+          maxLength: 200
+        value:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        stage:
+          enum:
+          - prospect
+          - proposal
+          - negotiation
+          - won
+          - lost
+          type: string
+          x-spec-enum-id: 768918965708efc9
+        stageChangedAt:
+          type: string
+          format: date-time
+      required:
+      - id
+      - leadId
+      - name
+      - title
+      - value
+      - stage
+      - stageChangedAt
+    OpportunityDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        leadId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        title:
+          type: string
+          maxLength: 200
+        value:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        stage:
+          enum:
+          - prospect
+          - proposal
+          - negotiation
+          - won
+          - lost
+          type: string
+          x-spec-enum-id: 768918965708efc9
+        stageChangedAt:
+          type: string
+          format: date-time
+        contactName:
+          type: string
+        contactPhone:
+          type: string
+        saleId:
+          type: string
+          format: uuid
+          nullable: true
+        saleStatus:
+          enum:
+          - draft
+          - posted
+          - null
+          type: string
+          x-spec-enum-id: 3dba3ce4a74c4bdb
+          nullable: true
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/ItemLine'
+      required:
+      - id
+      - leadId
+      - name
+      - title
+      - value
+      - stage
+      - stageChangedAt
+      - contactName
+      - contactPhone
+      - saleId
+      - saleStatus
+      - lines
     Organisation:
       type: object
       properties:
@@ -8664,6 +9215,20 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedLeadList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Lead'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedLeaveAllocationList:
       type: object
       required:
@@ -8818,6 +9383,20 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedOpportunityList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Opportunity'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedOvertimeRequestList:
       type: object
       required:
@@ -8912,6 +9491,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ReviewEvent'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedStageChangeList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StageChange'
         next:
           type: string
           format: uri
@@ -9299,6 +9892,36 @@ components:
           maximum: 1000000000
           minimum: 0
           nullable: true
+    PatchedLeadInputRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        contactName:
+          type: string
+          maxLength: 120
+        contactPhone:
+          type: string
+          maxLength: 40
+        source:
+          type: string
+          maxLength: 60
+        notes:
+          type: string
+          maxLength: 2000
+        status:
+          enum:
+          - new
+          - contacted
+          - qualified
+          - lost
+          type: string
+          x-spec-enum-id: 1314ec90c6328e3b
     PatchedLeaveTypeChangeRequest:
       type: object
       properties:
@@ -9372,6 +9995,30 @@ components:
           type: boolean
         isArchived:
           type: boolean
+    PatchedOpportunityChangeRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          maxLength: 200
+        value:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        stage:
+          enum:
+          - prospect
+          - proposal
+          - negotiation
+          - won
+          - lost
+          type: string
+          x-spec-enum-id: 768918965708efc9
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/NewItemLineRequest'
     PatchedOrganisationRequest:
       type: object
       properties:
@@ -9635,6 +10282,15 @@ components:
       - employeeId
       - name
       - totalHours
+    Pipeline:
+      type: object
+      properties:
+        stages:
+          type: array
+          items:
+            $ref: '#/components/schemas/StageTotal'
+      required:
+      - stages
     PreviewEntry:
       type: object
       properties:
@@ -10236,6 +10892,33 @@ components:
       - startedAt
       - endedAt
       - isMissingCheckOut
+    StageChange:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        stage:
+          enum:
+          - prospect
+          - proposal
+          - negotiation
+          - won
+          - lost
+          type: string
+          x-spec-enum-id: 768918965708efc9
+        changedByName:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - id
+      - stage
+      - changedByName
+      - createdAt
     StageCounts:
       type: object
       properties:
@@ -10252,6 +10935,29 @@ components:
       - interview
       - offer
       - hired
+    StageTotal:
+      type: object
+      properties:
+        stage:
+          enum:
+          - prospect
+          - proposal
+          - negotiation
+          - won
+          - lost
+          type: string
+          x-spec-enum-id: 768918965708efc9
+        count:
+          type: integer
+        totalValue:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+      required:
+      - stage
+      - count
+      - totalValue
     StockAdjustmentRequest:
       type: object
       description: 'The base of a create body: an optional client-generated id makes

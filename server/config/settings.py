@@ -33,6 +33,7 @@ DOMAIN_APPS = [
     "crewfold.overtime",
     "crewfold.finance",
     "crewfold.meetings",
+    "crewfold.crm",
     "crewfold.workflows",
     "crewfold.dashboards",
 ]

@@ -8,6 +8,7 @@ export function createHomeFigures(overrides: Partial<HomeFigures> = {}): HomeFig
     unreadNoticeCount: 0,
     draftEntryCount: null,
     lowStockCount: null,
+    openOpportunityCount: null,
     teamSize: null,
     teamCheckedInCount: null,
     annualLeaveDays: null,

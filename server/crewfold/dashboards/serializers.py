@@ -16,6 +16,7 @@ class HomeFiguresSerializer(Serializer):
     unread_notice_count = serializers.IntegerField()
     draft_entry_count = serializers.IntegerField(allow_null=True)
     low_stock_count = serializers.IntegerField(allow_null=True)
+    open_opportunity_count = serializers.IntegerField(allow_null=True)
     team_size = serializers.IntegerField(allow_null=True)
     team_checked_in_count = serializers.IntegerField(allow_null=True)
     letter_count = serializers.IntegerField(allow_null=True)

@@ -53,6 +53,10 @@ class ScopedViewSet(GenericViewSet[ModelT]):
         """Return the record in the path. List filters do not apply to it."""
         return self.get_queryset().get(pk=self.kwargs["pk"])
 
+    def get_locked_object(self) -> ModelT:
+        """Return the record in the path, with its row locked until the transaction ends."""
+        return self.get_queryset().select_for_update(of=["self"], no_key=True).get(pk=self.kwargs["pk"])
+
     def get_input_serializer_class(self) -> SerializerClass | None:
         return self.input_serializers.get(self.action)
 

@@ -6,6 +6,7 @@ from django.db import transaction
 from crewfold.organisations.models import Organisation
 from dev.server.demo.attendance import load_attendance
 from dev.server.demo.company import DEMO_CODE, create_demo_company, create_empty_organisation
+from dev.server.demo.crm import load_crm
 from dev.server.demo.estimations import load_estimations
 from dev.server.demo.finance import load_finance
 from dev.server.demo.inventory import load_inventory
@@ -38,4 +39,5 @@ class Command(BaseCommand):
         load_attendance(company)
         load_inventory(company)
         load_finance(company)
+        load_crm(company)
         self.stdout.write(f"Loaded the demo company with code {DEMO_CODE}.")

@@ -1,6 +1,7 @@
 export * from './api.schemas';
 export * from './attendance/attendance';
 export * from './audit/audit';
+export * from './crm/crm';
 export * from './dashboards/dashboards';
 export * from './estimations/estimations';
 export * from './finance/finance';
