@@ -92,3 +92,10 @@ export function listRecords(message?: string) {
     .min(message ? 1 : 0, message)
     .transform((records) => records.map(({ id }) => id));
 }
+
+export function allowEmail() {
+  return allowText(254).refine(
+    (text) => text === '' || z.email().safeParse(text).success,
+    'Enter an address such as name@example.com',
+  );
+}

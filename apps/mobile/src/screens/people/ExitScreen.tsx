@@ -1,0 +1,78 @@
+import { exitEmployee, useListColleagues, type Employee, type ExitRequestExitReason } from '@crewfold/api-client';
+import { useWatch } from 'react-hook-form';
+import { z } from 'zod';
+
+import { Card, ChoiceField, DateField, EmployeeField, FormScreen, IdentityCard, Panel, Text, toOptions } from '../../components';
+import { useApiForm, useFormat } from '../../hooks';
+import type { PeopleStackParamList } from '../../navigation/PeopleStack';
+import type { DomainScreenProps } from '../../navigation/types';
+import { allowRecord, requireChoice } from '../../utils/fieldSchemas';
+import { EmployeeLoader } from './components/EmployeeLoader';
+import { describePosition, EXIT_REASON_LABELS, PEOPLE_PATHS } from './employment';
+
+const schema = z.object({
+  exitDate: requireChoice('Choose the last working day'),
+  exitReason: requireChoice<ExitRequestExitReason>('Choose a reason'),
+  successorId: allowRecord(),
+});
+
+function ExitForm({ employee, onSaved }: { employee: Employee; onSaved: () => void }) {
+  const { id, successorId, successorName, managerName } = employee;
+  const format = useFormat();
+  const hasReports = Boolean(useListColleagues({ managerId: id }).data?.results.length);
+  const form = useApiForm({
+    schema,
+    defaultValues: {
+      exitDate: employee.exitDate ?? '',
+      exitReason: employee.exitReason,
+      successorId: successorId ? { id: successorId, name: successorName ?? '' } : null,
+    },
+    send: (values) => exitEmployee(id, values),
+    invalidates: [...PEOPLE_PATHS, '/payroll'],
+    successMessage: 'Exit recorded',
+    onSuccess: onSaved,
+  });
+  const exitDate = useWatch({ control: form.control, name: 'exitDate' });
+  const isImmediate = Boolean(exitDate && exitDate < format.today());
+  const deadline = exitDate ? format.date(exitDate) : 'the last day';
+
+  return (
+    <FormScreen title="Record exit" form={form} submitLabel="Confirm exit">
+      <IdentityCard title={employee.name} subtitle={describePosition(employee)} />
+      <Card>
+        <DateField
+          control={form.control}
+          name="exitDate"
+          label="Last working day"
+          minDate={employee.joinDate ?? undefined}
+        />
+        <ChoiceField control={form.control} name="exitReason" label="Reason" options={toOptions(EXIT_REASON_LABELS)} />
+        {hasReports && (
+          <EmployeeField
+            control={form.control}
+            name="successorId"
+            label="Their team will report to"
+            placeholder={managerName ?? 'Nobody'}
+            isClearable
+            excludedIds={[id]}
+          />
+        )}
+      </Card>
+      <Panel
+        accent={isImmediate ? 'warning' : 'primary'}
+        title={isImmediate ? 'As soon as you confirm' : `After ${deadline}`}
+        caption="Payslips, letters, attendance and history stay."
+      >
+        <Text>Their access ends, pending requests are cancelled, and their face enrolment is deleted.</Text>
+      </Panel>
+    </FormScreen>
+  );
+}
+
+export function ExitScreen({ navigation, route }: DomainScreenProps<PeopleStackParamList, 'Exit'>) {
+  return (
+    <EmployeeLoader title="Record exit" employeeId={route.params.employeeId}>
+      {(employee) => <ExitForm employee={employee} onSaved={() => navigation.goBack()} />}
+    </EmployeeLoader>
+  );
+}

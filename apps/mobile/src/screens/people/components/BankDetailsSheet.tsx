@@ -1,0 +1,33 @@
+import { updateEmployee } from '@crewfold/api-client';
+import { z } from 'zod';
+
+import { FormSheet, MoneyField, TextField } from '../../../components';
+import { useApiForm } from '../../../hooks';
+import { allowText } from '../../../utils/fieldSchemas';
+import { PEOPLE_PATHS } from '../employment';
+import { optionalAmountSchema, toAmountText } from '../payFields';
+import type { EmployeeSheetProps } from './PayChangeSheet';
+
+const schema = z.object({ iban: allowText(50), openingGratuity: optionalAmountSchema });
+
+export function BankDetailsSheet({ employee, ...sheetProps }: EmployeeSheetProps) {
+  const form = useApiForm({
+    schema,
+    defaultValues: { iban: employee.iban, openingGratuity: toAmountText(employee.openingGratuity) },
+    send: (values) => updateEmployee(employee.id, values),
+    invalidates: [...PEOPLE_PATHS, '/payroll'],
+    successMessage: 'Details saved',
+    onSuccess: sheetProps.onClose,
+  });
+  return (
+    <FormSheet {...sheetProps} title="Bank and gratuity" subtitle={employee.name} form={form} submitLabel="Save details">
+      <TextField control={form.control} name="iban" label="IBAN" autoCapitalize="characters" autoCorrect={false} />
+      <MoneyField
+        control={form.control}
+        name="openingGratuity"
+        label="Opening gratuity"
+        hint="What they had accrued before your first payroll in Crewfold."
+      />
+    </FormSheet>
+  );
+}
