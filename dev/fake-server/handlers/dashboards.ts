@@ -14,7 +14,6 @@ export function createHomeFigures(overrides: Partial<HomeFigures> = {}): HomeFig
     annualLeaveDays: null,
     letterCount: null,
     activeEmployeeCount: null,
-    candidateCount: null,
     loginCount: null,
     hasSite: null,
     hasHolidays: null,

@@ -22,7 +22,6 @@ class HomeFiguresSerializer(Serializer):
     letter_count = serializers.IntegerField(allow_null=True)
     annual_leave_days = serializers.FloatField(allow_null=True)
     active_employee_count = serializers.IntegerField(allow_null=True)
-    candidate_count = serializers.IntegerField(allow_null=True)
     login_count = serializers.IntegerField(allow_null=True)
     has_site = serializers.BooleanField(allow_null=True)
     has_holidays = serializers.BooleanField(allow_null=True)

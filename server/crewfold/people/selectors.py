@@ -75,7 +75,6 @@ def build_people_figures(actor: User) -> Figures:
     if actor.has_role(Role.HR) and actor.organisation.has_module(Module.HR):
         employees = Employee.objects.filter(organisation=actor.organisation)
         figures["active_employee_count"] = build_count_subquery(employees.filter(status=EmployeeStatus.ACTIVE))
-        figures["candidate_count"] = build_count_subquery(employees.filter(status=EmployeeStatus.CANDIDATE))
     if actor.has_role(Role.ADMIN):
         figures["login_count"] = build_count_subquery(get_active_users(actor.organisation))
     return figures

@@ -32,6 +32,7 @@ export { IdentityCard } from './layout/IdentityCard';
 export { Panel } from './layout/Panel';
 export { Row, type RowProps } from './layout/Row';
 export { Screen } from './layout/Screen';
+export { SearchBar } from './layout/SearchBar';
 export { Section } from './layout/Section';
 export { Stepper } from './layout/Stepper';
 export { Tile, TileGrid } from './layout/Tile';

@@ -37,6 +37,7 @@ export const ACCESS = {
   issueLetters: { roles: ['hr'], modules: ['letters'] },
   leave: { modules: ['hr'] },
   letters: { modules: ['letters'] },
+  logins: { roles: ['hr', 'admin'] },
   manageProjects: { roles: ['manager', 'sales'], modules: ['projects'] },
   payroll: { roles: ['hr'], modules: ['payroll'] },
   payslips: { modules: ['payroll'] },

@@ -111,6 +111,25 @@ export const MODULE_TILES: readonly ModuleTile[] = [
     open: (navigation) => navigation.navigate('Letters', { screen: 'LetterList' }),
   },
   {
+    title: 'People',
+    icon: 'account-group-outline',
+    accent: 'pink',
+    access: ACCESS.people,
+    description: 'Employees and hiring',
+    getCaption: ({ figures: { activeEmployeeCount } }) =>
+      activeEmployeeCount === null ? null : formatCount(activeEmployeeCount, 'employee'),
+    open: (navigation) => navigation.navigate('People', { screen: 'PeopleHome' }),
+  },
+  {
+    title: 'Admin',
+    icon: 'shield-account-outline',
+    accent: 'indigo',
+    access: ACCESS.admin,
+    description: 'Modules and logins',
+    getCaption: ({ figures: { loginCount } }) => (loginCount === null ? null : formatCount(loginCount, 'login')),
+    open: (navigation) => navigation.navigate('Admin', { screen: 'AdminHome' }),
+  },
+  {
     title: 'Settings',
     icon: 'cog-outline',
     accent: 'slate',

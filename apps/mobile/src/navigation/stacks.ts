@@ -21,6 +21,7 @@ function defineStack<ParamList extends object>(
 /** One entry per domain, in alphabetical order. The key is the route: `navigate('Settings', { screen: … })`. */
 // prettier-ignore
 export const STACKS = {
+  Admin: defineStack<import('./AdminStack').AdminStackParamList>(ACCESS.logins, () => require('./AdminStack').AdminStack),
   Attendance: defineStack<import('./AttendanceStack').AttendanceStackParamList>(ACCESS.attendance, () => require('./AttendanceStack').AttendanceStack),
   Finance: defineStack<import('./FinanceStack').FinanceStackParamList>(ACCESS.finance, () => require('./FinanceStack').FinanceStack),
   Inbox: defineStack<import('./InboxStack').InboxStackParamList>(ACCESS.everyone, () => require('./InboxStack').InboxStack),
@@ -31,6 +32,7 @@ export const STACKS = {
   PeopleImport: defineStack<import('./PeopleImportStack').PeopleImportStackParamList>(ACCESS.people, () => require('./PeopleImportStack').PeopleImportStack),
   Projects: defineStack<import('./ProjectsStack').ProjectsStackParamList>(ACCESS.projects, () => require('./ProjectsStack').ProjectsStack),
   Request: defineStack<import('./RequestStack').RequestStackParamList>(ACCESS.requests, () => require('./RequestStack').RequestStack),
+  People: defineStack<import('./PeopleStack').PeopleStackParamList>(ACCESS.people, () => require('./PeopleStack').PeopleStack),
   Settings: defineStack<import('./SettingsStack').SettingsStackParamList>(ACCESS.everyone, () => require('./SettingsStack').SettingsStack),
   Timesheets: defineStack<import('./TimesheetsStack').TimesheetsStackParamList>(ACCESS.timesheets, () => require('./TimesheetsStack').TimesheetsStack),
 };

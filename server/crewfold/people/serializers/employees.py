@@ -57,12 +57,13 @@ class EmployeeSerializer(ModelSerializer[Employee]):
     manager_id = serializers.UUIDField(allow_null=True)
     manager_name = serializers.CharField(source="manager.name", allow_null=True)
     successor_id = serializers.UUIDField(allow_null=True)
+    successor_name = serializers.CharField(source="successor.name", allow_null=True)
     monthly_basic = MoneyField()
     monthly_allowances = MoneyField()
 
     class Meta:
         model = Employee
-        fields = [*PROFILE_FIELDS, "manager_name", "created_at"]
+        fields = [*PROFILE_FIELDS, "manager_name", "successor_name", "created_at"]
 
 
 class EmployeeInputSerializer(ModelSerializer[Employee]):

@@ -31,7 +31,7 @@ class EmployeeFilterSet(ColleagueFilterSet):
 class EmployeeViewSet(
     ListMixin[Employee], RetrieveMixin[Employee], CreateMixin[Employee], UpdateMixin[Employee], DestroyMixin[Employee]
 ):
-    queryset = Employee.objects.select_related("manager").order_by("name")
+    queryset = Employee.objects.select_related("manager", "successor").order_by("name")
     serializer_class = serializers.EmployeeSerializer
     input_serializers = {
         "create": serializers.EmployeeInputSerializer,

@@ -17,7 +17,9 @@ export function LoginListScreen({ navigation }: DomainScreenProps<AdminStackPara
   const [search, setSearch] = useState('');
   const [role, setRole] = useState<Role>();
   const params = { search, role };
-  const query = usePagedQuery(getListUsersQueryKey(params), (cursor, signal) => listUsers({ ...params, cursor }, signal));
+  const query = usePagedQuery(getListUsersQueryKey(params), (cursor, signal) =>
+    listUsers({ ...params, cursor }, signal),
+  );
   return (
     <Screen
       title="Logins and roles"

@@ -45,7 +45,11 @@ function LoginActions({ login }: { login: User }) {
     <>
       {temporaryPassword && <SignInDetails username={login.username} password={temporaryPassword} />}
       <RowGroup>
-        <Row icon="pencil-outline" title={isAdmin ? 'Change roles or username' : 'Change username'} onPress={sheet.open} />
+        <Row
+          icon="pencil-outline"
+          title={isAdmin ? 'Change roles or username' : 'Change username'}
+          onPress={sheet.open}
+        />
         {!isOwnLogin && (
           <Row
             icon="lock-reset"

@@ -16,9 +16,10 @@ const schema = z.object({
 interface CredentialsFormProps {
   organisation: OrganisationName;
   onChangeOrganisation: () => void;
+  onResetPassword: (username: string) => void;
 }
 
-export function CredentialsForm({ organisation, onChangeOrganisation }: CredentialsFormProps) {
+export function CredentialsForm({ organisation, onChangeOrganisation, onResetPassword }: CredentialsFormProps) {
   const services = useServices();
   const form = useApiForm({
     schema,
@@ -46,6 +47,11 @@ export function CredentialsForm({ organisation, onChangeOrganisation }: Credenti
           onSubmitEditing={form.submit}
         />
         <SubmitButton form={form} label="Sign in" trailingIcon="arrow-right" />
+        <Button
+          variant="text"
+          label="Forgot your password?"
+          onPress={() => onResetPassword(form.getValues('username'))}
+        />
       </AuthCard>
       <Button variant="text" label="Change organisation" onPress={onChangeOrganisation} />
     </>

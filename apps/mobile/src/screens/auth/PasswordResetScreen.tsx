@@ -25,7 +25,10 @@ function UsernameForm({ account, onSent }: { account: AccountRequest; onSent: (a
     onSuccess: onSent,
   });
   return (
-    <AuthCard title="Reset your password" message="We'll email you a code. No email on your profile? HR can reset it for you.">
+    <AuthCard
+      title="Reset your password"
+      message="We'll email you a code. No email on your profile? HR can reset it for you."
+    >
       <TextField
         control={form.control}
         name="username"

@@ -6,16 +6,18 @@ import { changePassword } from '../../store/session';
 
 export const MIN_PASSWORD_LENGTH = 8;
 
-const schema = z
-  .object({
-    currentPassword: z.string().min(1, 'Enter the password that you signed in with'),
-    newPassword: z.string().min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters`),
-    repeatedPassword: z.string(),
-  })
+export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters`);
+
+export const newPasswordsSchema = z
+  .object({ newPassword: newPasswordSchema, repeatedPassword: z.string() })
   .refine((values) => values.newPassword === values.repeatedPassword, {
     path: ['repeatedPassword'],
     message: "The two passwords don't match",
   });
+
+const schema = newPasswordsSchema.safeExtend({
+  currentPassword: z.string().min(1, 'Enter the password that you signed in with'),
+});
 
 export function usePasswordForm(onSuccess?: () => void) {
   const services = useServices();

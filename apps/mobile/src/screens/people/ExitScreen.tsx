@@ -2,7 +2,17 @@ import { exitEmployee, useListColleagues, type Employee, type ExitRequestExitRea
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Card, ChoiceField, DateField, EmployeeField, FormScreen, IdentityCard, Panel, Text, toOptions } from '../../components';
+import {
+  Card,
+  ChoiceField,
+  DateField,
+  EmployeeField,
+  FormScreen,
+  IdentityCard,
+  Panel,
+  Text,
+  toOptions,
+} from '../../components';
 import { useApiForm, useFormat } from '../../hooks';
 import type { PeopleStackParamList } from '../../navigation/PeopleStack';
 import type { DomainScreenProps } from '../../navigation/types';

@@ -2,7 +2,16 @@ import { useGetEmployee } from '@crewfold/api-client';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { Button, IconButton, IdentityCard, Notice, QueryView, Screen, SegmentedControl, toOptions } from '../../components';
+import {
+  Button,
+  IconButton,
+  IdentityCard,
+  Notice,
+  QueryView,
+  Screen,
+  SegmentedControl,
+  toOptions,
+} from '../../components';
 import { useFormat } from '../../hooks';
 import type { PeopleStackParamList } from '../../navigation/PeopleStack';
 import type { DomainScreenProps } from '../../navigation/types';

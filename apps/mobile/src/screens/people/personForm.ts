@@ -20,15 +20,17 @@ const EMPLOYMENT_SCHEMAS = {
   workingDays: z.array(z.number()).transform((weekdays) => (weekdays.length > 0 ? weekdays : null)),
 };
 
-const newEmployeeSchema = z.object({ ...PROFILE_SCHEMAS, ...EMPLOYMENT_SCHEMAS, ...PAY_SCHEMAS });
+const candidateSchema = z.object(PROFILE_SCHEMAS);
+const employeeSchema = candidateSchema.extend(EMPLOYMENT_SCHEMAS);
+const newEmployeeSchema = employeeSchema.extend(PAY_SCHEMAS);
 
-export type PersonInput = z.input<typeof newEmployeeSchema>;
-export type PersonOutput = z.output<z.ZodObject<typeof PROFILE_SCHEMAS>> & Partial<z.output<typeof newEmployeeSchema>>;
+export type PersonInput = z.input<typeof candidateSchema> & Partial<z.input<typeof newEmployeeSchema>>;
+export type PersonOutput = z.output<typeof candidateSchema> & Partial<z.output<typeof newEmployeeSchema>>;
 
 /** Each schema drops the values of the sections that its form does not show. */
 export const PERSON_SCHEMAS: Record<'candidate' | 'employee' | 'newEmployee', z.ZodType<PersonOutput, PersonInput>> = {
-  candidate: z.custom<PersonInput>().pipe(z.object(PROFILE_SCHEMAS)),
-  employee: z.custom<PersonInput>().pipe(z.object({ ...PROFILE_SCHEMAS, ...EMPLOYMENT_SCHEMAS })),
+  candidate: candidateSchema,
+  employee: employeeSchema,
   newEmployee: newEmployeeSchema,
 };
 

@@ -40,7 +40,12 @@ export function AuditFilterButton({ value, onChange }: { value: AuditFilter; onC
 
   return (
     <>
-      <IconButton icon="filter-variant" label={`Filters, ${filterCount} on`} badgeCount={filterCount} onPress={sheet.open} />
+      <IconButton
+        icon="filter-variant"
+        label={`Filters, ${filterCount} on`}
+        badgeCount={filterCount}
+        onPress={sheet.open}
+      />
       <Sheet title="Filters" isOpen={sheet.isOpen} onClose={sheet.close}>
         <FieldShell label="Changed by">
           <PickerButton

@@ -24,7 +24,10 @@ export function SignInDetails({ username, password }: Credentials) {
 
   return (
     <>
-      <Notice tone="success" message="Pass these on now. The password isn't shown again, and they replace it when they sign in." />
+      <Notice
+        tone="success"
+        message="Pass these on now. The password isn't shown again, and they replace it when they sign in."
+      />
       <DetailSection items={items} />
       <Button variant="outline" icon="content-copy" label="Copy details" onPress={copyDetails} />
     </>

@@ -20,7 +20,13 @@ export function BankDetailsSheet({ employee, ...sheetProps }: EmployeeSheetProps
     onSuccess: sheetProps.onClose,
   });
   return (
-    <FormSheet {...sheetProps} title="Bank and gratuity" subtitle={employee.name} form={form} submitLabel="Save details">
+    <FormSheet
+      {...sheetProps}
+      title="Bank and gratuity"
+      subtitle={employee.name}
+      form={form}
+      submitLabel="Save details"
+    >
       <TextField control={form.control} name="iban" label="IBAN" autoCapitalize="characters" autoCorrect={false} />
       <MoneyField
         control={form.control}

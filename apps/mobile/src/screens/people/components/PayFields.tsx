@@ -1,9 +1,9 @@
-import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+import type { Control, FieldPath } from 'react-hook-form';
 
 import { MoneyField } from '../../../components';
 
 /** The fields of `PAY_SCHEMAS`. */
-export function PayFields<Values extends FieldValues & { monthlyBasic: string; monthlyAllowances: string }, Output>({
+export function PayFields<Values extends { monthlyBasic?: string; monthlyAllowances?: string }, Output>({
   control,
 }: {
   control: Control<Values, unknown, Output>;

@@ -61,7 +61,12 @@ export function PersonMenu({ employee, navigation }: { employee: Employee; navig
   return (
     <>
       <IconButton icon="dots-horizontal" label="More actions" onPress={sheet.open} />
-      <ActionSheet title={name} isOpen={sheet.isOpen} onClose={sheet.close} actions={[historyAction, ...listActions()]} />
+      <ActionSheet
+        title={name}
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
+        actions={[historyAction, ...listActions()]}
+      />
     </>
   );
 }
