@@ -6179,6 +6179,9 @@ components:
         managerName:
           type: string
           nullable: true
+        successorName:
+          type: string
+          nullable: true
         createdAt:
           type: string
           format: date-time
@@ -6204,6 +6207,7 @@ components:
       - iban
       - openingGratuity
       - managerName
+      - successorName
       - createdAt
     EmployeeImportReport:
       type: object
@@ -6848,9 +6852,6 @@ components:
         activeEmployeeCount:
           type: integer
           nullable: true
-        candidateCount:
-          type: integer
-          nullable: true
         loginCount:
           type: integer
           nullable: true
@@ -6886,7 +6887,6 @@ components:
       - letterCount
       - annualLeaveDays
       - activeEmployeeCount
-      - candidateCount
       - loginCount
       - hasSite
       - hasHolidays

@@ -1,4 +1,14 @@
-import type { Colleague, Me, Organisation, OrganisationName, TokenPair } from '@crewfold/api-client';
+import type {
+  AuditEntry,
+  Colleague,
+  Employee,
+  Me,
+  Organisation,
+  OrganisationName,
+  PeopleSummary,
+  TokenPair,
+  User,
+} from '@crewfold/api-client';
 
 import { replyWith, replyWithNoContent, replyWithPage } from '../replies';
 
@@ -48,7 +58,84 @@ export function createMe(overrides: Partial<Me> = {}): Me {
   };
 }
 
+export function createEmployeeRecord(overrides: Partial<Employee> = {}): Employee {
+  return {
+    id: 'employee-4',
+    employeeNumber: '1004',
+    name: 'Bilal Khan',
+    department: 'Facade',
+    jobTitle: 'Foreman',
+    email: '',
+    phone: '',
+    managerId: 'employee-2',
+    managerName: 'Layla Haddad',
+    status: 'active',
+    recruitStage: null,
+    joinDate: '2024-02-01',
+    exitDate: null,
+    exitReason: null,
+    successorId: null,
+    successorName: null,
+    workingDays: null,
+    monthlyBasic: 4800,
+    monthlyAllowances: 0,
+    iban: '',
+    openingGratuity: 0,
+    createdAt: '2024-01-10T09:00:00+04:00',
+    ...overrides,
+  };
+}
+
+export function createLogin(overrides: Partial<User> = {}): User {
+  return {
+    id: 'user-4',
+    employeeId: 'employee-4',
+    name: 'Bilal Khan',
+    department: 'Facade',
+    employeeStatus: 'active',
+    username: 'bilal',
+    roles: ['employee'],
+    isActive: true,
+    mustChangePassword: false,
+    isFaceEnrolled: true,
+    ...overrides,
+  };
+}
+
+export function createAuditEntry(overrides: Partial<AuditEntry> = {}): AuditEntry {
+  return {
+    id: 'entry-1',
+    createdAt: '2027-03-08T09:00:00+04:00',
+    actorName: 'Noor Farouk',
+    category: 'people',
+    action: 'Changed profile',
+    subject: 'Bilal Khan',
+    subjectId: 'employee-4',
+    before: null,
+    after: null,
+    ...overrides,
+  };
+}
+
 export const peopleHandlers = [
+  replyWith<PeopleSummary>('get', '/employees/summary', {
+    activeCount: 1,
+    leavingCount: 0,
+    exitedCount: 0,
+    candidateCount: 0,
+    stageCounts: { applied: 0, interview: 0, offer: 0, hired: 0 },
+    departments: [{ name: 'Facade', activeCount: 1 }],
+  }),
+  replyWithPage<Employee>('/employees', [createEmployeeRecord()]),
+  replyWith<Employee>('post', '/employees', createEmployeeRecord()),
+  replyWith<Employee>('get', '/employees/:id', createEmployeeRecord()),
+  replyWith<Employee>('patch', '/employees/:id', createEmployeeRecord()),
+  replyWithPage('/employees/:id/pay-rates', []),
+  replyWithPage<User>('/users', [createLogin()]),
+  replyWith<User>('post', '/users', createLogin()),
+  replyWith<User>('get', '/users/:id', createLogin()),
+  replyWith<Organisation>('patch', '/organisation', createOrganisation()),
+  replyWithNoContent('post', '/auth/password-reset'),
   replyWith<OrganisationName>('post', '/auth/org', { code: 'alnoor', name: 'Al Noor Contracting' }),
   replyWith<TokenPair>('post', '/auth/login', TOKENS),
   replyWith<TokenPair>('post', '/auth/refresh', { ...TOKENS, access: 'refreshed-access-token' }),

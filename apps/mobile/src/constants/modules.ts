@@ -113,7 +113,7 @@ export const MODULE_TILES: readonly ModuleTile[] = [
   {
     title: 'People',
     icon: 'account-group-outline',
-    accent: 'pink',
+    accent: 'primary',
     access: ACCESS.people,
     description: 'Employees and hiring',
     getCaption: ({ figures: { activeEmployeeCount } }) =>

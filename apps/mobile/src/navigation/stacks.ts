@@ -29,10 +29,10 @@ export const STACKS = {
   Leave: defineStack<import('./LeaveStack').LeaveStackParamList>(ACCESS.leave, () => require('./LeaveStack').LeaveStack),
   Letters: defineStack<import('./LettersStack').LettersStackParamList>(ACCESS.letters, () => require('./LettersStack').LettersStack),
   Meetings: defineStack<import('./MeetingsStack').MeetingsStackParamList>(ACCESS.everyone, () => require('./MeetingsStack').MeetingsStack),
+  People: defineStack<import('./PeopleStack').PeopleStackParamList>(ACCESS.people, () => require('./PeopleStack').PeopleStack),
   PeopleImport: defineStack<import('./PeopleImportStack').PeopleImportStackParamList>(ACCESS.people, () => require('./PeopleImportStack').PeopleImportStack),
   Projects: defineStack<import('./ProjectsStack').ProjectsStackParamList>(ACCESS.projects, () => require('./ProjectsStack').ProjectsStack),
   Request: defineStack<import('./RequestStack').RequestStackParamList>(ACCESS.requests, () => require('./RequestStack').RequestStack),
-  People: defineStack<import('./PeopleStack').PeopleStackParamList>(ACCESS.people, () => require('./PeopleStack').PeopleStack),
   Settings: defineStack<import('./SettingsStack').SettingsStackParamList>(ACCESS.everyone, () => require('./SettingsStack').SettingsStack),
   Timesheets: defineStack<import('./TimesheetsStack').TimesheetsStackParamList>(ACCESS.timesheets, () => require('./TimesheetsStack').TimesheetsStack),
 };

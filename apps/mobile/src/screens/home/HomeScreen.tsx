@@ -8,6 +8,7 @@ import { NextMeetingRow } from '../meetings/components/NextMeetingRow';
 import { ApprovalsRow } from './ApprovalsRow';
 import { Greeting } from './Greeting';
 import { ModuleTiles } from './ModuleTiles';
+import { SetupChecklist } from './SetupChecklist';
 
 export function HomeScreen() {
   const { data: home, error, isLoading, isPaused, refetch } = useGetHome();
@@ -23,6 +24,7 @@ export function HomeScreen() {
         />
       )}
       {!home && isPaused && <Notice message="Your day appears here once you're back online." />}
+      {home && <SetupChecklist figures={home.figures} />}
       {hasAttendance && (home?.attendance || isLoading) && <AttendanceCard summary={home?.attendance} />}
       <RowGroup>
         {home?.approvals && home.approvals.count > 0 && <ApprovalsRow approvals={home.approvals} />}

@@ -28,12 +28,19 @@ export function PeopleScreen({ navigation }: DomainScreenProps<PeopleStackParamL
       subtitle={department}
       isScrollable={false}
       actions={
-        <IconButton
-          icon="plus"
-          variant="solid"
-          label={isRecruitment ? 'Add a candidate' : 'Add an employee'}
-          onPress={openForm}
-        />
+        <>
+          <IconButton
+            icon="tray-arrow-down"
+            label="Import or export"
+            onPress={() => navigation.navigate('PeopleImport', { screen: 'ImportPeople' })}
+          />
+          <IconButton
+            icon="plus"
+            variant="solid"
+            label={isRecruitment ? 'Add a candidate' : 'Add an employee'}
+            onPress={openForm}
+          />
+        </>
       }
       toolbar={
         <>

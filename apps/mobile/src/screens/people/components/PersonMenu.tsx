@@ -39,7 +39,10 @@ export function PersonMenu({ employee, navigation }: { employee: Employee; navig
   function listActions(): SheetAction[] {
     const openExit = () => navigation.navigate('Exit', { employeeId });
     if (status === 'candidate') {
-      return [{ label: 'Remove candidate', icon: 'delete-outline', isDestructive: true, onPress: confirmRemoval }];
+      return [
+        { label: 'History', icon: 'history', onPress: () => navigation.navigate('PersonHistory', { employeeId }) },
+        { label: 'Remove candidate', icon: 'delete-outline', isDestructive: true, onPress: confirmRemoval },
+      ];
     }
     if (!exitDate) {
       const description = 'Resignation, termination or retirement';
@@ -51,22 +54,10 @@ export function PersonMenu({ employee, navigation }: { employee: Employee; navig
     ];
   }
 
-  const historyAction: SheetAction = {
-    label: 'History',
-    description: 'Who changed what, and when',
-    icon: 'history',
-    accent: 'slate',
-    onPress: () => navigation.navigate('PersonHistory', { employeeId }),
-  };
   return (
     <>
       <IconButton icon="dots-horizontal" label="More actions" onPress={sheet.open} />
-      <ActionSheet
-        title={name}
-        isOpen={sheet.isOpen}
-        onClose={sheet.close}
-        actions={[historyAction, ...listActions()]}
-      />
+      <ActionSheet title={name} isOpen={sheet.isOpen} onClose={sheet.close} actions={listActions()} />
     </>
   );
 }
