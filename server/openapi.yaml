@@ -928,6 +928,270 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /bundle-items:
+    get:
+      operationId: listBundleItems
+      parameters:
+      - in: query
+        name: bundle
+        schema:
+          type: string
+          x-spec-enum-id: 7dccd15ec8861ca7
+          enum:
+          - construction
+          - education
+          - factory
+          - hospitality
+          - retail
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: isClosed
+        schema:
+          type: boolean
+      - in: query
+        name: isOverdue
+        schema:
+          type: boolean
+      - in: query
+        name: kind
+        schema:
+          type: string
+        description: Also orders the list as the kind declares.
+      - in: query
+        name: linkedTo
+        schema:
+          type: string
+          format: uuid
+        description: The id of an item or a project in `data`.
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: ba78ab12956cf3b0
+          enum:
+          - closed
+          - in_progress
+          - open
+      tags:
+      - bundles
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedBundleItemList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createBundleItem
+      tags:
+      - bundles
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewBundleItemRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BundleItem'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /bundle-items/{id}:
+    get:
+      operationId: getBundleItem
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bundles
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BundleItem'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateBundleItem
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bundles
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedBundleItemChangeRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BundleItem'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteBundleItem
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bundles
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /bundle-items/{id}/receipt:
+    get:
+      operationId: getBundleItemReceipt
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bundles
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PrintableDocument'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /bundle-items/summary:
+    get:
+      operationId: getBundleSummary
+      parameters:
+      - in: query
+        name: bundle
+        schema:
+          enum:
+          - factory
+          - retail
+          - hospitality
+          - education
+          - construction
+          type: string
+          x-spec-enum-id: 7dccd15ec8861ca7
+          minLength: 1
+        required: true
+      tags:
+      - bundles
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BundleSummary'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /bundles/{id}:
+    get:
+      operationId: getBundle
+      description: The bundle's kinds and their fields.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - bundles
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Bundle'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /calendar:
     get:
       operationId: getCalendar
@@ -950,6 +1214,276 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/CalendarMonth'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /device-readings:
+    post:
+      operationId: ingestDeviceReadings
+      tags:
+      - devices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReadingBatchRequest'
+        required: true
+      security:
+      - deviceKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReadingBatchResult'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /devices:
+    get:
+      operationId: listDevices
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      tags:
+      - devices
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDeviceList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createDevice
+      tags:
+      - devices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceChangeRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeviceWithKey'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /devices/{id}:
+    get:
+      operationId: getDevice
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - devices
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Device'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateDevice
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - devices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedDeviceChangeRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Device'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /devices/{id}/key:
+    post:
+      operationId: replaceDeviceKey
+      description: Issues a new key. The previous one stops working.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - devices
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeviceWithKey'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /devices/{id}/readings:
+    get:
+      operationId: listDeviceReadings
+      description: One metric's readings, newest first.
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: metric
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[a-z][a-z0-9_]{0,39}$
+        required: true
+      tags:
+      - devices
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDeviceReadingList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /devices/{id}/revoke:
+    post:
+      operationId: revokeDeviceKey
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - devices
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Device'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /devices/{id}/thresholds:
+    post:
+      operationId: setDeviceThresholds
+      description: Replaces the unit and both thresholds of one metric.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - devices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ThresholdsRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Device'
           description: ''
         4XX:
           description: The request was refused.
@@ -5943,6 +6477,419 @@ components:
       - subjectId
       - before
       - after
+    Bundle:
+      type: object
+      properties:
+        key:
+          enum:
+          - factory
+          - retail
+          - hospitality
+          - education
+          - construction
+          type: string
+          x-spec-enum-id: 7dccd15ec8861ca7
+        kinds:
+          type: array
+          items:
+            $ref: '#/components/schemas/BundleKind'
+      required:
+      - key
+      - kinds
+    BundleClosing:
+      type: object
+      properties:
+        warning:
+          type: string
+        hasReceipt:
+          type: boolean
+      required:
+      - warning
+      - hasReceipt
+    BundleField:
+      type: object
+      description: An option that the field's type does not have is null, false or
+        empty.
+      properties:
+        key:
+          type: string
+        label:
+          type: string
+        type:
+          enum:
+          - text
+          - url
+          - number
+          - money
+          - date
+          - time
+          - choice
+          - employee
+          - project
+          - item
+          - items
+          - lines
+          type: string
+          x-spec-enum-id: 71d59cd06b712819
+        hint:
+          type: string
+        isRequired:
+          type: boolean
+        isRequiredToClose:
+          type: boolean
+        isSummary:
+          type: boolean
+        isFixed:
+          type: boolean
+        defaultFrom:
+          type: string
+          nullable: true
+        isMultiline:
+          type: boolean
+          default: false
+        maxLength:
+          type: integer
+          nullable: true
+        minValue:
+          type: number
+          format: double
+          nullable: true
+        maxValue:
+          type: number
+          format: double
+          nullable: true
+        decimalPlaces:
+          type: integer
+          nullable: true
+        unit:
+          type: string
+          default: ''
+        defaultDayOffset:
+          type: integer
+          nullable: true
+        choices:
+          type: object
+          additionalProperties:
+            type: string
+          readOnly: true
+          description: Labels by value.
+        defaultChoice:
+          type: string
+          nullable: true
+        kind:
+          type: string
+          nullable: true
+        statuses:
+          type: array
+          items:
+            enum:
+            - open
+            - in_progress
+            - closed
+            type: string
+            x-spec-enum-id: ba78ab12956cf3b0
+        within:
+          type: string
+          nullable: true
+        hasPrices:
+          type: boolean
+          default: false
+        addsStock:
+          type: boolean
+          default: false
+      required:
+      - key
+      - label
+      - type
+      - hint
+      - isRequired
+      - isRequiredToClose
+      - isSummary
+      - isFixed
+      - defaultFrom
+      - isMultiline
+      - maxLength
+      - minValue
+      - maxValue
+      - decimalPlaces
+      - unit
+      - defaultDayOffset
+      - choices
+      - defaultChoice
+      - kind
+      - statuses
+      - within
+      - hasPrices
+      - addsStock
+    BundleFigure:
+      type: object
+      properties:
+        label:
+          type: string
+        value:
+          type: number
+          format: double
+        isMoney:
+          type: boolean
+      required:
+      - label
+      - value
+      - isMoney
+    BundleItem:
+      type: object
+      description: Its context holds `today`, and `progress` by item id.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        bundle:
+          enum:
+          - factory
+          - retail
+          - hospitality
+          - education
+          - construction
+          type: string
+          x-spec-enum-id: 7dccd15ec8861ca7
+        kind:
+          type: string
+          maxLength: 32
+        code:
+          type: string
+          maxLength: 20
+        title:
+          type: string
+          description: A title that comes from another item follows that item's renames.
+          readOnly: true
+        status:
+          enum:
+          - open
+          - in_progress
+          - closed
+          type: string
+          x-spec-enum-id: ba78ab12956cf3b0
+        data:
+          type: object
+          additionalProperties: {}
+        references:
+          type: array
+          items:
+            $ref: '#/components/schemas/BundleReference'
+        amount:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+          nullable: true
+        amountNote:
+          type: string
+          maxLength: 120
+        taxAmount:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        total:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+          nullable: true
+        progress:
+          allOf:
+          - $ref: '#/components/schemas/BundleProgress'
+          nullable: true
+          readOnly: true
+        isOverdue:
+          type: boolean
+          readOnly: true
+        isReadOnly:
+          type: boolean
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        closedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - id
+      - bundle
+      - kind
+      - code
+      - title
+      - status
+      - data
+      - references
+      - amount
+      - amountNote
+      - taxAmount
+      - total
+      - progress
+      - isOverdue
+      - isReadOnly
+      - createdAt
+      - closedAt
+    BundleKind:
+      type: object
+      properties:
+        key:
+          type: string
+        name:
+          type: string
+        pluralName:
+          type: string
+        icon:
+          enum:
+          - account-check-outline
+          - account-school-outline
+          - alert-decagram-outline
+          - bed-outline
+          - book-arrow-right-outline
+          - bookshelf
+          - broom
+          - calendar-check-outline
+          - calendar-clock-outline
+          - clipboard-check-outline
+          - clipboard-text-outline
+          - cog-transfer-outline
+          - dolly
+          - file-percent-outline
+          - flask-outline
+          - keyboard-return
+          - office-building-outline
+          - package-down
+          - play-box-outline
+          - receipt-text-outline
+          - school-outline
+          - silverware-fork-knife
+          - truck-delivery-outline
+          - truck-outline
+          - wrench-outline
+          type: string
+          x-spec-enum-id: df07d0542c0482d7
+        statusLabels:
+          $ref: '#/components/schemas/BundleStatusLabels'
+        startLabel:
+          type: string
+        closeLabel:
+          type: string
+        titleLabel:
+          type: string
+        defaultTitle:
+          type: string
+        titleFrom:
+          type: string
+          nullable: true
+        dataFields:
+          type: array
+          items:
+            $ref: '#/components/schemas/BundleField'
+        closing:
+          allOf:
+          - $ref: '#/components/schemas/BundleClosing'
+          nullable: true
+        isCatalogue:
+          type: boolean
+          readOnly: true
+          description: Its items are standing records, listed by title.
+      required:
+      - key
+      - name
+      - pluralName
+      - icon
+      - statusLabels
+      - startLabel
+      - closeLabel
+      - titleLabel
+      - defaultTitle
+      - titleFrom
+      - dataFields
+      - closing
+      - isCatalogue
+    BundleKindCounts:
+      type: object
+      properties:
+        kind:
+          type: string
+        openCount:
+          type: integer
+        inProgressCount:
+          type: integer
+        overdueCount:
+          type: integer
+      required:
+      - kind
+      - openCount
+      - inProgressCount
+      - overdueCount
+    BundleProgress:
+      type: object
+      properties:
+        fraction:
+          type: number
+          format: double
+        label:
+          type: string
+      required:
+      - fraction
+      - label
+    BundleReference:
+      type: object
+      description: A record whose id is in `data`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        code:
+          type: string
+          nullable: true
+        sku:
+          type: string
+          nullable: true
+        unit:
+          type: string
+          nullable: true
+      required:
+      - id
+      - name
+      - code
+      - sku
+      - unit
+    BundleStatusLabels:
+      type: object
+      description: Its keys are status values, so they are not renamed.
+      properties:
+        open:
+          type: string
+        in_progress:
+          type: string
+        closed:
+          type: string
+      required:
+      - open
+      - in_progress
+      - closed
+    BundleSummary:
+      type: object
+      properties:
+        figures:
+          type: array
+          items:
+            $ref: '#/components/schemas/BundleFigure'
+        counts:
+          type: array
+          items:
+            $ref: '#/components/schemas/BundleKindCounts'
+          description: A kind without active items is left out.
+      required:
+      - figures
+      - counts
     CalendarLeave:
       type: object
       properties:
@@ -6079,6 +7026,101 @@ components:
       required:
       - name
       - activeCount
+    Device:
+      type: object
+      description: Documents what `describe_devices` builds.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        location:
+          type: string
+        staleAfterMinutes:
+          type: integer
+        isRevoked:
+          type: boolean
+        metrics:
+          type: array
+          items:
+            $ref: '#/components/schemas/LatestReading'
+      required:
+      - id
+      - name
+      - location
+      - staleAfterMinutes
+      - isRevoked
+      - metrics
+    DeviceChangeRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        location:
+          type: string
+          maxLength: 120
+        staleAfterMinutes:
+          type: integer
+          maximum: 10080
+          minimum: 1
+      required:
+      - name
+    DeviceReading:
+      type: object
+      properties:
+        deviceId:
+          type: string
+          format: uuid
+        metric:
+          type: string
+        value:
+          type: number
+          format: double
+        at:
+          type: string
+          format: date-time
+      required:
+      - deviceId
+      - metric
+      - value
+      - at
+    DeviceWithKey:
+      type: object
+      description: Documents what `describe_devices` builds.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        location:
+          type: string
+        staleAfterMinutes:
+          type: integer
+        isRevoked:
+          type: boolean
+        metrics:
+          type: array
+          items:
+            $ref: '#/components/schemas/LatestReading'
+        key:
+          type: string
+          nullable: true
+          description: Null when a registration is repeated.
+      required:
+      - id
+      - name
+      - location
+      - staleAfterMinutes
+      - isRevoked
+      - metrics
+      - key
     Employee:
       type: object
       properties:
@@ -6836,6 +7878,34 @@ components:
         openOpportunityCount:
           type: integer
           nullable: true
+        factoryFigure:
+          type: number
+          format: double
+          nullable: true
+          description: Open work orders.
+        retailFigure:
+          type: number
+          format: double
+          nullable: true
+          description: Today's sales.
+        hospitalityFigure:
+          type: number
+          format: double
+          nullable: true
+          description: Occupied rooms.
+        educationFigure:
+          type: number
+          format: double
+          nullable: true
+          description: Students.
+        constructionFigure:
+          type: number
+          format: double
+          nullable: true
+          description: Open snags.
+        deviceCount:
+          type: integer
+          nullable: true
         teamSize:
           type: integer
           nullable: true
@@ -6882,6 +7952,12 @@ components:
       - draftEntryCount
       - lowStockCount
       - openOpportunityCount
+      - factoryFigure
+      - retailFigure
+      - hospitalityFigure
+      - educationFigure
+      - constructionFigure
+      - deviceCount
       - teamSize
       - teamCheckedInCount
       - letterCount
@@ -7059,6 +8135,50 @@ components:
       - accountName
       - debit
       - credit
+    LatestReading:
+      type: object
+      properties:
+        metric:
+          type: string
+        unit:
+          type: string
+        minValue:
+          type: number
+          format: double
+          nullable: true
+        maxValue:
+          type: number
+          format: double
+          nullable: true
+        value:
+          type: number
+          format: double
+          nullable: true
+        at:
+          type: string
+          format: date-time
+          nullable: true
+        isAlerting:
+          type: boolean
+        isStale:
+          type: boolean
+        sparkline:
+          type: array
+          items:
+            type: number
+            format: double
+            nullable: true
+          description: The means of the last 24 hours, oldest first.
+      required:
+      - metric
+      - unit
+      - minValue
+      - maxValue
+      - value
+      - at
+      - isAlerting
+      - isStale
+      - sparkline
     Lead:
       type: object
       properties:
@@ -8207,6 +9327,40 @@ components:
       - lat
       - lng
       - type
+    NewBundleItemRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          maxLength: 200
+        status:
+          enum:
+          - open
+          - in_progress
+          - closed
+          type: string
+          x-spec-enum-id: ba78ab12956cf3b0
+        data:
+          type: object
+          additionalProperties: {}
+        id:
+          type: string
+          format: uuid
+        bundle:
+          enum:
+          - factory
+          - retail
+          - hospitality
+          - education
+          - construction
+          type: string
+          x-spec-enum-id: 7dccd15ec8861ca7
+        kind:
+          type: string
+          minLength: 1
+      required:
+      - bundle
+      - kind
     NewCorrectionRequest:
       type: object
       description: 'The base of a create body: an optional client-generated id makes
@@ -8561,6 +9715,25 @@ components:
       - compensation
       - date
       - unit
+    NewReadingRequest:
+      type: object
+      properties:
+        metric:
+          type: string
+          minLength: 1
+          pattern: ^[a-z][a-z0-9_]{0,39}$
+        value:
+          type: number
+          format: double
+          maximum: 1000000000000000.0
+          minimum: -1000000000000000.0
+        at:
+          type: string
+          format: date-time
+      required:
+      - at
+      - metric
+      - value
     NewTaskRequest:
       type: object
       description: A task stays in its project, because its timesheet entries name
@@ -9131,6 +10304,20 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedBundleItemList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/BundleItem'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedColleagueList:
       type: object
       required:
@@ -9141,6 +10328,34 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Colleague'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedDeviceList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Device'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedDeviceReadingList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeviceReading'
         next:
           type: string
           format: uri
@@ -9659,6 +10874,39 @@ components:
       - newPassword
       - organisationCode
       - username
+    PatchedBundleItemChangeRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          maxLength: 200
+        status:
+          enum:
+          - open
+          - in_progress
+          - closed
+          type: string
+          x-spec-enum-id: ba78ab12956cf3b0
+        data:
+          type: object
+          additionalProperties: {}
+    PatchedDeviceChangeRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        location:
+          type: string
+          maxLength: 120
+        staleAfterMinutes:
+          type: integer
+          maximum: 10080
+          minimum: 1
     PatchedEmployeeInputRequest:
       type: object
       properties:
@@ -10447,6 +11695,25 @@ components:
       - doingTaskCount
       - doneTaskCount
       - hours
+    ReadingBatchRequest:
+      type: object
+      properties:
+        readings:
+          type: array
+          items:
+            $ref: '#/components/schemas/NewReadingRequest'
+      required:
+      - readings
+    ReadingBatchResult:
+      type: object
+      properties:
+        storedCount:
+          type: integer
+        duplicateCount:
+          type: integer
+      required:
+      - storedCount
+      - duplicateCount
     ReasonRequest:
       type: object
       properties:
@@ -11188,6 +12455,30 @@ components:
       - department
       - jobTitle
       - hours
+    ThresholdsRequest:
+      type: object
+      properties:
+        metric:
+          type: string
+          minLength: 1
+          pattern: ^[a-z][a-z0-9_]{0,39}$
+        unit:
+          type: string
+          maxLength: 12
+        minValue:
+          type: number
+          format: double
+          maximum: 1000000000000000.0
+          minimum: -1000000000000000.0
+          nullable: true
+        maxValue:
+          type: number
+          format: double
+          maximum: 1000000000000000.0
+          minimum: -1000000000000000.0
+          nullable: true
+      required:
+      - metric
     Timecard:
       type: object
       properties:
@@ -11576,5 +12867,8 @@ components:
       type: http
       scheme: bearer
       bearerFormat: JWT
+    deviceKey:
+      type: http
+      scheme: bearer
 servers:
 - url: /api/v1

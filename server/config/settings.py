@@ -34,6 +34,8 @@ DOMAIN_APPS = [
     "crewfold.finance",
     "crewfold.meetings",
     "crewfold.crm",
+    "crewfold.bundles",
+    "crewfold.devices",
     "crewfold.workflows",
     "crewfold.dashboards",
 ]

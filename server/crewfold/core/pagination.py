@@ -51,17 +51,18 @@ def filter_after_cursor(queryset: QuerySet[Any], ordering: list[str], cursor: st
 
 
 class KeysetPagination(BasePagination):
+    page_size = PAGE_SIZE
     next_url: str | None = None
 
     def paginate_queryset(self, queryset: QuerySet[Any], request: Request, view: APIView | None = None) -> list[Any]:
         ordering = get_ordering(queryset)
         if cursor := request.query_params.get("cursor"):
             queryset = filter_after_cursor(queryset, ordering, cursor)
-        rows = list(queryset.order_by(*ordering)[: PAGE_SIZE + 1])
-        if len(rows) > PAGE_SIZE:
-            next_cursor = encode_cursor(rows[PAGE_SIZE - 1], ordering)
+        rows = list(queryset.order_by(*ordering)[: self.page_size + 1])
+        if len(rows) > self.page_size:
+            next_cursor = encode_cursor(rows[self.page_size - 1], ordering)
             self.next_url = replace_query_param(request.build_absolute_uri(), "cursor", next_cursor)
-        return rows[:PAGE_SIZE]
+        return rows[: self.page_size]
 
     def get_paginated_response(self, data: Any) -> Response:
         return Response({"results": data, "next": self.next_url})

@@ -8,9 +8,11 @@ from django.db.models import Count, Min
 from crewfold.approvals.selectors import get_requests_to_decide
 from crewfold.attendance.selectors.summary import get_attendance_summary
 from crewfold.attendance.selectors.team import build_team_figures
+from crewfold.bundles.selectors import build_bundle_figures
 from crewfold.core.queries import Figures
 from crewfold.crm.selectors import build_crm_figures
 from crewfold.dashboards.setup import build_setup_figures
+from crewfold.devices.selectors import build_device_figures
 from crewfold.finance.selectors import build_finance_figures
 from crewfold.inventory.selectors import build_inventory_figures
 from crewfold.leave.selectors import build_leave_figures
@@ -26,6 +28,8 @@ from crewfold.timesheets.selectors import build_timesheet_figures
 # Each returns scalar subqueries for the tile captions that the actor may see. One statement evaluates them all.
 FIGURE_BUILDERS: list[Callable[[User], Figures]] = [
     build_crm_figures,
+    build_bundle_figures,
+    build_device_figures,
     build_finance_figures,
     build_inventory_figures,
     build_leave_figures,
