@@ -10,17 +10,25 @@ interface TargetDefinition {
   open?: (navigation: RootNavigation, id: string) => void;
 }
 
+function openRequest(navigation: RootNavigation, id: string): void {
+  navigation.navigate('Request', { screen: 'RequestDetail', params: { id } });
+}
+
 /** How each kind of notice looks, and the screen that it opens. */
 export const NOTICE_TARGETS: Record<NoticeTarget, TargetDefinition> = {
-  leave: { icon: 'beach', accent: 'success' },
-  overtime: { icon: 'clock-plus-outline', accent: 'warning' },
-  correction: { icon: 'clock-edit-outline', accent: 'blue' },
+  leave: { icon: 'beach', accent: 'success', open: openRequest },
+  overtime: { icon: 'clock-plus-outline', accent: 'warning', open: openRequest },
+  correction: { icon: 'clock-edit-outline', accent: 'blue', open: openRequest },
   meeting: {
     icon: 'account-group-outline',
     accent: 'primary',
     open: (navigation, id) => navigation.navigate('Meetings', { screen: 'MeetingDetail', params: { id } }),
   },
-  letter: { icon: 'file-certificate-outline', accent: 'pink' },
+  letter: {
+    icon: 'file-certificate-outline',
+    accent: 'pink',
+    open: (navigation, id) => navigation.navigate('Letters', { screen: 'LetterDetail', params: { id } }),
+  },
   payslip: { icon: 'cash-multiple', accent: 'teal' },
   task: {
     icon: 'clipboard-check-outline',
