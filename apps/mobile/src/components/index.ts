@@ -3,6 +3,7 @@ export type { BoardSource, BoardStage } from './board/types';
 export { EmptyState, type EmptyStateProps } from './feedback/EmptyState';
 export { ErrorState, NotAllowedState } from './feedback/ErrorState';
 export { Notice } from './feedback/Notice';
+export { QueryScreen } from './feedback/QueryScreen';
 export { QueryView } from './feedback/QueryView';
 export { Skeleton, SkeletonRows } from './feedback/Skeleton';
 export { ChoiceField, MultiChoiceField, SelectField } from './forms/ChoiceField';

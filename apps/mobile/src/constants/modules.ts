@@ -65,6 +65,16 @@ export const MODULE_TILES: readonly ModuleTile[] = [
     open: (navigation) => navigation.navigate('Leave', { screen: 'LeaveHome' }),
   },
   {
+    title: 'CRM',
+    icon: 'handshake-outline',
+    accent: 'primary',
+    access: ACCESS.crm,
+    description: 'Leads and pipeline',
+    getCaption: ({ figures }) =>
+      figures.openOpportunityCount ? formatCount(figures.openOpportunityCount, 'open deal') : null,
+    open: (navigation) => navigation.navigate('Crm', { screen: 'CrmHome' }),
+  },
+  {
     title: 'Finance',
     icon: 'finance',
     accent: 'teal',

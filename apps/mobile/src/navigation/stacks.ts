@@ -23,6 +23,7 @@ function defineStack<ParamList extends object>(
 export const STACKS = {
   Admin: defineStack<import('./AdminStack').AdminStackParamList>(ACCESS.logins, () => require('./AdminStack').AdminStack),
   Attendance: defineStack<import('./AttendanceStack').AttendanceStackParamList>(ACCESS.attendance, () => require('./AttendanceStack').AttendanceStack),
+  Crm: defineStack<import('./CrmStack').CrmStackParamList>(ACCESS.crm, () => require('./CrmStack').CrmStack),
   Finance: defineStack<import('./FinanceStack').FinanceStackParamList>(ACCESS.finance, () => require('./FinanceStack').FinanceStack),
   Inbox: defineStack<import('./InboxStack').InboxStackParamList>(ACCESS.everyone, () => require('./InboxStack').InboxStack),
   Inventory: defineStack<import('./InventoryStack').InventoryStackParamList>(ACCESS.inventory, () => require('./InventoryStack').InventoryStack),

@@ -1,7 +1,7 @@
 import { createGeofence, deleteGeofence, updateGeofence, useGetGeofence, type Geofence } from '@crewfold/api-client';
 import { useNavigation } from '@react-navigation/native';
 
-import { Button, Card, FormScreen, NumberField, QueryView, Screen, TextField, useConfirm } from '../../components';
+import { Button, Card, FormScreen, NumberField, QueryScreen, TextField, useConfirm } from '../../components';
 import { useApiAction, useApiForm } from '../../hooks';
 import type { AttendanceStackParamList } from '../../navigation/AttendanceStack';
 import type { DomainScreenProps } from '../../navigation/types';
@@ -59,13 +59,10 @@ function SiteForm({ site }: { site?: Geofence }) {
 }
 
 function EditSite({ id }: { id: string }) {
-  const query = useGetGeofence(id);
-  return query.data ? (
-    <SiteForm site={query.data} />
-  ) : (
-    <Screen title="Edit site">
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+  return (
+    <QueryScreen title="Edit site" query={useGetGeofence(id)}>
+      {(site) => <SiteForm site={site} />}
+    </QueryScreen>
   );
 }
 

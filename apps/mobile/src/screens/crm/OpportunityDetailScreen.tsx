@@ -1,0 +1,82 @@
+import { updateOpportunity, useGetOpportunity } from '@crewfold/api-client';
+
+import {
+  Button,
+  Columns,
+  ItemLinesSection,
+  Notice,
+  QueryView,
+  Screen,
+  SelectSheet,
+  StatusPill,
+} from '../../components';
+import { useApiAction, useDisclosure, useFormat } from '../../hooks';
+import type { CrmStackParamList } from '../../navigation/CrmStack';
+import type { DomainScreenProps } from '../../navigation/types';
+import { ContactRow } from './components/ContactRow';
+import { StageHistory } from './components/StageHistory';
+import { OPPORTUNITY_PATHS, STAGE_KEYS, STAGES, type Stage } from './constants';
+
+const STAGE_OPTIONS = STAGE_KEYS.map((value) => ({
+  value,
+  label: STAGES[value].label,
+  description: value === 'won' ? 'Takes the items from stock and drafts the sale' : undefined,
+}));
+
+const SALE_MESSAGES = {
+  draft: 'The items have left stock, and Finance has the draft sale.',
+  posted: 'Finance has posted the sale, so this deal is final.',
+};
+
+export function OpportunityDetailScreen({
+  navigation,
+  route,
+}: DomainScreenProps<CrmStackParamList, 'OpportunityDetail'>) {
+  const { id } = route.params;
+  const format = useFormat();
+  const stageSheet = useDisclosure();
+  const query = useGetOpportunity(id);
+  const opportunity = query.data;
+  const move = useApiAction({
+    send: (stage: Stage) => updateOpportunity(id, { stage }),
+    invalidates: OPPORTUNITY_PATHS,
+    successMessage: ({ stage }) => `Moved to ${STAGES[stage].label}`,
+  });
+
+  return (
+    <Screen
+      title={opportunity?.name ?? 'Opportunity'}
+      actions={opportunity && <StatusPill {...STAGES[opportunity.stage]} />}
+      hero={{ label: opportunity?.title || 'Value', value: opportunity && format.money(opportunity.value) }}
+      onRefresh={query.refetch}
+      footer={
+        opportunity &&
+        opportunity.saleStatus !== 'posted' && (
+          <Columns>
+            <Button variant="outline" label="Edit" onPress={() => navigation.navigate('OpportunityForm', { id })} />
+            <Button label="Move to" isLoading={move.isPending} onPress={stageSheet.open} />
+          </Columns>
+        )
+      }
+    >
+      <QueryView query={query}>
+        {({ saleStatus, lines, ...contact }) => (
+          <>
+            {saleStatus && <Notice tone="success" message={SALE_MESSAGES[saleStatus]} />}
+            <ContactRow {...contact} />
+            <ItemLinesSection lines={lines} />
+            <StageHistory opportunityId={id} />
+          </>
+        )}
+      </QueryView>
+      <SelectSheet
+        title="Move to"
+        isOpen={stageSheet.isOpen}
+        onClose={stageSheet.close}
+        options={STAGE_OPTIONS}
+        value={opportunity?.stage}
+        onChange={move.mutate}
+      />
+    </Screen>
+  );
+}
