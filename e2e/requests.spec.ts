@@ -47,14 +47,14 @@ test('acceptance 5: Leave approval', async ({ page, company }) => {
   await pressButton(page, 'Request leave');
   await pickDateTime(page, /^From,/, getDate(7));
   await pressButton(page, 'Send request');
-  await expect(page.getByRole('button', { name: /^Annual leave.* 1 day, Pending$/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Annual leave.* 1\sday, Pending$/ })).toBeVisible();
 
   await approveAs(page, manager);
 
   await signInAs(page, worker);
   await expect(page.getByRole('button', { name: 'Leave, 9 days left' })).toBeVisible();
   await page.getByRole('tab', { name: 'Requests' }).click();
-  await expect(page.getByRole('button', { name: /^Annual leave.* 1 day, Approved$/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Annual leave.* 1\sday, Approved$/ })).toBeVisible();
 });
 
 test('acceptance 6: Self-approval', async ({ page, company }) => {

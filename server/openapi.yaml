@@ -6978,6 +6978,18 @@ components:
           format: double
           maximum: 100000000000
           minimum: 0
+    CorrectionSummary:
+      type: object
+      properties:
+        checkInTime:
+          type: string
+          format: time
+        checkOutTime:
+          type: string
+          format: time
+      required:
+      - checkInTime
+      - checkOutTime
     CredentialsRequest:
       type: object
       properties:
@@ -11871,6 +11883,10 @@ components:
           allOf:
           - $ref: '#/components/schemas/OvertimeSummary'
           nullable: true
+        correction:
+          allOf:
+          - $ref: '#/components/schemas/CorrectionSummary'
+          nullable: true
         cancelledByName:
           type: string
           nullable: true
@@ -11907,6 +11923,7 @@ components:
       - awayNames
       - leave
       - overtime
+      - correction
       - cancelledByName
       - approverNames
       - teamAbsences
@@ -11996,6 +12013,10 @@ components:
           allOf:
           - $ref: '#/components/schemas/OvertimeSummary'
           nullable: true
+        correction:
+          allOf:
+          - $ref: '#/components/schemas/CorrectionSummary'
+          nullable: true
       required:
       - id
       - employeeId
@@ -12018,6 +12039,7 @@ components:
       - awayNames
       - leave
       - overtime
+      - correction
     ReversalRequest:
       type: object
       description: '`date` defaults to today, or to the entry''s date if that is later.'

@@ -2,13 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { getDate } from '../support/Company';
 import { defineScreen } from '../support/defineScreen';
-import { pickDateTime, pressButton } from '../support/preview';
-
-async function pressButtons(page: Page, ...names: (string | RegExp)[]) {
-  for (const name of names) {
-    await pressButton(page, name);
-  }
-}
+import { pickDateTime, pressButtons } from '../support/preview';
 
 async function openRequests(page: Page, ...names: (string | RegExp)[]) {
   await page.getByRole('tab', { name: 'Requests' }).click();

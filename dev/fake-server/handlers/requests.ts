@@ -38,6 +38,7 @@ export function createRequest(overrides: Partial<RequestDetail> = {}): RequestDe
     teamAbsences: [],
     leave: { type: 'annual', typeName: 'Annual', halfDay: false, days: 3 },
     overtime: null,
+    correction: null,
     ...overrides,
   };
 }

@@ -1,7 +1,5 @@
-from datetime import date, datetime, timedelta
+from datetime import date, timedelta
 from decimal import Decimal
-
-from django.utils.timezone import now
 
 from crewfold.approvals.models import EmployeeRequest, RequestStatus
 from crewfold.approvals.services import decide_request
@@ -33,9 +31,11 @@ REQUESTS = [
 ]
 
 
-def backdate_request(request: EmployeeRequest, *, sent_at: datetime) -> None:
-    """Move the request into the past, with its decision and movements a day after it was sent."""
-    decided_at = request.decided_at and sent_at + timedelta(hours=22)
+def backdate_request(request: EmployeeRequest, *, company: DemoCompany, days_ago: int) -> None:
+    """Move the request, its decision and its movements to working hours on an earlier date."""
+    day_start = company.organisation.get_day_start(company.today - timedelta(days=days_ago))
+    sent_at = day_start + timedelta(hours=9, minutes=days_ago * 17 % 180)
+    decided_at = request.decided_at and sent_at + timedelta(minutes=200)
     EmployeeRequest.objects.filter(id=request.id).update(created_at=sent_at, decided_at=decided_at)
     if decided_at:
         request.movements.update(created_at=decided_at)
@@ -59,7 +59,8 @@ def load_leave(company: DemoCompany) -> None:
         days=Decimal(2),
         reason="Carried over from last year",
     )
-    LeaveMovement.objects.filter(organisation=organisation).update(created_at=now() - timedelta(days=60))
+    year_start = organisation.get_day_start(date(today.year, 1, 1))
+    LeaveMovement.objects.filter(organisation=organisation).update(created_at=year_start)
 
     start_date, end_date = today - timedelta(days=60), today + timedelta(days=60)
     holidays = get_holiday_dates(organisation=organisation, start_date=start_date, end_date=end_date)
@@ -78,4 +79,4 @@ def load_leave(company: DemoCompany) -> None:
             approve_leave_request(actor=manager, leave_request=request)
         elif status == RequestStatus.REFUSED:
             decide_request(actor=manager, request=request, status=status, reason="The concrete pour is that week.")
-        backdate_request(request, sent_at=now() - timedelta(days=max(4 - offset, 2), hours=offset % 5))
+        backdate_request(request, company=company, days_ago=10 - offset if offset < 0 else 1 + offset % 3)

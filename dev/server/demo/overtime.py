@@ -1,8 +1,6 @@
 from datetime import timedelta
 from decimal import Decimal
 
-from django.utils.timezone import now
-
 from crewfold.overtime.services import approve_overtime_request, submit_overtime_request
 from dev.server.demo.company import DemoCompany
 from dev.server.demo.leave import backdate_request
@@ -27,4 +25,4 @@ def load_overtime(company: DemoCompany) -> None:
         )
         if is_approved:
             approve_overtime_request(actor=company.users["layla"], overtime_request=request)
-        backdate_request(request, sent_at=now() - timedelta(days=days_ago - 1, hours=2))
+        backdate_request(request, company=company, days_ago=days_ago - 1)

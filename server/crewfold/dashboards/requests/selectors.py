@@ -16,6 +16,7 @@ from crewfold.people.models import User
 KIND_RELATIONS = [
     "leaverequest__leave_type",
     "overtimerequest",
+    "attendancecorrection",
 ]
 MAX_LISTED_ABSENCES = 20
 

@@ -6,7 +6,8 @@ from rest_framework import serializers
 from crewfold.approvals.models import EmployeeRequest, RequestStatus
 from crewfold.approvals.selectors import get_approvers
 from crewfold.approvals.serializers import REQUEST_FIELDS, EmployeeRequestSerializer
-from crewfold.core.serializers import ModelSerializer
+from crewfold.attendance.serializers.team import ClockTimeField
+from crewfold.core.serializers import ModelSerializer, Serializer
 from crewfold.dashboards.requests.selectors import list_team_absences
 from crewfold.leave.models import LeaveRequest
 from crewfold.overtime.models import OvertimeRequest
@@ -30,6 +31,11 @@ class OvertimeSummarySerializer(ModelSerializer[OvertimeRequest]):
         fields = ["unit", "amount", "compensation", "leave_days", "is_paid"]
 
 
+class CorrectionSummarySerializer(Serializer):
+    check_in_time = ClockTimeField()
+    check_out_time = ClockTimeField()
+
+
 class RequestSummarySerializer(EmployeeRequestSerializer[EmployeeRequest]):
     """The field named after the request's `kind` holds its own values, and the other kinds' are null. No pay."""
 
@@ -38,6 +44,7 @@ class RequestSummarySerializer(EmployeeRequestSerializer[EmployeeRequest]):
     away_names = serializers.ListField(child=serializers.CharField(), allow_null=True)
     leave = LeaveSummarySerializer(source="leaverequest", allow_null=True)
     overtime = OvertimeSummarySerializer(source="overtimerequest", allow_null=True)
+    correction = CorrectionSummarySerializer(source="attendancecorrection", allow_null=True)
 
     class Meta:
         model = EmployeeRequest
@@ -51,6 +58,7 @@ class RequestSummarySerializer(EmployeeRequestSerializer[EmployeeRequest]):
             "away_names",
             "leave",
             "overtime",
+            "correction",
         ]
 
     def get_can_cancel(self, request: EmployeeRequest) -> bool:

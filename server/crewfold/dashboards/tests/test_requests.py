@@ -43,6 +43,13 @@ def test_list_holds_every_kind_newest_first(worker, leave_id, clock):
     assert (leave["leave"]["days"], leave["overtime"]) == (3, None)
 
 
+def test_list_holds_attendance_corrections(worker, manager):
+    times = {"checkInTime": "07:00", "checkOutTime": "16:30"}
+    create_client(worker).post("/attendance/corrections", {**times, "date": "2027-02-27", "reason": "Flat battery"})
+
+    assert [request["correction"] for request in list_requests(manager)] == [times]
+
+
 def test_list_can_start_with_the_oldest(worker, leave_id, clock):
     clock.shift(1)
     overtime_id = create_pending_overtime(worker)

@@ -24,7 +24,7 @@ import { BALANCE_PATHS, MAX_YEARLY_DAYS } from './constants';
 import { formatSignedDays } from './leaveText';
 
 const TITLE = 'Allocate days';
-const AUDIENCE_OPTIONS = toOptions({ people: 'Chosen people', department: 'A department', everyone: 'Everyone' });
+const AUDIENCE_OPTIONS = toOptions({ people: 'People', department: 'Department', everyone: 'Everyone' });
 
 const schema = z
   .object({
@@ -78,7 +78,7 @@ function AllocationForm({ leaveTypes, onSaved }: { leaveTypes: LeaveType[]; onSa
     <FormScreen title={TITLE} form={form} submitLabel="Allocate">
       <Card>
         <ChoiceField control={control} name="audience" label="Give to" options={AUDIENCE_OPTIONS} />
-        {audience === 'people' && <EmployeesField control={control} name="employeeIds" label="People" />}
+        {audience === 'people' && <EmployeesField control={control} name="employeeIds" label="Chosen people" />}
         {audience === 'department' && (
           <SelectField
             control={control}

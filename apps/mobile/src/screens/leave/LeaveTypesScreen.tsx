@@ -13,9 +13,11 @@ function describeAllowance({ isPaid, isAllocated, yearlyDays, carryForwardCap }:
   if (yearlyDays === 0) {
     return 'No yearly days set';
   }
-  const carryForward =
-    carryForwardCap === null ? 'all carry forward' : `up to ${formatNumber(carryForwardCap)} carry forward`;
-  return `${formatDays(yearlyDays)} a year · ${carryForward}`;
+  const allowance = `${formatDays(yearlyDays)} a year`;
+  if (carryForwardCap === null) {
+    return `${allowance} · all carry over`;
+  }
+  return `${allowance} · ${carryForwardCap === 0 ? 'none' : formatNumber(carryForwardCap)} carry over`;
 }
 
 export function LeaveTypesScreen({ navigation }: DomainScreenProps<LeaveStackParamList, 'LeaveTypes'>) {

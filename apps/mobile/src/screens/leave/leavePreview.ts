@@ -39,8 +39,9 @@ export function findNextWorkingDate(today: string, calendar: WorkingCalendar): s
   return date;
 }
 
-export function getAvailableDays({ days, pendingDays }: LeaveBalance): number {
-  return days - pendingDays;
+/** Rounded to the server's five decimals, because 2.3 - 0.3 is less than 2 in floating point. */
+function getAvailableDays({ days, pendingDays }: LeaveBalance): number {
+  return Number((days - pendingDays).toFixed(5));
 }
 
 export function previewLeave(

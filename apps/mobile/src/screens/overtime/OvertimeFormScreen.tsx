@@ -30,10 +30,10 @@ export function OvertimeFormScreen({ navigation }: DomainScreenProps<RequestStac
   return (
     <FormScreen title="Request overtime" form={form} submitLabel="Send request">
       <Card>
-        <DateField control={control} name="date" label={unit === 'days' ? 'First date' : 'Date'} />
+        <ChoiceField control={control} name="unit" label="Counted in" options={UNIT_OPTIONS} />
         <Columns>
-          <NumberField control={control} name="amount" label="Extra time" placeholder={`${min} to ${max}`} />
-          <ChoiceField control={control} name="unit" label="Counted in" options={UNIT_OPTIONS} />
+          <DateField control={control} name="date" label={unit === 'days' ? 'First date' : 'Date'} />
+          <NumberField control={control} name="amount" label="Extra time" unit={unit} placeholder={`${min}–${max}`} />
         </Columns>
         <ChoiceField control={control} name="compensation" label="Take it as" options={COMPENSATION_OPTIONS} />
         <TextField control={control} name="reason" label="Reason" placeholder="What was the work?" multiline />

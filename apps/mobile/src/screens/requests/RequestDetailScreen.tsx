@@ -1,6 +1,6 @@
 import { useGetRequest, type RequestDetail } from '@crewfold/api-client';
 
-import { DetailSection, IdentityCard, Notice, QueryView, Screen } from '../../components';
+import { DetailSection, IdentityCard, Notice, Panel, QueryView, Screen, Text } from '../../components';
 import { useFormat } from '../../hooks';
 import type { RequestStackParamList } from '../../navigation/RequestStack';
 import type { DomainScreenProps } from '../../navigation/types';
@@ -23,7 +23,11 @@ function RequestContent({ request }: { request: RequestDetail }) {
   return (
     <>
       <IdentityCard {...identity} status={REQUEST_STATUSES[request.status]} />
-      {request.refuseReason ? <Notice tone="error" message={request.refuseReason} /> : null}
+      {request.refuseReason ? (
+        <Panel title="Why it was refused" accent="error">
+          <Text>{request.refuseReason}</Text>
+        </Panel>
+      ) : null}
       <DetailSection items={[...details, { label: 'Reason', value: request.reason }]} />
       <DecisionContext request={request} />
       <RequestHistory request={request} />

@@ -9,13 +9,13 @@ import {
   replyWithError,
   replyWithPage,
 } from '@crewfold/fake-server';
-import { fireEvent, screen, type UserEventInstance } from '@testing-library/react-native';
+import { fireEvent, screen, type userEvent } from '@testing-library/react-native';
 
 import { renderRoute } from '../../../__tests__/renderApp';
 
 const HR = { user: { roles: ['employee' as const, 'hr' as const] } };
 
-async function pickDate(user: UserEventInstance, label: RegExp, date: string) {
+async function pickDate(user: ReturnType<typeof userEvent.setup>, label: RegExp, date: string) {
   await user.press(await screen.findByRole('button', { name: label }));
   fireEvent.changeText(screen.getByLabelText('Picker date'), date);
   await user.press(screen.getByRole('button', { name: 'Confirm' }));

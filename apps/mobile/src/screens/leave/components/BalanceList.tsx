@@ -4,11 +4,12 @@ import { Icon, Row, RowGroup } from '../../../components';
 import { formatDays, formatNumber } from '../../../utils/numbers';
 import { getLeaveAppearance } from '../leaveText';
 
-function describeBalance({ isPaid, takenDays, pendingDays }: LeaveBalance): string {
-  const taken = takenDays > 0 ? `${formatNumber(takenDays)} taken this year` : 'None taken this year';
-  return [taken, pendingDays > 0 && `${formatNumber(pendingDays)} pending`, !isPaid && 'no limit']
-    .filter(Boolean)
-    .join(' · ');
+function describeBalance({ takenDays, pendingDays }: LeaveBalance): string {
+  const taken = `${formatNumber(takenDays)} taken`;
+  if (pendingDays > 0) {
+    return `${taken} · ${formatNumber(pendingDays)} pending`;
+  }
+  return `${taken} this year`;
 }
 
 export function BalanceList({ balances, onOpen }: { balances: LeaveBalance[]; onOpen: (type: string) => void }) {

@@ -52,6 +52,13 @@ it("approves in one tap, through the kind's own route", async () => {
   expect(await screen.findByText('Request approved')).toBeOnTheScreen();
 });
 
+it('lists an attendance correction with its times', async () => {
+  const correction = { checkInTime: '07:00', checkOutTime: '16:30' };
+  await renderApprovals([createRequest({ kind: 'correction', leave: null, correction })]);
+
+  expect(await screen.findByText(/07:00 to 16:30/)).toBeOnTheScreen();
+});
+
 it('needs a reason to refuse', async () => {
   const { user } = await renderApprovals();
   await user.press(await screen.findByRole('button', { name: "Refuse Priya Nair's request" }));
