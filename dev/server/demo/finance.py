@@ -43,7 +43,7 @@ class DemoBooks:
 
     def add_entry(self, kind: EntryKind, day: date, party: str, description: str, **values: Any) -> LedgerEntry:
         reference = f"INV-{day:%y%m%d}" if kind == EntryKind.SALE else ""
-        defaults = {"status": EntryStatus.POSTED, "tax_rate": VAT_RATE, "reference": reference}
+        defaults: dict[str, Any] = {"status": EntryStatus.POSTED, "tax_rate": VAT_RATE, "reference": reference}
         return create_entry(
             actor=self.actor, kind=kind, date=day, party=party, description=description, **(defaults | values)
         )

@@ -38,11 +38,15 @@ ADD_TO_DAILY_TOTALS = """
 """
 
 
+def name_transition_tables(**names: str) -> pgtrigger.Referencing:
+    return pgtrigger.Referencing(**names)  # type: ignore[no-untyped-call]
+
+
 def build_statement_triggers(name: str, func: str) -> list[pgtrigger.Trigger]:
     """Run `func` after each insert and each delete, with the affected rows in `changed_lines`."""
     transition_tables = {
-        "insert": (pgtrigger.Insert, pgtrigger.Referencing(new="changed_lines")),
-        "delete": (pgtrigger.Delete, pgtrigger.Referencing(old="changed_lines")),
+        "insert": (pgtrigger.Insert, name_transition_tables(new="changed_lines")),
+        "delete": (pgtrigger.Delete, name_transition_tables(old="changed_lines")),
     }
     return [
         pgtrigger.Trigger(
@@ -78,7 +82,7 @@ ENTRY_TRIGGERS = [
         level=pgtrigger.Statement,
         when=pgtrigger.After,
         operation=pgtrigger.Update,
-        referencing=pgtrigger.Referencing(new="updated_entries"),
+        referencing=name_transition_tables(new="updated_entries"),
         func=ADD_TO_DAILY_TOTALS,
     ),
 ]

@@ -46,7 +46,7 @@ class NewItemLineSerializer(Serializer):
 
     @classmethod
     def many_init(cls, *args: Any, **kwargs: Any) -> ItemLineListSerializer:
-        return ItemLineListSerializer(*args, child=cls(), max_length=MAX_LINE_COUNT, **kwargs)
+        return ItemLineListSerializer(*args, **{"child": cls(), "max_length": MAX_LINE_COUNT, **kwargs})
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         # In a PATCH, DRF makes the fields of nested serializers optional too.

@@ -103,9 +103,8 @@ def mark_posted(*, actor: User | None, entry: LedgerEntry, action: str = "Posted
     entry.save(update_fields=["status"])
     after = {"status": entry.status, "kind": entry.kind, "date": entry.date, "total": entry.total}
     before = {"status": EntryStatus.DRAFT}
-    record_audit_entry(
-        actor=actor, category=AuditCategory.POSTING, action=action, subject=entry, before=before, after=after
-    )
+    category = AuditCategory.PAY if entry.source == EntrySource.PAYROLL else AuditCategory.POSTING
+    record_audit_entry(actor=actor, category=category, action=action, subject=entry, before=before, after=after)
 
 
 @transaction.atomic(savepoint=False)

@@ -6,6 +6,7 @@ from decimal import Decimal
 import pytest
 from django.db import transaction
 
+from crewfold.audit.models import AuditCategory, AuditEntry
 from crewfold.core.errors import RuleError
 from crewfold.finance.models import EntryKind, EntrySource, EntryStatus, SystemAccount
 from crewfold.finance.services.entries import create_entry, delete_entry, update_entry
@@ -54,6 +55,12 @@ def test_payroll_replaces_and_posts_its_journal(hr, organisation):
 
     assert (journal.status, journal.amount) == ("posted", 2000)
     assert list(journal.journal_lines.values_list("debit", "credit")) == [(2000, 0), (0, 2000)]
+
+
+def test_total_of_a_payroll_journal_is_audited_as_pay(hr, organisation):
+    post_entry(actor=hr, entry=create_gratuity_journal(organisation, 1750), source=EntrySource.PAYROLL)
+
+    assert AuditEntry.objects.get(action="Posted entry").category == AuditCategory.PAY
 
 
 def test_journal_of_zero_posts_without_lines(hr, organisation):

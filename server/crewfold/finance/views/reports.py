@@ -10,7 +10,13 @@ from crewfold.core.tables import TABLE_DOWNLOAD_SCHEMA, build_table_response
 from crewfold.core.tables.writer import CellValue
 from crewfold.finance.access import FINANCE_ACCESS
 from crewfold.finance.models import Account, AccountType
-from crewfold.finance.reports import ProfitAndLoss, build_profit_and_loss, build_trial_balance, get_finance_summary
+from crewfold.finance.reports import (
+    ProfitAndLoss,
+    TrialBalance,
+    build_profit_and_loss,
+    build_trial_balance,
+    get_finance_summary,
+)
 from crewfold.finance.serializers.reports import (
     EndDateSerializer,
     FinanceSummarySerializer,
@@ -32,6 +38,12 @@ def iterate_profit_rows(report: ProfitAndLoss) -> Iterator[list[CellValue]]:
                 yield [row.account.code, row.account.name, row.amount]
         yield [None, total_title, total]
     yield [None, "Net profit", report.net_profit]
+
+
+def iterate_balance_rows(report: TrialBalance) -> Iterator[list[CellValue]]:
+    for row in report.rows:
+        yield [row.account.code, row.account.name, row.debit, row.credit]
+    yield [None, "Total", report.total_debit, report.total_credit]
 
 
 class ReportViewSet(ScopedViewSet[Account]):
@@ -78,8 +90,5 @@ class ReportViewSet(ScopedViewSet[Account]):
             request,
             name=f"Trial balance {end_date}",
             titles=["Code", "Account", f"Debit ({currency})", f"Credit ({currency})"],
-            rows=[
-                *([row.account.code, row.account.name, row.debit, row.credit] for row in report.rows),
-                [None, "Total", report.total_debit, report.total_credit],
-            ],
+            rows=iterate_balance_rows(report),
         )

@@ -53,7 +53,6 @@ def check_availability(items: list[InventoryItem], changes: Quantities) -> None:
         "insufficient_stock",
         detail="; ".join(f"item {item.id} has qty {item.qty}, change is {changes[item.id]}" for item in named_items),
         message=" ".join(describe_shortage(item, -changes[item.id]) for item in named_items),
-        field="lines",
     )
 
 

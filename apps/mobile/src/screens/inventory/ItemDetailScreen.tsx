@@ -7,14 +7,13 @@ import {
 } from '@crewfold/api-client';
 
 import {
-  ActionSheet,
   Button,
   DetailSection,
   IconButton,
   IdentityCard,
   PagedList,
   Panel,
-  QueryView,
+  QueryScreen,
   Screen,
   Section,
   useConfirm,
@@ -23,12 +22,11 @@ import { useApiAction, useDisclosure, useFormat, usePagedQuery } from '../../hoo
 import type { InventoryStackParamList } from '../../navigation/InventoryStack';
 import type { DomainScreenProps } from '../../navigation/types';
 import { formatQuantity } from '../../utils/itemLines';
-import { isAccessRevoked } from '../../utils/queries';
 import { AdjustStockSheet } from './AdjustStockSheet';
 import { MovementRow } from './MovementRow';
 import { getStockStatus, INVENTORY_PATHS } from './stockStatus';
 
-function ItemSummary({ item }: { item: InventoryItem }) {
+function ItemSummary({ item, onEdit }: { item: InventoryItem; onEdit: () => void }) {
   const format = useFormat();
   const status = getStockStatus(item);
   return (
@@ -36,6 +34,7 @@ function ItemSummary({ item }: { item: InventoryItem }) {
       <IdentityCard icon="package-variant-closed" accent="orange" title={item.name} subtitle={item.sku} status={status}>
         <Panel title="In stock" value={formatQuantity(item.qty, item.unit)} accent={status?.accent ?? 'success'} />
       </IdentityCard>
+      <Section title="Details" action={{ label: 'Edit', onPress: onEdit }} />
       <DetailSection
         items={[
           { label: 'Unit price', value: format.money(item.unitPrice) },
@@ -52,13 +51,18 @@ function ItemSummary({ item }: { item: InventoryItem }) {
   );
 }
 
-export function ItemDetailScreen({ navigation, route }: DomainScreenProps<InventoryStackParamList, 'ItemDetail'>) {
-  const { id } = route.params;
-  const query = useGetInventoryItem(id);
+type Props = DomainScreenProps<InventoryStackParamList, 'ItemDetail'>;
+
+interface ItemDetailProps extends Pick<Props, 'navigation'> {
+  item: InventoryItem;
+  refetchItem: () => Promise<unknown>;
+}
+
+function ItemDetail({ item, refetchItem, navigation }: ItemDetailProps) {
+  const { id } = item;
   const movements = usePagedQuery(getListStockMovementsQueryKey(id), (cursor, signal) =>
     listStockMovements(id, { cursor }, signal),
   );
-  const menu = useDisclosure();
   const adjustSheet = useDisclosure();
   const confirm = useConfirm();
   const deletion = useApiAction({
@@ -75,37 +79,29 @@ export function ItemDetailScreen({ navigation, route }: DomainScreenProps<Invent
     }
   }
 
-  const item = query.data;
-  if (!item || isAccessRevoked(query.error)) {
-    return (
-      <Screen title="Item">
-        <QueryView query={query}>{() => null}</QueryView>
-      </Screen>
-    );
-  }
   return (
     <Screen
       title="Item"
       isScrollable={false}
-      actions={<IconButton icon="dots-horizontal" label="More actions" onPress={menu.open} />}
+      actions={<IconButton icon="trash-can-outline" label="Delete item" onPress={requestDeletion} />}
       footer={<Button icon="plus-minus-variant" label="Adjust stock" onPress={adjustSheet.open} />}
     >
       <PagedList
-        query={{ ...movements, refetch: () => Promise.all([query.refetch(), movements.refetch()]) }}
-        header={<ItemSummary item={item} />}
+        query={{ ...movements, refetch: () => Promise.all([refetchItem(), movements.refetch()]) }}
+        header={<ItemSummary item={item} onEdit={() => navigation.navigate('ItemForm', { id })} />}
         renderItem={(movement) => <MovementRow movement={movement} />}
         empty={{ icon: 'history', title: 'No movements yet', message: 'Purchases, sales and adjustments appear here.' }}
       />
       <AdjustStockSheet item={item} isOpen={adjustSheet.isOpen} onClose={adjustSheet.close} />
-      <ActionSheet
-        title={item.name}
-        isOpen={menu.isOpen}
-        onClose={menu.close}
-        actions={[
-          { label: 'Edit item', icon: 'pencil-outline', onPress: () => navigation.navigate('ItemForm', { id }) },
-          { label: 'Delete item', icon: 'trash-can-outline', isDestructive: true, onPress: requestDeletion },
-        ]}
-      />
     </Screen>
+  );
+}
+
+export function ItemDetailScreen({ navigation, route }: Props) {
+  const query = useGetInventoryItem(route.params.id);
+  return (
+    <QueryScreen title="Item" query={query}>
+      {(item) => <ItemDetail item={item} refetchItem={query.refetch} navigation={navigation} />}
+    </QueryScreen>
   );
 }

@@ -7,7 +7,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { z } from 'zod';
 
-import { Card, Columns, FormScreen, MoneyField, NumberField, QueryView, Screen, TextField } from '../../components';
+import { Card, Columns, FormScreen, MoneyField, NumberField, QueryScreen, TextField } from '../../components';
 import { useApiForm } from '../../hooks';
 import type { InventoryStackParamList } from '../../navigation/InventoryStack';
 import type { DomainScreenProps } from '../../navigation/types';
@@ -81,13 +81,10 @@ function ItemForm({ item }: { item?: InventoryItem }) {
 
 function EditItemScreen({ id }: { id: string }) {
   const query = useGetInventoryItem(id);
-  if (query.data) {
-    return <ItemForm item={query.data} />;
-  }
   return (
-    <Screen title="Edit item">
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+    <QueryScreen title="Edit item" query={query}>
+      {(item) => <ItemForm item={item} />}
+    </QueryScreen>
   );
 }
 

@@ -1,32 +1,21 @@
-import { getListLedgerEntriesQueryKey, listLedgerEntries, useGetAccount } from '@crewfold/api-client';
+import { getListLedgerEntriesQueryKey, listLedgerEntries, useGetAccount, type Account } from '@crewfold/api-client';
 
-import { IconButton, PagedList, QueryView, Screen } from '../../../components';
+import { IconButton, PagedList, QueryScreen, Screen } from '../../../components';
 import { useFormat, usePagedQuery } from '../../../hooks';
 import type { FinanceStackParamList } from '../../../navigation/FinanceStack';
 import type { DomainScreenProps } from '../../../navigation/types';
 import { EntryRow } from '../entries/EntryRow';
 
-/** The posted entries behind an account's balance, or behind its figure in a report. */
-export function AccountEntriesScreen({
-  navigation,
-  route,
-}: DomainScreenProps<FinanceStackParamList, 'AccountEntries'>) {
+type Props = DomainScreenProps<FinanceStackParamList, 'AccountEntries'>;
+
+function AccountEntries({ account, navigation, route }: Props & { account: Account }) {
   const { id, from, to } = route.params;
   const format = useFormat();
-  const accountQuery = useGetAccount(id);
-  const account = accountQuery.data;
   const params = { accountId: id, status: 'posted', from, to } as const;
   const query = usePagedQuery(getListLedgerEntriesQueryKey(params), (cursor, signal) =>
     listLedgerEntries({ ...params, cursor }, signal),
   );
 
-  if (!account) {
-    return (
-      <Screen title="Account">
-        <QueryView query={accountQuery}>{() => null}</QueryView>
-      </Screen>
-    );
-  }
   const sign = account.type === 'asset' || account.type === 'expense' ? 1 : -1;
   const period = to && (from ? format.dateRange(from, to) : `Up to ${format.date(to)}`);
   return (
@@ -59,5 +48,15 @@ export function AccountEntriesScreen({
         }}
       />
     </Screen>
+  );
+}
+
+/** The posted entries behind an account's balance, or behind its figure in a report. */
+export function AccountEntriesScreen(props: Props) {
+  const query = useGetAccount(props.route.params.id);
+  return (
+    <QueryScreen title="Account" query={query}>
+      {(account) => <AccountEntries account={account} {...props} />}
+    </QueryScreen>
   );
 }

@@ -15,8 +15,7 @@ import {
   ChoiceField,
   FormScreen,
   Notice,
-  QueryView,
-  Screen,
+  QueryScreen,
   SwitchField,
   TextField,
   toOptions,
@@ -126,13 +125,10 @@ function AccountForm({ account, navigation }: { account?: Account; navigation: P
 
 function EditAccountScreen({ id, navigation }: { id: string; navigation: Props['navigation'] }) {
   const query = useGetAccount(id);
-  if (query.data) {
-    return <AccountForm account={query.data} navigation={navigation} />;
-  }
   return (
-    <Screen title="Edit account">
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+    <QueryScreen title="Edit account" query={query}>
+      {(account) => <AccountForm account={account} navigation={navigation} />}
+    </QueryScreen>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useGetLedgerEntry, type LedgerEntryDetail } from '@crewfold/api-client';
 
-import { QueryView, Screen } from '../../../components';
+import { QueryScreen } from '../../../components';
 import type { FinanceStackParamList } from '../../../navigation/FinanceStack';
 import type { DomainScreenProps } from '../../../navigation/types';
 import type { EntryKind } from './entryLabels';
@@ -19,13 +19,10 @@ function EntryForm({ kind, ...props }: EntryFormProps) {
 
 function EditEntryScreen({ id, onSaved }: { id: string; onSaved: () => void }) {
   const query = useGetLedgerEntry(id);
-  if (query.data) {
-    return <EntryForm kind={query.data.kind} draft={query.data} onSaved={onSaved} />;
-  }
   return (
-    <Screen title="Edit entry">
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+    <QueryScreen title="Edit entry" query={query}>
+      {(draft) => <EntryForm kind={draft.kind} draft={draft} onSaved={onSaved} />}
+    </QueryScreen>
   );
 }
 

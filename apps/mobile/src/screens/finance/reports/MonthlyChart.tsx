@@ -1,5 +1,5 @@
 import type { MonthFigures } from '@crewfold/api-client';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect, Text as SvgText } from 'react-native-svg';
 
@@ -13,6 +13,7 @@ const HEIGHT = 150;
 const PADDING = 8;
 const AXIS_WIDTH = 40;
 const BAR_WIDTH = 13;
+const MIN_VISIBLE_COUNT = 4;
 const SERIES = [
   { key: 'income', name: 'Income', accent: 'cyan', offset: -BAR_WIDTH - 1 },
   { key: 'costs', name: 'Costs', accent: 'primary', offset: 1 },
@@ -23,9 +24,12 @@ export function MonthlyChart({ months }: { months: readonly MonthFigures[] }) {
   const format = useFormat();
   const { colors } = useTheme();
   const [selectedTitle, setSelectedTitle] = useState<string>();
+  const plotRef = useRef<ScrollView>(null);
   const groups = listBarGroups(months);
   const selected =
     groups.find(({ title }) => title === selectedTitle) ?? groups.findLast(({ income, costs }) => income || costs);
+  // Keeps the selected month, and the ones just before it, in view when the period is wider than the screen.
+  const scrollOffset = (groups.findIndex((group) => group === selected) - MIN_VISIBLE_COUNT + 1) * MIN_TARGET_SIZE;
   const ticks = listAxisTicks(groups.flatMap(({ income, costs }) => [income, costs]));
   const [min, max] = [Math.min(...ticks), Math.max(...ticks)];
   const getY = (value: number) => PADDING + ((max - value) / (max - min)) * (HEIGHT - 2 * PADDING);
@@ -61,7 +65,13 @@ export function MonthlyChart({ months }: { months: readonly MonthFigures[] }) {
             </SvgText>
           ))}
         </Svg>
-        <ScrollView horizontal style={styles.plot} contentContainerStyle={styles.groups}>
+        <ScrollView
+          ref={plotRef}
+          onContentSizeChange={() => plotRef.current?.scrollTo({ x: scrollOffset, animated: false })}
+          horizontal
+          style={styles.plot}
+          contentContainerStyle={styles.groups}
+        >
           {groups.map((group) => (
             <Touchable
               key={group.title}

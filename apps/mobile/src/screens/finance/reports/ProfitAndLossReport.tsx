@@ -1,4 +1,5 @@
 import type { ProfitAndLoss, ReportRow } from '@crewfold/api-client';
+import { StyleSheet } from 'react-native';
 
 import { Card, DetailRow, Icon, Row, RowGroup, Section, Text } from '../../../components';
 import { useFormat } from '../../../hooks';
@@ -20,7 +21,7 @@ export function ProfitAndLossReport({ report, periodText, onOpenAccount }: Profi
   ];
   return (
     <>
-      <Card style={{ gap: 2 }}>
+      <Card style={styles.headline}>
         <Text variant="label">{isLoss ? 'Net loss' : 'Net profit'}</Text>
         <Text variant="display" color={isLoss ? 'error' : 'success'} numberOfLines={1} adjustsFontSizeToFit>
           {format.money(Math.abs(report.netProfit))}
@@ -50,3 +51,5 @@ export function ProfitAndLossReport({ report, periodText, onOpenAccount }: Profi
     </>
   );
 }
+
+const styles = StyleSheet.create({ headline: { gap: 2 } });
