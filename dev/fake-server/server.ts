@@ -8,7 +8,9 @@ import { inventoryHandlers } from './handlers/inventory';
 import { meetingHandlers } from './handlers/meetings';
 import { notificationHandlers } from './handlers/notifications';
 import { peopleHandlers } from './handlers/people';
+import { projectHandlers } from './handlers/projects';
 import { requestHandlers } from './handlers/requests';
+import { timesheetHandlers } from './handlers/timesheets';
 import { todoHandlers } from './handlers/todos';
 import { getApiUrl, type HttpMethod } from './replies';
 
@@ -21,7 +23,9 @@ export const fakeServer = setupServer(
   ...meetingHandlers,
   ...notificationHandlers,
   ...peopleHandlers,
+  ...projectHandlers,
   ...requestHandlers,
+  ...timesheetHandlers,
   ...todoHandlers,
 );
 

@@ -5,8 +5,11 @@
   .lines td, .lines th { padding-block: 1.5mm; }
   .lines tfoot th, .lines tfoot td { border: 0; font-weight: 700; }
   .lines tfoot tr { break-before: avoid; }
-  .summary { width: 100mm; margin: 6mm 0 0 auto; }
-  .summary th { font-weight: 400; }
+  .closing { display: flex; align-items: flex-start; margin-top: 6mm; }
+  .notes { flex: 1; min-width: 0; padding: 2mm 8mm 0 0; font-size: 9.5pt; }
+  .summary { width: 96mm; }
+  .summary tr:not(.total) th { font-weight: 400; }
+  @page { @bottom-right { content: "{{ estimation.reference }} · page " counter(page) " of " counter(pages); color: #5b6472; font: 8pt sans-serif; } }
 {% endblock %}
 
 {% block reference %}<strong>{{ estimation.reference }}</strong><div class="muted">{{ date }}</div>{% endblock %}
@@ -45,14 +48,14 @@
 </table>
 {% endfor %}
 
-<table class="summary unbroken">
-  <tr><th>Materials and labour</th><td class="number">{{ subtotal }}</td></tr>
-  <tr><th>Overheads, {{ overhead_pct }}%</th><td class="number">{{ overhead_amount }}</td></tr>
-  <tr class="total"><th>Total</th><td class="number">{{ total }}</td></tr>
-</table>
-
-{% if estimation.notes %}
-<h2>Notes</h2>
-<p dir="auto">{{ estimation.notes|linebreaksbr }}</p>
-{% endif %}
+<div class="closing unbroken">
+  <div class="notes">
+    {% if estimation.notes %}<strong>Notes</strong><p dir="auto">{{ estimation.notes|linebreaksbr }}</p>{% endif %}
+  </div>
+  <table class="summary">
+    <tr><th>Materials and labour</th><td class="number">{{ subtotal }}</td></tr>
+    <tr><th>Overheads, {{ overhead_pct }}%</th><td class="number">{{ overhead_amount }}</td></tr>
+    <tr class="total"><th>Total</th><td class="number">{{ total }}</td></tr>
+  </table>
+</div>
 {% endblock %}
