@@ -12560,6 +12560,8 @@ components:
             type: string
         differingRowCount:
           type: integer
+        skippedRowCount:
+          type: integer
         firstNewEntries:
           type: array
           items:
@@ -12573,6 +12575,7 @@ components:
       - cellErrors
       - ignoredColumns
       - differingRowCount
+      - skippedRowCount
       - firstNewEntries
     TimecardState:
       type: object

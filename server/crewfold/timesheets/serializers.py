@@ -139,4 +139,5 @@ class PreviewEntrySerializer(WorkSerializer):
 
 class TimecardReportSerializer(ImportReportSerializer):
     differing_row_count = serializers.IntegerField()
+    skipped_row_count = serializers.IntegerField()
     first_new_entries = PreviewEntrySerializer(many=True)

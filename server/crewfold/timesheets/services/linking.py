@@ -26,6 +26,8 @@ PREVIEW_ENTRY_COUNT = 5
 @dataclass(frozen=True)
 class TimecardReport(ImportReport):
     differing_row_count: int
+    # Rows that were left out because they have no hours.
+    skipped_row_count: int
     first_new_entries: list[TimesheetEntry]
 
 
@@ -74,6 +76,7 @@ def replace_timecard(*, actor: User, file: UploadedFile, table: Table, matches: 
 def link_timecard(*, actor: User, file: UploadedFile, dry_run: bool) -> TimecardReport:
     """Import the new rows of `file`, all or nothing. A row of a known entry never changes that entry."""
     table = read_table(file, COLUMNS)
+    file_row_count = len(table.rows)
     with transaction.atomic():
         lock_employee(actor.employee_id)
         matches = match_rows(table, employee=actor.employee)
@@ -84,5 +87,6 @@ def link_timecard(*, actor: User, file: UploadedFile, dry_run: bool) -> Timecard
     return TimecardReport(
         **vars(table.build_report(created_count=len(new_entries))),
         differing_row_count=matches.differing_row_count,
+        skipped_row_count=file_row_count - len(table.rows),
         first_new_entries=new_entries[:PREVIEW_ENTRY_COUNT],
     )

@@ -51,6 +51,10 @@ def test_days_off_totals_and_footers_are_left_out(worker):
     assert list_hours() == [7.5, 8]
 
 
+def test_preview_counts_the_rows_without_hours(worker):
+    assert upload_timecard(worker, f"{TIMECARD}2027-03-03,\n", dryRun=True).json()["skippedRowCount"] == 1
+
+
 def test_known_project_and_task_names_are_linked(organisation, worker):
     task = TaskFactory(organisation=organisation, title="Fix brackets", project__name="Marina Tower")
 

@@ -6,10 +6,14 @@ import { formatCount, formatHours } from '../../utils/numbers';
 import { TIMESHEET_PATHS } from './timesheetQueue';
 import { describeWork } from './work';
 
-function TimecardPreview({ report: { differingRowCount, firstNewEntries, createdCount } }: { report: TimecardReport }) {
+function TimecardPreview({ report }: { report: TimecardReport }) {
+  const { differingRowCount, skippedRowCount, firstNewEntries, createdCount } = report;
   const format = useFormat();
   return (
     <>
+      {skippedRowCount > 0 && (
+        <Notice message={`${formatCount(skippedRowCount, 'row')} without hours will not be imported.`} />
+      )}
       {differingRowCount > 0 && (
         <Notice
           tone="warning"
