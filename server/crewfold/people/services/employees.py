@@ -1,5 +1,6 @@
 """Employee records."""
 
+from collections.abc import Collection
 from copy import copy
 from datetime import date
 from decimal import Decimal
@@ -22,6 +23,7 @@ from crewfold.people.services.pay import backdate_starting_pay, choose_effective
 from crewfold.people.services.users import can_manage_roles, check_other_admin_remains
 
 PAY_FIELDS = ("iban", "opening_gratuity")
+PROTECTED_EMAIL_MESSAGE = "Only an admin can change this email, because it can reset a login with extra roles."
 PEOPLE_PATHS = ("/employees", "/directory", "/users", "/audit-log", "/home")
 
 
@@ -95,13 +97,9 @@ def check_successor(*, employee: Employee, successor: Employee) -> None:
         raise RuleError("successor_not_active", detail=detail, message=message, field="successor_id")
 
 
-def check_can_change_email(*, actor: User, user: User) -> None:
-    """A reset code goes to the email address, so changing it needs the right to reset that login."""
-    if actor != user and not can_manage_roles(actor=actor, roles=user.roles):
-        raise NotAllowedError(
-            detail=f"only an admin changes the email of a user with roles {user.roles}",
-            message="Only an admin can change this email, because it can reset a login with extra roles.",
-        )
+def can_change_email(*, actor: User, employee: Employee, login_roles: Collection[str]) -> bool:
+    """A reset code goes to the email address, so changing it needs the right to reset the employee's login."""
+    return employee.id == actor.employee_id or can_manage_roles(actor=actor, roles=login_roles)
 
 
 def describe_change(*, before: Employee, after: Employee) -> str:
@@ -163,10 +161,15 @@ def check_changes(*, actor: User, before: Employee, after: Employee) -> None:
         check_manager(employee=after, manager=after.manager)
     if after.successor and after.successor_id != before.successor_id:
         check_successor(employee=after, successor=after.successor)
-    if hasattr(before, "user") and after.exit_date:
+    if not hasattr(before, "user"):
+        return
+    if after.exit_date:
         check_other_admin_remains(before.user)
-    if hasattr(before, "user") and after.email != before.email:
-        check_can_change_email(actor=actor, user=before.user)
+    if after.email != before.email and not can_change_email(
+        actor=actor, employee=before, login_roles=before.user.roles
+    ):
+        detail = f"only an admin changes the email of a user with roles {before.user.roles}"
+        raise NotAllowedError(detail=detail, message=PROTECTED_EMAIL_MESSAGE)
 
 
 @transaction.atomic
@@ -197,7 +200,7 @@ def update_employee(
     save_audited_changes(employee, pay_changes, actor=actor, category=AuditCategory.PAY, action="Changed pay details")
 
     today = actor.organisation.get_today()
-    backdate_starting_pay(employee=employee, previous_join_date=previous_join_date)
+    backdate_starting_pay({employee: previous_join_date})
     # A candidate has one rate, the offer, which starts when they join.
     requested_month = employee.join_date if was_candidate else pay_effective_month
     set_pay_rate(

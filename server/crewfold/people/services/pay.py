@@ -1,5 +1,6 @@
 """Pay rates by effective month."""
 
+from collections.abc import Mapping
 from datetime import date
 from decimal import Decimal
 
@@ -25,15 +26,17 @@ def choose_effective_month(*, employee: Employee, requested_month: date | None, 
     return requested_month.replace(day=1)
 
 
-def backdate_starting_pay(*, employee: Employee, previous_join_date: date | None) -> None:
-    """Extend the rate that covered `previous_join_date` back to the month of the employee's new join date."""
-    first_rate = employee.pay_rates.order_by("effective_month").first()
-    if first_rate is None or employee.join_date is None:
-        return
-    was_starting_rate = previous_join_date is None or first_rate.effective_month <= previous_join_date
-    if was_starting_rate and first_rate.effective_month > employee.join_date:
-        first_rate.effective_month = employee.join_date.replace(day=1)
-        first_rate.save(update_fields=["effective_month"])
+def backdate_starting_pay(previous_join_dates: Mapping[Employee, date | None]) -> None:
+    """Extend the rate that covered each employee's previous join date back to the month of their current one."""
+    rates = PayRate.objects.filter(employee__in=previous_join_dates).select_related("employee")
+    backdated_rates = []
+    for first_rate in rates.order_by("employee_id", "effective_month").distinct("employee_id"):
+        join_date, previous_join_date = first_rate.employee.join_date, previous_join_dates[first_rate.employee]
+        was_starting_rate = previous_join_date is None or first_rate.effective_month <= previous_join_date
+        if was_starting_rate and join_date and first_rate.effective_month > join_date:
+            first_rate.effective_month = join_date.replace(day=1)
+            backdated_rates.append(first_rate)
+    PayRate.objects.bulk_update(backdated_rates, ["effective_month"], batch_size=500)
 
 
 def set_pay_rate(

@@ -268,3 +268,17 @@ def test_concurrent_imports_create_each_employee_once(hr):
     responses = run_concurrently(*(partial(upload_file, create_client(hr), FULL_FILE) for _ in range(2)))
 
     assert (get_status_codes(responses), Employee.objects.count()) == ([200, 200], 3)
+
+
+def test_hr_cannot_import_a_new_email_for_an_admin(client, admin):
+    row = f"{admin.employee.employee_number},{admin.employee.name},Projects,2025-03-01,0,hr@example.com"
+
+    assert list_error_cells(client, f"{HEADER},Email\n{row}") == [(2, "Email")]
+
+
+def test_earlier_join_date_extends_the_starting_pay(client):
+    upload_file(client, f"{HEADER}\n{OMAR}")
+
+    upload_file(client, f"{HEADER}\n{OMAR.replace('2025-03-18', '2024-11-18')}")
+
+    assert get_employee("A1").pay_rates.get().effective_month == date(2024, 11, 1)

@@ -14,7 +14,7 @@ from crewfold.people.locks import lock_all_employees, lock_organisation
 from crewfold.people.models import User
 from crewfold.workflows.services.employee_import.columns import list_columns
 from crewfold.workflows.services.employee_import.managers import link_managers
-from crewfold.workflows.services.employee_import.matching import RowChange, match_rows
+from crewfold.workflows.services.employee_import.matching import RowChange, check_email_changes, match_rows
 from crewfold.workflows.services.employee_import.roster import list_leave_types, load_roster
 from crewfold.workflows.services.employee_import.saving import save_changes
 
@@ -69,6 +69,7 @@ def import_employees(*, actor: User, file: Readable, dry_run: bool) -> EmployeeI
         roster = load_roster(organisation)
         matches = match_rows(table, roster)
         link_managers(table, matches, roster)
+        check_email_changes(table, matches, roster=roster, actor=actor)
         changes = [change for change in matches if change.after]
         if not dry_run:
             table.raise_for_errors()

@@ -5,7 +5,8 @@ from typing import Any
 
 from crewfold.core.tables import Row, Table
 from crewfold.core.tables.sheets import clean_text
-from crewfold.people.models import Employee, EmployeeStatus
+from crewfold.people.models import Employee, EmployeeStatus, User
+from crewfold.people.services.employees import PROTECTED_EMAIL_MESSAGE, can_change_email
 from crewfold.workflows.services.employee_import.roster import Roster
 
 
@@ -52,12 +53,23 @@ def check_stored_employee(table: Table, change: RowChange, roster: Roster) -> No
     if employee.status != EmployeeStatus.ACTIVE and change.after:
         reason = "has left" if employee.status == EmployeeStatus.EXITED else "is a candidate"
         table.add_error(row_number, "employee_number", f"This is the number of {employee.name}, who {reason}.")
-    elif employee.id in roster.employee_ids_with_login and not share_name_part(employee.name, change.name):
+    elif employee.id in roster.login_roles and not share_name_part(employee.name, change.name):
         # Accepting the row would hand one person's login, history and pay to another.
         message = f"This is the number of {employee.name}. Use another number, or change the name in People first."
         table.add_error(row_number, "employee_number", message)
     elif employee.exit_date and change.after.get("join_date", employee.exit_date) > employee.exit_date:
         table.add_error(row_number, "join_date", f"This is after their last working day, {employee.exit_date}.")
+
+
+def check_email_changes(table: Table, changes: list[RowChange], *, roster: Roster, actor: User) -> None:
+    for change in changes:
+        roles = roster.login_roles.get(change.employee.id)
+        if (
+            "email" in change.after
+            and roles
+            and not can_change_email(actor=actor, employee=change.employee, login_roles=roles)
+        ):
+            table.add_error(change.row.number, "email", PROTECTED_EMAIL_MESSAGE)
 
 
 def get_unpadded_identity(employee_number: str, name: str) -> tuple[str, str]:

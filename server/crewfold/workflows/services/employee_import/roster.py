@@ -28,7 +28,8 @@ class Roster:
     organisation: Organisation
     today: date
     employees_by_id: dict[UUID, Employee]
-    employee_ids_with_login: set[UUID]
+    # By employee id, for those who have a login.
+    login_roles: dict[UUID, list[str]]
     # Each employee's rates as (effective month, basic, allowances), the latest first.
     pay_rates: dict[UUID, list[tuple[date, Decimal, Decimal]]]
     leave_types: list[LeaveType]
@@ -71,7 +72,7 @@ def load_roster(organisation: Organisation) -> Roster:
         organisation=organisation,
         today=today,
         employees_by_id=Employee.objects.filter(organisation=organisation).order_by("name", "id").in_bulk(),
-        employee_ids_with_login=set(users.values_list("employee_id", flat=True)),
+        login_roles=dict(users.values_list("employee_id", "roles")),
         pay_rates=pay_rates,
         leave_types=leave_types,
         granted_days_by_key={

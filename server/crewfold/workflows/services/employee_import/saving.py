@@ -8,6 +8,7 @@ from crewfold.audit.services import build_audit_entry, describe_value
 from crewfold.core.bulk import copy_records
 from crewfold.leave.services.allocation import allocate_yearly_leave, set_opening_balances
 from crewfold.people.models import Employee, PayRate, User
+from crewfold.people.services.pay import backdate_starting_pay
 from crewfold.workflows.services.employee_import.columns import (
     PAY_DETAIL_KEYS,
     PAY_RATE_KEYS,
@@ -84,6 +85,8 @@ def build_audit_entries(change: RowChange, actor: User) -> Iterator[AuditEntry]:
 
 def save_changes(changes: list[RowChange], *, roster: Roster, actor: User) -> None:
     save_employees(changes)
+    redated_changes = [change for change in changes if not change.is_new and "join_date" in change.after]
+    backdate_starting_pay({change.employee: change.before["join_date"] for change in redated_changes})
     save_pay_rates(changes, roster)
     save_leave(changes, roster, actor)
     copy_records([entry for change in changes for entry in build_audit_entries(change, actor)])

@@ -1,0 +1,69 @@
+import {
+  createEmployeeRecord,
+  fakeServer,
+  recordRequests,
+  replyWith,
+  replyWithError,
+  replyWithPage,
+} from '@crewfold/fake-server';
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { renderRoute } from '../../../__tests__/renderApp';
+import type { Role } from '../../../constants/access';
+
+const AS_HR = { user: { roles: ['employee', 'hr'] as Role[] } };
+const params = { employeeId: 'employee-4' };
+
+it('refuses the people list to a manager', async () => {
+  await renderRoute('People', { screen: 'PeopleHome' }, { user: { roles: ['manager'] } });
+  expect(await screen.findByText('Not allowed')).toBeOnTheScreen();
+});
+
+it('asks the server for the people who are leaving', async () => {
+  const requests = recordRequests('get', '/employees');
+  const { user } = await renderRoute('People', { screen: 'PeopleHome' }, AS_HR);
+  await user.press(await screen.findByRole('radio', { name: /^Leaving/ }));
+  await waitFor(() => expect(requests.at(-1)?.query).toEqual({ status: 'active', hasExitDate: 'true' }));
+});
+
+it('adds a candidate without a join date or pay', async () => {
+  const requests = recordRequests('post', '/employees');
+  const { user } = await renderRoute('People', { screen: 'NewPerson', params: { status: 'candidate' } }, AS_HR);
+  await user.paste(await screen.findByLabelText('Full name'), 'Chen Wei');
+  await user.press(await screen.findByRole('radio', { name: 'Facade' }));
+  await user.press(screen.getByRole('button', { name: 'Add candidate' }));
+  const expected = { name: 'Chen Wei', department: 'Facade', jobTitle: '', phone: '', email: '', status: 'candidate' };
+  await waitFor(() => expect(requests[0]?.body).toEqual({ ...expected, id: expect.any(String) }));
+});
+
+it('saves a profile without touching pay', async () => {
+  const requests = recordRequests('patch', '/employees/:id');
+  const { user } = await renderRoute('People', { screen: 'EditPerson', params }, AS_HR);
+  await user.press(await screen.findByRole('button', { name: 'Save changes' }));
+  await screen.findByText('Profile saved');
+  expect(requests[0]?.body).toMatchObject({ managerId: 'employee-2', workingDays: null });
+  expect(requests[0]?.body).not.toHaveProperty('monthlyBasic');
+});
+
+it('keeps a refused IBAN beside its error', async () => {
+  fakeServer.use(replyWithError('patch', '/employees/:id', 422, { fields: { iban: ['This is not a valid IBAN.'] } }));
+  const { user } = await renderRoute('People', { screen: 'Person', params }, AS_HR);
+  await user.press(await screen.findByRole('tab', { name: 'Pay' }));
+  await user.press(screen.getByRole('button', { name: 'Edit' }));
+  await user.paste(await screen.findByLabelText('IBAN'), 'AE00 1234');
+  await user.press(screen.getByRole('button', { name: 'Save details' }));
+  expect(await screen.findByText('This is not a valid IBAN.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('IBAN')).toHaveDisplayValue('AE00 1234');
+});
+
+it('offers a login to an employee who has none', async () => {
+  fakeServer.use(replyWithPage('/users', []));
+  await renderRoute('People', { screen: 'Person', params }, AS_HR);
+  expect(await screen.findByRole('button', { name: /^Issue a login/ })).toBeOnTheScreen();
+});
+
+it('warns that an exit with a past date applies at once', async () => {
+  fakeServer.use(replyWith('get', '/employees/:id', createEmployeeRecord({ exitDate: '2024-06-30' })));
+  await renderRoute('People', { screen: 'Exit', params }, AS_HR);
+  expect(await screen.findByText('As soon as you confirm')).toBeOnTheScreen();
+});
