@@ -43,5 +43,5 @@ export async function pressButtons(page: Page, ...names: (string | RegExp)[]): P
 export async function pickDateTime(page: Page, label: string | RegExp, value: string): Promise<void> {
   await pressButton(page, label);
   await page.getByLabel(/^Picker (date|time)$/).fill(value);
-  await pressButton(page, 'Confirm');
+  await pressButton(page, /^Confirm$/);
 }

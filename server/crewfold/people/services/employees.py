@@ -185,7 +185,7 @@ def update_employee(
     """Change the record and its pay. `workflows.services.employment` adds what hiring and exit do elsewhere."""
     lock_organisation(actor.organisation)
     was_candidate = employee.status == EmployeeStatus.CANDIDATE
-    previous_join_date = None if was_candidate else employee.join_date
+    previous_join_date = employee.join_date
     if changes.get("status", employee.status) != EmployeeStatus.CANDIDATE and not changes.get("employee_number"):
         changes["employee_number"] = employee.employee_number or generate_employee_number(actor.organisation)
     changed_employee = copy(employee)
@@ -200,13 +200,16 @@ def update_employee(
     save_audited_changes(employee, pay_changes, actor=actor, category=AuditCategory.PAY, action="Changed pay details")
 
     today = actor.organisation.get_today()
-    backdate_starting_pay({employee: previous_join_date})
-    # A candidate has one rate, the offer, which starts when they join.
-    requested_month = employee.join_date if was_candidate else pay_effective_month
+    if was_candidate:
+        # A candidate has one rate, the offer, which starts when they join.
+        pay_effective_month = (employee.join_date or today).replace(day=1)
+        employee.pay_rates.update(effective_month=pay_effective_month)
+    elif employee.join_date != previous_join_date:
+        backdate_starting_pay({employee: previous_join_date})
     set_pay_rate(
         actor=actor,
         employee=employee,
-        effective_month=choose_effective_month(employee=employee, requested_month=requested_month, today=today),
+        effective_month=choose_effective_month(employee=employee, requested_month=pay_effective_month, today=today),
         monthly_basic=monthly_basic,
         monthly_allowances=monthly_allowances,
     )

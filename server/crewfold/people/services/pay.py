@@ -32,7 +32,7 @@ def backdate_starting_pay(previous_join_dates: Mapping[Employee, date | None]) -
     backdated_rates = []
     for first_rate in rates.order_by("employee_id", "effective_month").distinct("employee_id"):
         join_date, previous_join_date = first_rate.employee.join_date, previous_join_dates[first_rate.employee]
-        was_starting_rate = previous_join_date is None or first_rate.effective_month <= previous_join_date
+        was_starting_rate = previous_join_date and first_rate.effective_month <= previous_join_date
         if was_starting_rate and join_date and first_rate.effective_month > join_date:
             first_rate.effective_month = join_date.replace(day=1)
             backdated_rates.append(first_rate)
@@ -57,9 +57,14 @@ def set_pay_rate(
     amounts = before | {name: amount for name, amount in given.items() if amount is not None}
     if amounts == before:
         return
-    PayRate.objects.update_or_create(
-        organisation_id=employee.organisation_id, employee=employee, effective_month=effective_month, defaults=amounts
-    )
+    earlier_rates = employee.pay_rates.filter(effective_month__lt=effective_month).order_by("effective_month")
+    if amounts == earlier_rates.values("monthly_basic", "monthly_allowances").last():
+        # The change is withdrawn. A row with the old amounts would undo a later change to an earlier month.
+        employee.pay_rates.filter(effective_month=effective_month).delete()
+    else:
+        employee.pay_rates.update_or_create(
+            organisation_id=employee.organisation_id, effective_month=effective_month, defaults=amounts
+        )
     after = {**amounts, "effective_month": f"{effective_month:%Y-%m}"}
     record_audit_entry(
         actor=actor, category=AuditCategory.PAY, action="Changed pay", subject=employee, before=before, after=after

@@ -132,6 +132,15 @@ def test_future_raise_leaves_current_pay(client, worker):
     assert list_rates(client, worker.employee_id) == [("2027-05", 32000, 0), ("2025-03", 30000, 0)]
 
 
+def test_restoring_the_old_amounts_withdraws_a_raise(client, worker):
+    PayRateFactory(employee=worker.employee)
+    PayRateFactory(employee=worker.employee, effective_month=date(2027, 5, 1), monthly_basic=32000)
+
+    client.patch(f"/employees/{worker.employee_id}", {"monthlyBasic": 30000, "payEffectiveMonth": "2027-05"})
+
+    assert list_rates(client, worker.employee_id) == [("2025-03", 30000, 0)]
+
+
 def test_allowance_change_starts_this_month_and_keeps_the_basic(client, worker):
     PayRateFactory(employee=worker.employee)
 

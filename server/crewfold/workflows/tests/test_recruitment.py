@@ -49,6 +49,8 @@ def test_hire_by_patch_has_the_same_effects(client, path, changes):
 
 
 def test_hire_with_a_past_join_date_replaces_the_offered_pay(client, path):
+    client.patch(path, {"joinDate": "2027-09-01", "monthlyBasic": 8500})
+
     client.post(f"{path}/hire", {**TERMS, "joinDate": "2027-01-10"})
 
     assert [(str(rate.effective_month), rate.monthly_basic) for rate in PayRate.objects.all()] == [("2027-01-01", 9000)]

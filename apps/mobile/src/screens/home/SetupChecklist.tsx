@@ -1,8 +1,9 @@
 import type { HomeFigures } from '@crewfold/api-client';
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, ProgressBar, Row, Text, type IconName } from '../../components';
-import type { Accent } from '../../constants/theme';
+import { spacing, type Accent } from '../../constants/theme';
 import type { RootNavigation } from '../../navigation/types';
 
 interface SetupStep {
@@ -60,11 +61,10 @@ export function SetupChecklist({ figures }: { figures: HomeFigures }) {
   }
   return (
     <Card>
-      <Row
-        isFlush
-        title="Set up your organisation"
-        trailing={<Text variant="label" color="primary">{`${doneCount} of ${steps.length}`}</Text>}
-      />
+      <View style={styles.heading}>
+        <Text variant="section" role="heading" style={styles.title}>Set up your organisation</Text>
+        <Text variant="label" color="primary">{`${doneCount} of ${steps.length}`}</Text>
+      </View>
       <ProgressBar label="Set-up progress" value={doneCount / steps.length} />
       {steps.map(({ figure, title, description, icon, accent, open }) => (
         <Row
@@ -82,3 +82,8 @@ export function SetupChecklist({ figures }: { figures: HomeFigures }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { flex: 1 },
+});

@@ -35,7 +35,7 @@ function HireForm({ candidate, onHired }: { candidate: Employee; onHired: () => 
         <PayFields control={form.control} />
         <EmployeeField control={form.control} name="managerId" label="Manager" placeholder="No manager" isClearable />
       </Card>
-      <Notice message="They get an employee number, and leave for the rest of the year." />
+      <Notice message="They get an employee number and their share of this year's leave days." />
     </FormScreen>
   );
 }

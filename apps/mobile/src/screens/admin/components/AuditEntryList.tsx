@@ -46,7 +46,7 @@ export function AuditEntryList({ query, hasSubjects = true, isFiltered }: AuditE
             icon={AUDIT_CATEGORIES[entry.category].icon}
             accent={AUDIT_CATEGORIES[entry.category].accent}
             title={entry.action}
-            subtitle={`${hasSubjects ? `${entry.subject} · by` : 'By'} ${entry.actorName ?? SYSTEM_ACTOR_NAME}`}
+            subtitle={`${hasSubjects ? `${entry.subject}\n` : ''}By ${entry.actorName ?? SYSTEM_ACTOR_NAME}`}
             trailing={<Text variant="caption">{format.time(entry.createdAt)}</Text>}
             onPress={() => {
               setOpenEntry(entry);
