@@ -53,8 +53,9 @@ function LeadForm({ lead }: { lead?: Lead }) {
 }
 
 function EditLead({ id }: { id: string }) {
+  const query = useGetLead(id);
   return (
-    <QueryScreen title="Edit lead" query={useGetLead(id)}>
+    <QueryScreen title="Edit lead" query={query}>
       {(lead) => <LeadForm lead={lead} />}
     </QueryScreen>
   );

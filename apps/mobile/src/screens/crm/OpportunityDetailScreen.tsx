@@ -54,7 +54,7 @@ export function OpportunityDetailScreen({
         opportunity.saleStatus !== 'posted' && (
           <Columns>
             <Button variant="outline" label="Edit" onPress={() => navigation.navigate('OpportunityForm', { id })} />
-            <Button label="Move to" isLoading={move.isPending} onPress={stageSheet.open} />
+            <Button variant="solid" label="Move to" isLoading={move.isPending} onPress={stageSheet.open} />
           </Columns>
         )
       }

@@ -49,8 +49,9 @@ function OpportunityForm({ opportunity }: { opportunity: OpportunityDetail }) {
 }
 
 export function OpportunityFormScreen({ route }: DomainScreenProps<CrmStackParamList, 'OpportunityForm'>) {
+  const query = useGetOpportunity(route.params.id);
   return (
-    <QueryScreen title="Opportunity" query={useGetOpportunity(route.params.id)}>
+    <QueryScreen title="Opportunity" query={query}>
       {(opportunity) => <OpportunityForm opportunity={opportunity} />}
     </QueryScreen>
   );

@@ -59,8 +59,9 @@ function SiteForm({ site }: { site?: Geofence }) {
 }
 
 function EditSite({ id }: { id: string }) {
+  const query = useGetGeofence(id);
   return (
-    <QueryScreen title="Edit site" query={useGetGeofence(id)}>
+    <QueryScreen title="Edit site" query={query}>
       {(site) => <SiteForm site={site} />}
     </QueryScreen>
   );
