@@ -4,6 +4,7 @@ export * from './handlers/finance';
 export * from './handlers/inventory';
 export * from './handlers/meetings';
 export * from './handlers/notifications';
+export * from './handlers/letters';
 export * from './handlers/people';
 export * from './handlers/projects';
 export * from './handlers/requests';

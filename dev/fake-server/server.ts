@@ -7,6 +7,7 @@ import { financeHandlers } from './handlers/finance';
 import { inventoryHandlers } from './handlers/inventory';
 import { meetingHandlers } from './handlers/meetings';
 import { notificationHandlers } from './handlers/notifications';
+import { letterHandlers } from './handlers/letters';
 import { peopleHandlers } from './handlers/people';
 import { projectHandlers } from './handlers/projects';
 import { requestHandlers } from './handlers/requests';
@@ -22,6 +23,7 @@ export const fakeServer = setupServer(
   ...inventoryHandlers,
   ...meetingHandlers,
   ...notificationHandlers,
+  ...letterHandlers,
   ...peopleHandlers,
   ...projectHandlers,
   ...requestHandlers,

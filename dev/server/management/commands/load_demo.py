@@ -12,6 +12,7 @@ from dev.server.demo.finance import load_finance
 from dev.server.demo.inventory import load_inventory
 from dev.server.demo.leave import load_leave
 from dev.server.demo.meetings import load_meetings
+from dev.server.demo.letters import load_letters
 from dev.server.demo.overtime import load_overtime
 from dev.server.demo.people import load_people
 from dev.server.demo.projects import load_projects
@@ -30,6 +31,7 @@ class Command(BaseCommand):
         company = create_demo_company()
         load_people(company)
         load_leave(company)
+        load_letters(company)
         load_overtime(company)
         load_todos(company)
         load_meetings(company)
