@@ -7,7 +7,7 @@ from crewfold.organisations.fields import ScopedRelatedField
 from crewfold.organisations.serializers import RecordIdSerializer
 from crewfold.people.models import Employee
 
-MAX_MESSAGE_LENGTH = 1000
+MAX_MESSAGE_LENGTH = 600
 
 
 class LetterContentSerializer(Serializer):

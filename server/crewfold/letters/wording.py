@@ -72,7 +72,7 @@ def write_standard_text(
             )
         case LetterTemplate.EMPLOYEE_OF_MONTH:
             return (
-                f"{employer} is proud to name you Employee of the Month for {month:%B %Y}, "
+                f"We at {employer} are proud to name you Employee of the Month for {month:%B %Y}, "
                 f"in recognition of your outstanding contribution to the {department} department.",
                 "Congratulations, and thank you for the example that you set.",
             )

@@ -6,6 +6,7 @@ from django.db import transaction
 from crewfold.organisations.models import Organisation
 from dev.server.demo.attendance import load_attendance
 from dev.server.demo.company import DEMO_CODE, create_demo_company, create_empty_organisation
+from dev.server.demo.employee_import import load_new_crew
 from dev.server.demo.crm import load_crm
 from dev.server.demo.estimations import load_estimations
 from dev.server.demo.finance import load_finance
@@ -32,6 +33,7 @@ class Command(BaseCommand):
         load_people(company)
         load_leave(company)
         load_letters(company)
+        load_new_crew(company)
         load_overtime(company)
         load_todos(company)
         load_meetings(company)

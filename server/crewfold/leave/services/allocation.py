@@ -11,6 +11,7 @@ from django.db.models import Exists, OuterRef, Q, QuerySet
 from crewfold.audit.models import AuditCategory
 from crewfold.audit.services import record_audit_entry
 from crewfold.core.errors import RuleError
+from crewfold.core.bulk import copy_records
 from crewfold.core.formatting import format_count
 from crewfold.leave.models import ANNUAL_CODE, LeaveAllocation, LeaveGrant, LeaveMovement, LeaveType, MovementKind
 from crewfold.leave.selectors import annotate_balance, get_granted_days, get_leave_type
@@ -50,7 +51,7 @@ def post_movements(
         if days
     ]
     if movements:
-        LeaveMovement.objects.bulk_create(movements, batch_size=BATCH_SIZE)
+        copy_records(movements)
         after = {"people": len(movements), "total_days": sum(days_by_employee.values()), "reason": reason}
         record_audit_entry(actor=actor, category=AuditCategory.LEAVE, action=action, subject=leave_type, after=after)
         publish_stale_paths(BALANCE_PATHS, organisation_id=leave_type.organisation_id, roles=list(Role))
@@ -59,8 +60,9 @@ def post_movements(
 
 def save_grants(grants: list[LeaveGrant], *, previous_days: Mapping[UUID, Decimal]) -> dict[UUID, Decimal]:
     """Insert or replace `grants`. Return by how many days each employee's grant changed."""
+    copy_records([grant for grant in grants if grant.employee_id not in previous_days])
     LeaveGrant.objects.bulk_create(
-        grants,
+        [grant for grant in grants if grant.employee_id in previous_days],
         batch_size=BATCH_SIZE,
         update_conflicts=True,
         unique_fields=["employee", "leave_type", "year"],

@@ -33,7 +33,7 @@ const schema = z.object({
   template: z.enum(LetterTemplate),
   employeeId: requireRecord('Choose who it is for'),
   month: requireChoice('Choose a month'),
-  message: allowText(1000),
+  message: allowText(600),
 });
 
 const recipientSource: RecordSource<LetterRecipient> = {

@@ -6,10 +6,10 @@
   .recipient { margin: 12mm 0 10mm; }
   .recipient-name { font-size: 15pt; font-weight: 700; line-height: 1.3; }
   .signature { width: 80mm; margin-top: 24mm; padding-top: 2mm; border-top: 0.25mm solid #1a1a1a; line-height: 1.4; }
-  .award { padding: 6mm 14mm 18mm; border: 1.2mm double #7b2fbe; text-align: center; -webkit-box-decoration-break: clone; box-decoration-break: clone; }
-  .award h1 { color: #7b2fbe; font-size: 28pt; }
+  .award { display: flex; flex-direction: column; justify-content: center; min-height: 210mm; padding: 8mm 12mm; border: 1.2mm double #7b2fbe; text-align: center; -webkit-box-decoration-break: clone; box-decoration-break: clone; }
+  .award h1 { margin-top: 0; color: #7b2fbe; font-size: 28pt; }
   .award .recipient-name { font: 700 23pt/1.3 Georgia, "Noto Serif", serif; }
-  .award .signature { margin-right: auto; margin-left: auto; }
+  .award .signature { margin: 18mm auto 0; }
 {% endblock %}
 
 {% block reference %}
