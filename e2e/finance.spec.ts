@@ -2,6 +2,7 @@ import type * as api from '@crewfold/api-client';
 import type { Page } from '@playwright/test';
 
 import { getDate, type Company } from './support/Company';
+import { chooseCsvFile } from './support/files';
 import { expect, test } from './support/fixtures';
 import { findText, pressButton, signInAs } from './support/preview';
 
@@ -77,12 +78,10 @@ test('a report exports, and leads to its entries', async ({ page, company }) => 
 
 test('imported items appear with their low-stock mark', async ({ page, company }) => {
   await signInAs(page, await addAccountant(company));
-  const buffer = Buffer.from('Item code;Name;Qty;Reorder level\nREB-16;Rebar;2,5;10\n');
 
   await pressButton(page, /^Inventory/);
   await pressButton(page, 'Import or export items');
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, 'Choose a file')]);
-  await chooser.setFiles({ name: 'items.csv', mimeType: 'text/csv', buffer });
+  await chooseCsvFile(page, 'items.csv', ['Item code;Name;Qty;Reorder level', 'REB-16;Rebar;2,5;10']);
   await pressButton(page, 'Import 1 row');
   await pressButton(page, 'Done');
 

@@ -49,11 +49,15 @@ test('a new organisation reaches its first check-in through screens alone', asyn
     await pressButton(page, /^Issue logins/);
     await pressButton(page, 'Issue 2 logins');
     await pressButton(page, /^Omar Saleh/);
-    const text = await findText(page, /^One-time password\s/).innerText();
-    await page.reload();
+    const password = await findText(page, /^\w{4}-\w{4}-\w{4}$/).innerText();
+    await page
+      .getByRole('dialog', { name: 'Omar Saleh' })
+      .getByRole('button', { name: /^Close/ })
+      .click();
+    await pressButton(page, 'Back');
     await pressButton(page, /^Settings/);
     await pressButton(page, 'Sign out');
-    return text.replace('One-time password', '').trim();
+    return password;
   });
 
   await test.step('the employee signs in and chooses a password', async () => {

@@ -30,10 +30,10 @@ class Command(BaseCommand):
             return
         create_empty_organisation()
         company = create_demo_company()
+        load_new_crew(company)
         load_people(company)
         load_leave(company)
         load_letters(company)
-        load_new_crew(company)
         load_overtime(company)
         load_todos(company)
         load_meetings(company)

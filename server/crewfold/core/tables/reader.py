@@ -5,15 +5,13 @@ from typing import Protocol
 
 from openpyxl.cell.cell import ERROR_CODES
 
-from crewfold.core.errors import TooLargeError
 from crewfold.core.tables.cells import DateCell, DecimalCell, InvalidCellError, normalise_label
 from crewfold.core.tables.formats import TableFormat
 from crewfold.core.tables.header import Header, find_header
 from crewfold.core.tables.notation import Notation, infer_notation
-from crewfold.core.tables.sheets import MAX_FILE_BYTES, list_sheets
+from crewfold.core.tables.sheets import MAX_FILE_BYTES, MAX_ROW_COUNT, create_row_limit_error, list_sheets
 from crewfold.core.tables.table import CellError, Column, Row, Table, TableLayout
 
-MAX_ROW_COUNT = 20_000
 TOTAL_LABELS = {"total", "totals", "subtotal", "grandtotal", "totalhours"}
 
 CellsByRowNumber = dict[int, list[object]]
@@ -30,8 +28,7 @@ def collect_body_rows(header: Header) -> CellsByRowNumber:
         if cells.count(None) == len(cells) or cells == header.cells:
             continue
         if len(body_rows) == MAX_ROW_COUNT:
-            message = f"This file has over {MAX_ROW_COUNT:,} rows. Split it and import each part."
-            raise TooLargeError("too_many_rows", detail=f"file exceeds {MAX_ROW_COUNT} rows", message=message)
+            raise create_row_limit_error()
         body_rows[row_number] = cells + [None] * (len(header.cells) - len(cells))
     return body_rows
 

@@ -163,3 +163,11 @@ def test_read_table_refuses_a_workbook_that_expands_past_the_limit():
         archive.writestr("xl/sharedStrings.xml", bytes(51 * 1024 * 1024))
 
     assert get_refusal(output.getvalue()).code == "workbook_too_large"
+
+
+def test_read_table_refuses_too_many_workbook_rows_before_parsing_them():
+    output = io.BytesIO()
+    with zipfile.ZipFile(output, "w") as archive:
+        archive.writestr("xl/worksheets/sheet1.xml", "<row><c><v>1</v></c></row>" * 21_000)
+
+    assert get_refusal(output.getvalue()).code == "too_many_rows"

@@ -65,7 +65,6 @@ function ImportFooter({
         isLoading={isImporting}
         onPress={importFile}
       />
-      <Button variant="text" label="Choose another file" isDisabled={isImporting} onPress={pickFile} />
     </>
   );
 }
@@ -108,6 +107,15 @@ export function ImportScreen<Report extends ImportReport>(props: ImportScreenPro
           accent="success"
           title={file.name}
           subtitle={isChecking ? 'Checking…' : rowCount}
+          action={
+            <Button
+              variant="text"
+              label="Change"
+              accessibilityLabel="Change the file"
+              isDisabled={tableImport.isImporting}
+              onPress={tableImport.pickFile}
+            />
+          }
         />
       </RowGroup>
       {isChecking && <SkeletonRows rowCount={3} />}

@@ -25,27 +25,26 @@ function DownloadRow({ path, ...rowProps }: RowProps & { path: string }) {
   );
 }
 
-function SampleRows({ report: { sampleRows, createdCount, updatedCount } }: { report: EmployeeImportReport }) {
+function SampleSection({ report, isNew }: { report: EmployeeImportReport; isNew: boolean }) {
   const format = useFormat();
-  const hiddenCount = createdCount + updatedCount - sampleRows.length;
-  if (sampleRows.length === 0) {
+  const rows = report.sampleRows.filter((row) => row.isNew === isNew);
+  const hiddenCount = (isNew ? report.createdCount : report.updatedCount) - rows.length;
+  if (rows.length === 0) {
     return null;
   }
   return (
-    <Section title="What will be saved">
+    <Section title={isNew ? 'New people' : 'Changes'}>
       <RowGroup>
-        {sampleRows.map((row) => (
+        {rows.map((row) => (
           <Row
             key={row.employeeNumber}
             avatarName={row.name}
             title={row.name}
-            subtitle={[
-              `${row.employeeNumber} · ${row.department}`,
-              row.isNew
-                ? `From ${format.date(row.joinDate)} · ${format.money(row.monthlyBasic)}`
-                : row.changedColumns.join(', '),
-            ].join('\n')}
-            status={row.isNew ? { label: 'New', accent: 'success' } : { label: 'Changed', accent: 'primary' }}
+            subtitle={
+              isNew
+                ? `${row.employeeNumber} · ${row.department} · ${format.money(row.monthlyBasic)}\nFrom ${format.date(row.joinDate)}`
+                : `${row.employeeNumber} · ${row.changedColumns.join(', ')}`
+            }
           />
         ))}
       </RowGroup>
@@ -66,9 +65,14 @@ export function ImportPeopleScreen({ navigation }: DomainScreenProps<PeopleImpor
   return (
     <ImportScreen
       title="Import people"
-      description="Each row needs an employee number, name, department, join date and monthly basic. You see a preview before anything is saved."
+      description="Each row needs an employee number, name, department, join date and monthly basic."
       tableImport={tableImport}
-      renderPreview={(report) => <SampleRows report={report} />}
+      renderPreview={(report) => (
+        <>
+          <SampleSection report={report} isNew={false} />
+          <SampleSection report={report} isNew />
+        </>
+      )}
       renderNextSteps={() => (
         <RowGroup>
           <Row {...LOGINS_ROW} onPress={() => navigation.replace('OneTimeLogins')} />

@@ -1,4 +1,5 @@
 import type { OneTimeLogin } from '@crewfold/api-client';
+import { View } from 'react-native';
 
 import { Card, Sheet, Text } from '../../components';
 import { useCurrentUser } from '../../store/sessionStore';
@@ -20,10 +21,12 @@ export function OneTimeLoginSheet({ login, onClose }: OneTimeLoginSheetProps) {
     <Sheet title={login?.name ?? ''} subtitle={login?.department} isOpen={login !== null} onClose={onClose}>
       <Card>
         {Object.entries(details).map(([label, value]) => (
-          <Text key={label} variant="header" selectable>
-            <Text variant="caption">{`${label}\n`}</Text>
-            {value}
-          </Text>
+          <View key={label}>
+            <Text variant="caption">{label}</Text>
+            <Text variant="header" selectable>
+              {value}
+            </Text>
+          </View>
         ))}
       </Card>
       <Text variant="caption">They choose their own password when they first sign in, and then leave this list.</Text>
