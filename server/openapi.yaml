@@ -8948,7 +8948,7 @@ components:
           pattern: ^\d{4}-\d{2}$
         message:
           type: string
-          maxLength: 1000
+          maxLength: 600
       required:
       - employeeId
       - template
@@ -9684,7 +9684,7 @@ components:
           pattern: ^\d{4}-\d{2}$
         message:
           type: string
-          maxLength: 1000
+          maxLength: 600
       required:
       - employeeId
       - template

@@ -10,8 +10,8 @@ from django.db.models import Exists, OuterRef, Q, QuerySet
 
 from crewfold.audit.models import AuditCategory
 from crewfold.audit.services import record_audit_entry
-from crewfold.core.errors import RuleError
 from crewfold.core.bulk import copy_records
+from crewfold.core.errors import RuleError
 from crewfold.core.formatting import format_count
 from crewfold.leave.models import ANNUAL_CODE, LeaveAllocation, LeaveGrant, LeaveMovement, LeaveType, MovementKind
 from crewfold.leave.selectors import annotate_balance, get_granted_days, get_leave_type
