@@ -1,5 +1,7 @@
 export * from './handlers/attendance';
+export * from './handlers/bundles';
 export * from './handlers/dashboards';
+export * from './handlers/devices';
 export * from './handlers/finance';
 export * from './handlers/inventory';
 export * from './handlers/meetings';

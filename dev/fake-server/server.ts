@@ -2,7 +2,9 @@ import { http } from 'msw';
 import { setupServer } from 'msw/node';
 
 import { attendanceHandlers } from './handlers/attendance';
+import { bundleHandlers } from './handlers/bundles';
 import { dashboardHandlers } from './handlers/dashboards';
+import { deviceHandlers } from './handlers/devices';
 import { financeHandlers } from './handlers/finance';
 import { inventoryHandlers } from './handlers/inventory';
 import { meetingHandlers } from './handlers/meetings';
@@ -18,7 +20,9 @@ import { getApiUrl, type HttpMethod } from './replies';
 /** Canned replies with no business rules. A test overrides one with `fakeServer.use(replyWith(…))`. */
 export const fakeServer = setupServer(
   ...attendanceHandlers,
+  ...bundleHandlers,
   ...dashboardHandlers,
+  ...deviceHandlers,
   ...financeHandlers,
   ...inventoryHandlers,
   ...meetingHandlers,

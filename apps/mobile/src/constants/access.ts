@@ -29,6 +29,7 @@ export const ACCESS = {
   attendance: { modules: ['attendance'] },
   bundles: { roles: ['operator'], modules: BUNDLE_MODULES },
   crm: { roles: ['sales'], modules: ['crm'] },
+  devices: { roles: ['admin', 'operator'], modules: ['factory'] },
   estimations: { roles: ['sales'], modules: ['projects'] },
   finance: { roles: ['accountant'], modules: ['finance'] },
   geofences: { roles: ['hr'], modules: ['attendance'] },

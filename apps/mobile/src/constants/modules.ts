@@ -5,6 +5,7 @@ import type { Format } from '../hooks';
 import type { RootNavigation } from '../navigation/types';
 import { formatCount, formatDays, formatDuration, formatHours } from '../utils/numbers';
 import { ACCESS, isAllowed, type AccessRule } from './access';
+import { BUNDLES, type BundleKey } from './bundles';
 import type { Accent } from './theme';
 
 export interface ModuleTile {
@@ -16,6 +17,18 @@ export interface ModuleTile {
   description: string;
   getCaption?: (home: Home, format: Format) => string | null;
   open: (navigation: RootNavigation) => void;
+}
+
+function createBundleTile(bundle: BundleKey, describeFigure: (figure: number, format: Format) => string): ModuleTile {
+  return {
+    ...BUNDLES[bundle],
+    access: { ...ACCESS.bundles, modules: [bundle] },
+    getCaption: ({ figures }, format) => {
+      const figure = figures[`${bundle}Figure`];
+      return figure ? describeFigure(figure, format) : null;
+    },
+    open: (navigation) => navigation.navigate('Bundles', { screen: 'BundleHub', params: { bundle } }),
+  };
 }
 
 /** Home's tiles, in order. */
@@ -83,6 +96,20 @@ export const MODULE_TILES: readonly ModuleTile[] = [
     getCaption: ({ figures }) =>
       figures.draftEntryCount ? `${formatCount(figures.draftEntryCount, 'draft')} to post` : null,
     open: (navigation) => navigation.navigate('Finance', { screen: 'FinanceHome' }),
+  },
+  createBundleTile('factory', (count) => formatCount(count, 'open work order')),
+  createBundleTile('retail', (sales, format) => `${format.money(sales, { isRounded: true })} today`),
+  createBundleTile('hospitality', (count) => `${formatCount(count, 'room')} occupied`),
+  createBundleTile('education', (count) => formatCount(count, 'student')),
+  createBundleTile('construction', (count) => formatCount(count, 'open snag')),
+  {
+    title: 'Devices',
+    icon: 'access-point',
+    accent: 'blue',
+    access: ACCESS.devices,
+    description: 'Sensors and machines',
+    getCaption: ({ figures }) => (figures.deviceCount ? formatCount(figures.deviceCount, 'device') : null),
+    open: (navigation) => navigation.navigate('Devices', { screen: 'DeviceList' }),
   },
   {
     title: 'Inventory',

@@ -6,6 +6,7 @@ export { useFormat, type Format } from './useFormat';
 export { useIsOnline } from './useIsOnline';
 export { useNow } from './useNow';
 export { usePagedQuery, type PagedQuery } from './usePagedQuery';
+export { usePermission } from './usePermission';
 export { usePullToRefresh } from './usePullToRefresh';
 export { useShareDownload } from './useShareDownload';
 export { useSharePdf } from './useSharePdf';

@@ -37,7 +37,11 @@ export function getNextCursor({ next }: Page<unknown>): string | undefined {
 export function usePagedQuery<ListPage extends Page<unknown>>(
   queryKey: QueryKey,
   fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<ListPage>,
-  { enabled = true, loadsAllPages = false }: { enabled?: boolean; loadsAllPages?: boolean } = {},
+  {
+    enabled = true,
+    refetchInterval,
+    loadsAllPages = false,
+  }: { enabled?: boolean; loadsAllPages?: boolean; refetchInterval?: number | false } = {},
 ): PagedQuery<ListPage['results'][number]> & { firstPage: ListPage | undefined } {
   const query = useInfiniteQuery({
     // The suffix keeps paged data apart from the generated hook's single page under the same key.
@@ -46,6 +50,7 @@ export function usePagedQuery<ListPage extends Page<unknown>>(
     initialPageParam: null as string | null,
     getNextPageParam: getNextCursor,
     enabled,
+    refetchInterval,
   });
   const pages = isAccessRevoked(query.error) ? undefined : query.data?.pages;
   const items = useMemo(() => pages?.flatMap((page) => page.results) ?? [], [pages]);

@@ -23,7 +23,9 @@ function defineStack<ParamList extends object>(
 export const STACKS = {
   Admin: defineStack<import('./AdminStack').AdminStackParamList>(ACCESS.logins, () => require('./AdminStack').AdminStack),
   Attendance: defineStack<import('./AttendanceStack').AttendanceStackParamList>(ACCESS.attendance, () => require('./AttendanceStack').AttendanceStack),
+  Bundles: defineStack<import('./BundlesStack').BundlesStackParamList>(ACCESS.bundles, () => require('./BundlesStack').BundlesStack),
   Crm: defineStack<import('./CrmStack').CrmStackParamList>(ACCESS.crm, () => require('./CrmStack').CrmStack),
+  Devices: defineStack<import('./DevicesStack').DevicesStackParamList>(ACCESS.devices, () => require('./DevicesStack').DevicesStack),
   Finance: defineStack<import('./FinanceStack').FinanceStackParamList>(ACCESS.finance, () => require('./FinanceStack').FinanceStack),
   Inbox: defineStack<import('./InboxStack').InboxStackParamList>(ACCESS.everyone, () => require('./InboxStack').InboxStack),
   Inventory: defineStack<import('./InventoryStack').InventoryStackParamList>(ACCESS.inventory, () => require('./InventoryStack').InventoryStack),

@@ -65,6 +65,7 @@ export interface BarcodeScannerViewProps {
   style?: StyleProp<ViewStyle>;
   /** Called once per presentation of a barcode, not once per camera frame. */
   onScan: (barcode: string) => void;
+  onError?: (error: Error) => void;
 }
 
 export interface CameraService {

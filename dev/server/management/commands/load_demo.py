@@ -5,9 +5,11 @@ from django.db import transaction
 
 from crewfold.organisations.models import Organisation
 from dev.server.demo.attendance import load_attendance
+from dev.server.demo.bundles import load_bundles
 from dev.server.demo.company import DEMO_CODE, create_demo_company, create_empty_organisation
 from dev.server.demo.employee_import import load_new_crew
 from dev.server.demo.crm import load_crm
+from dev.server.demo.devices import load_devices
 from dev.server.demo.estimations import load_estimations
 from dev.server.demo.finance import load_finance
 from dev.server.demo.inventory import load_inventory
@@ -44,4 +46,6 @@ class Command(BaseCommand):
         load_inventory(company)
         load_finance(company)
         load_crm(company)
+        load_bundles(company)
+        load_devices(company)
         self.stdout.write(f"Loaded the demo company with code {DEMO_CODE}.")

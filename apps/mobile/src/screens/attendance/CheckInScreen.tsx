@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { RowGroup, Screen } from '../../components';
+import { usePermission } from '../../hooks';
 import type { AttendanceStackParamList } from '../../navigation/AttendanceStack';
 import type { DomainScreenProps } from '../../navigation/types';
 import { useServices, type LocalFile } from '../../services';
@@ -11,7 +12,6 @@ import { SelfieCapture } from './components/SelfieCapture';
 import { SettingsPrompt } from './components/SettingsPrompt';
 import { useGeofences } from './hooks/useGeofences';
 import { useLivePosition } from './hooks/useLivePosition';
-import { usePermission } from './hooks/usePermission';
 import { useRecordEvent } from './hooks/useRecordEvent';
 import { CAMERA_DENIED_TEXT, LOCATION_TEXT } from './permissionText';
 

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Notice, Row, RowGroup, Screen } from '../../components';
-import { useIsOnline } from '../../hooks';
+import { useIsOnline, usePermission } from '../../hooks';
 import type { AttendanceStackParamList } from '../../navigation/AttendanceStack';
 import type { DomainScreenProps } from '../../navigation/types';
 import { useServices, type LocalFile } from '../../services';
@@ -15,7 +15,6 @@ import { EVENT_TEXT } from './attendanceText';
 import { Outcome } from './components/Outcome';
 import { SelfieCapture } from './components/SelfieCapture';
 import { SettingsPrompt } from './components/SettingsPrompt';
-import { usePermission } from './hooks/usePermission';
 import { CAMERA_DENIED_TEXT } from './permissionText';
 
 const TITLE = 'Face enrolment';

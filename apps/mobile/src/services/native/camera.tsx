@@ -47,7 +47,7 @@ function SelfieView({ ref, style, onReady, onError }: SelfieViewProps) {
   );
 }
 
-function BarcodeScannerView({ style, onScan }: BarcodeScannerViewProps) {
+function BarcodeScannerView({ style, onScan, onError }: BarcodeScannerViewProps) {
   const lastSeenTimesRef = useRef(new Map<string, number>());
 
   function handleBarcode({ data }: BarcodeScanningResult) {
@@ -65,6 +65,7 @@ function BarcodeScannerView({ style, onScan }: BarcodeScannerViewProps) {
       facing="back"
       barcodeScannerSettings={BARCODE_SETTINGS}
       onBarcodeScanned={handleBarcode}
+      onMountError={({ message }) => onError?.(new Error(message))}
     />
   );
 }

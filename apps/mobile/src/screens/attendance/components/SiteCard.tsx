@@ -2,11 +2,10 @@ import { View } from 'react-native';
 
 import { Button, Row, Skeleton } from '../../../components';
 import { radius, spacing } from '../../../constants/theme';
-import { createStyles, type PagedQuery } from '../../../hooks';
+import { createStyles, type PagedQuery, usePermission } from '../../../hooks';
 import { useServices, type MapCircle } from '../../../services';
 import { getGeofenceStatus } from '../geofenceStatus';
 import { useLivePosition } from '../hooks/useLivePosition';
-import { usePermission } from '../hooks/usePermission';
 import { LOCATION_TEXT } from '../permissionText';
 import { PositionRow } from './PositionRow';
 

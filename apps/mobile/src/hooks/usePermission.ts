@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { useServices } from '../../../services';
+import { useServices } from '../services';
 
 interface PermissionService<Status> {
   getPermission: () => Promise<Status>;

@@ -1,0 +1,26 @@
+import { createStackNavigator } from '@react-navigation/stack';
+
+import { ACCESS } from '../constants/access';
+import { DeviceFormScreen } from '../screens/devices/DeviceFormScreen';
+import { DeviceListScreen } from '../screens/devices/DeviceListScreen';
+import { DeviceScreen } from '../screens/devices/DeviceScreen';
+import { requireAccess } from './AccessGuard';
+import { STACK_OPTIONS } from './stackOptions';
+
+export type DevicesStackParamList = {
+  DeviceList: undefined;
+  Device: { id: string };
+  DeviceForm: { id: string } | undefined;
+};
+
+const Stack = createStackNavigator<DevicesStackParamList>();
+
+export function DevicesStack() {
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="DeviceList" component={DeviceListScreen} />
+      <Stack.Screen name="Device" component={DeviceScreen} />
+      <Stack.Screen name="DeviceForm" component={DeviceFormScreen} layout={requireAccess(ACCESS.admin)} />
+    </Stack.Navigator>
+  );
+}

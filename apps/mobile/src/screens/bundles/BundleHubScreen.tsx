@@ -1,0 +1,93 @@
+import { useGetBundleSummary, type BundleKind, type BundleSummary } from '@crewfold/api-client';
+
+import { Button, IconButton, QueryView, Screen, Tile, TileGrid, type HeroProps } from '../../components';
+import { BUNDLES } from '../../constants/bundles';
+import { useFormat, type Format } from '../../hooks';
+import type { BundlesStackParamList } from '../../navigation/BundlesStack';
+import type { DomainScreenProps } from '../../navigation/types';
+import { formatNumber } from '../../utils/numbers';
+import { LatestReadingsSection } from '../devices/components/LatestReadingsSection';
+import { useBundleKinds } from './bundleData';
+
+function buildHero(summary: BundleSummary | undefined, description: string, format: Format): HeroProps {
+  const [mainFigure, ...figures] = summary?.figures ?? [];
+  if (!mainFigure) {
+    return { label: description, value: undefined };
+  }
+  return {
+    label: mainFigure.label,
+    value: mainFigure.isMoney ? format.money(mainFigure.value) : formatNumber(mainFigure.value),
+    figures: figures.map(({ label, value, isMoney }) => ({
+      label,
+      value: isMoney ? format.money(value, { isRounded: true }) : formatNumber(value),
+    })),
+  };
+}
+
+function describeCounts(kind: BundleKind, summary: BundleSummary): string {
+  const counts = summary.counts.find((row) => row.kind === kind.key);
+  if (!counts) {
+    return kind.isCatalogue ? 'None yet' : 'Nothing open';
+  }
+  const parts = [
+    [counts.overdueCount, 'overdue'],
+    [counts.inProgressCount, kind.statusLabels.in_progress],
+    [counts.openCount, kind.statusLabels.open],
+  ] as const;
+  return parts
+    .filter(([count]) => count > 0)
+    .slice(0, 2)
+    .map(([count, label]) => `${formatNumber(count)} ${label.toLowerCase()}`)
+    .join(', ');
+}
+
+export function BundleHubScreen({ route, navigation }: DomainScreenProps<BundlesStackParamList, 'BundleHub'>) {
+  const { bundle } = route.params;
+  const { title, accent, description } = BUNDLES[bundle];
+  const format = useFormat();
+  const kindsQuery = useBundleKinds(bundle);
+  const summaryQuery = useGetBundleSummary({ bundle });
+  const openInventory = () => navigation.navigate('Inventory', { screen: 'InventoryHome' });
+
+  return (
+    <Screen
+      title={title}
+      hero={buildHero(summaryQuery.data, description, format)}
+      actions={
+        bundle !== 'education' && (
+          <IconButton icon="package-variant-closed" label="Inventory" variant="onGradient" onPress={openInventory} />
+        )
+      }
+      footer={
+        bundle === 'retail' && (
+          <Button icon="barcode-scan" label="New bill" onPress={() => navigation.navigate('Counter')} />
+        )
+      }
+      onRefresh={summaryQuery.refetch}
+    >
+      <QueryView query={kindsQuery}>
+        {(kinds) => (
+          <QueryView query={summaryQuery}>
+            {(summary) => (
+              <>
+                <TileGrid>
+                  {kinds.map((kind) => (
+                    <Tile
+                      key={kind.key}
+                      title={kind.pluralName}
+                      icon={kind.icon}
+                      accent={accent}
+                      caption={describeCounts(kind, summary)}
+                      onPress={() => navigation.navigate('BundleItemList', { bundle, kind: kind.key })}
+                    />
+                  ))}
+                </TileGrid>
+                {bundle === 'factory' && <LatestReadingsSection />}
+              </>
+            )}
+          </QueryView>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { deleteBundleItem } from '@crewfold/api-client';
+
+import { ActionSheet, IconButton, useConfirm, type SheetAction } from '../../../components';
+import { useApiAction, useDisclosure } from '../../../hooks';
+import { ITEM_PATHS } from '../bundleData';
+import type { ItemPartProps } from './types';
+import { useStatusChange } from './useStatusChange';
+
+export function ItemMenu(props: ItemPartProps) {
+  const { kind, item, navigation } = props;
+  const sheet = useDisclosure();
+  const confirm = useConfirm();
+  const { changeStatus } = useStatusChange(props);
+  const deletion = useApiAction({
+    send: () => deleteBundleItem(item.id),
+    invalidates: ITEM_PATHS,
+    successMessage: `${kind.name} deleted`,
+    onSuccess: () => navigation.goBack(),
+  });
+
+  async function confirmDeletion() {
+    const message = `${item.title} will be removed for everyone.`;
+    if (await confirm({ title: `Delete ${item.code}?`, message, confirmLabel: 'Delete', isDestructive: true })) {
+      deletion.mutate();
+    }
+  }
+
+  const statusActions = [
+    { status: 'open', icon: 'restore' },
+    { status: 'in_progress', icon: 'progress-clock' },
+    { status: 'closed', icon: 'check-circle-outline' },
+  ] as const;
+  const actions: SheetAction[] = [
+    ...statusActions
+      .filter(({ status }) => status !== item.status)
+      .map(({ status, icon }) => ({
+        label: `Mark as “${kind.statusLabels[status]}”`,
+        icon,
+        onPress: () => changeStatus(status),
+      })),
+    { label: 'Delete', icon: 'trash-can-outline', isDestructive: true, onPress: () => void confirmDeletion() },
+  ];
+
+  return (
+    <>
+      <IconButton
+        icon="pencil-outline"
+        label="Edit"
+        onPress={() => navigation.push('BundleItemForm', { bundle: item.bundle, kind: kind.key, id: item.id })}
+      />
+      <IconButton icon="dots-horizontal" label="More actions" onPress={sheet.open} />
+      <ActionSheet
+        title={item.title}
+        subtitle={item.code}
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
+        actions={actions}
+      />
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { replaceDeviceKey, revokeDeviceKey, type Device } from '@crewfold/api-client';
+
+import { Button, Columns, Section, useConfirm } from '../../../components';
+import { useApiAction } from '../../../hooks';
+import { KeyCard } from './KeyCard';
+
+export function KeySection({ device }: { device: Device }) {
+  const confirm = useConfirm();
+  const invalidates = ['/devices', '/home'];
+  const replacement = useApiAction({ send: () => replaceDeviceKey(device.id), invalidates });
+  const revocation = useApiAction({
+    send: () => revokeDeviceKey(device.id),
+    invalidates,
+    successMessage: 'Key revoked',
+    onSuccess: () => replacement.reset(),
+  });
+
+  async function confirmReplacement() {
+    const message = 'The current key stops working at once.';
+    if (device.isRevoked || (await confirm({ title: 'Issue a new key?', message, confirmLabel: 'Issue key' }))) {
+      replacement.mutate();
+    }
+  }
+
+  async function confirmRevocation() {
+    const message = `${device.name} can no longer send readings. Its past readings are kept.`;
+    if (await confirm({ title: 'Revoke the key?', message, confirmLabel: 'Revoke', isDestructive: true })) {
+      revocation.mutate();
+    }
+  }
+
+  return (
+    <Section title="Key">
+      {replacement.data && <KeyCard deviceKey={replacement.data.key} />}
+      <Columns>
+        <Button variant="outline" label="New key" isLoading={replacement.isPending} onPress={confirmReplacement} />
+        {!device.isRevoked && (
+          <Button variant="danger" label="Revoke key" isLoading={revocation.isPending} onPress={confirmRevocation} />
+        )}
+      </Columns>
+    </Section>
+  );
+}

@@ -1,0 +1,42 @@
+import type { Device, LatestReading } from '@crewfold/api-client';
+
+import type { StatusPillProps } from '../../components';
+import type { Accent } from '../../constants/theme';
+import { formatNumber } from '../../utils/numbers';
+
+export function formatMetricName(metric: string): string {
+  return metric.charAt(0).toUpperCase() + metric.slice(1).replaceAll('_', ' ');
+}
+
+export function formatMeasurement(value: number | null, unit: string): string {
+  return value === null ? '–' : `${formatNumber(value, 2)} ${unit}`.trim();
+}
+
+export function describeThresholds({ minValue, maxValue, unit }: LatestReading): string {
+  const limits = [
+    minValue !== null && `below ${formatMeasurement(minValue, unit)}`,
+    maxValue !== null && `above ${formatMeasurement(maxValue, unit)}`,
+  ].filter(Boolean);
+  return limits.length > 0 ? `Opens a maintenance job ${limits.join(' or ')}` : 'No limits set';
+}
+
+export function getReadingAccent({ isStale, isAlerting }: LatestReading): Accent {
+  if (isAlerting) {
+    return 'error';
+  }
+  return isStale ? 'slate' : 'blue';
+}
+
+export function getDeviceStatus({ isRevoked, metrics }: Device): StatusPillProps {
+  if (isRevoked) {
+    return { label: 'Key revoked', accent: 'slate' };
+  }
+  if (metrics.every((reading) => reading.at === null)) {
+    return { label: 'No readings yet', accent: 'slate' };
+  }
+  if (metrics.some((reading) => reading.isAlerting)) {
+    return { label: 'Out of range', accent: 'error' };
+  }
+  const isStale = metrics.some((reading) => reading.isStale);
+  return isStale ? { label: 'Stale', accent: 'warning' } : { label: 'Live', accent: 'success' };
+}
