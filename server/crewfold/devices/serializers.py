@@ -4,7 +4,7 @@ from typing import Any
 from django.utils.timezone import now
 from rest_framework import serializers
 
-from crewfold.core.fields import DateTimeField, FloatField
+from crewfold.core.fields import DateTimeField, FloatField, validate_year
 from crewfold.core.serializers import ModelSerializer, Serializer
 from crewfold.devices.models import Device, DeviceReading
 
@@ -36,11 +36,7 @@ def validate_not_future(value: datetime) -> None:
 class NewReadingSerializer(Serializer):
     metric = MetricNameField()
     value = MeasurementField()
-    at = DateTimeField()
-
-    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        validate_not_future(attrs["at"])
-        return attrs
+    at = DateTimeField(validators=[validate_year, validate_not_future])
 
 
 class ReadingListSerializer(serializers.ListSerializer[Any]):

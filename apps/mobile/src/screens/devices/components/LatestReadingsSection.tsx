@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { ListPlaceholder, Section } from '../../../components';
+import { ListFooter, ListPlaceholder, Section } from '../../../components';
 import { useDevices } from '../useDevices';
 import { DeviceCard } from './DeviceCard';
 
@@ -27,6 +27,7 @@ export function LatestReadingsSection() {
           }}
         />
       )}
+      {shownDevices.length > 0 && <ListFooter query={query} />}
       {shownDevices.map((device) => (
         <DeviceCard
           key={device.id}
