@@ -4,9 +4,11 @@ import {
   Button,
   Card,
   Columns,
+  DetailRow,
   DetailSection,
   IconButton,
   QueryView,
+  Row,
   RowGroup,
   Screen,
   Section,
@@ -22,18 +24,21 @@ import { buildTotalsHero, ESTIMATION_STATUS, LINE_KIND_TEXT, LINE_KINDS } from '
 import { calculateTotals } from './estimationTotals';
 import { useEstimationActions } from './useEstimationActions';
 
-function EstimationContent({ estimation }: { estimation: Estimation }) {
+function EstimationContent({ estimation, onOpenTask }: { estimation: Estimation; onOpenTask: () => void }) {
   const format = useFormat();
   const { lines, overheadPct, sentAt, notes } = estimation;
   return (
     <>
-      <DetailSection
-        items={[
-          { label: 'Customer', value: estimation.customer },
-          { label: 'Task', value: estimation.taskTitle },
-          { label: 'Sent', value: sentAt && format.dateTime(sentAt) },
-        ]}
-      />
+      <RowGroup>
+        <Row
+          icon="clipboard-check-outline"
+          accent="indigo"
+          title={estimation.taskTitle}
+          subtitle={`${estimation.projectName} · ${estimation.customer}`}
+          onPress={onOpenTask}
+        />
+        {sentAt && <DetailRow label="Sent" value={format.dateTime(sentAt)} />}
+      </RowGroup>
       {LINE_KINDS.filter((kind) => lines.some((line) => line.kind === kind)).map((kind) => (
         <Section key={kind} title={LINE_KIND_TEXT[kind].title}>
           <RowGroup>{lines.map((line, index) => line.kind === kind && <LineRow key={index} line={line} />)}</RowGroup>
@@ -80,6 +85,7 @@ export function EstimationDetailScreen({
       <Columns>
         <Button variant="outline" label={isDraft ? 'Edit' : 'Make a copy'} onPress={openForm} />
         <Button
+          variant="solid"
           label={isDraft ? 'Send' : 'Share PDF'}
           isLoading={actions.isBusy}
           onPress={isDraft ? actions.sendDraft : actions.shareAgain}
@@ -109,7 +115,14 @@ export function EstimationDetailScreen({
       footer={estimation && renderFooter(estimation)}
     >
       {isDraft && totals && <OverheadNotice totals={totals} onUsePercentage={actions.setOverheadPct} />}
-      <QueryView query={query}>{(loadedEstimation) => <EstimationContent estimation={loadedEstimation} />}</QueryView>
+      <QueryView query={query}>
+        {(loadedEstimation) => (
+          <EstimationContent
+            estimation={loadedEstimation}
+            onOpenTask={() => navigation.navigate('TaskDetail', { taskId: loadedEstimation.taskId }, { pop: true })}
+          />
+        )}
+      </QueryView>
     </Screen>
   );
 }

@@ -1,13 +1,13 @@
 import { getListTasksQueryKey, listTasks, useGetProjectSummary, type TaskStatus } from '@crewfold/api-client';
 import { useState } from 'react';
 
-import { FilterChips, IconButton, PagedList, Screen } from '../../components';
+import { Button, FilterChips, IconButton, PagedList, Screen } from '../../components';
 import { usePagedQuery } from '../../hooks';
 import type { ProjectsStackParamList } from '../../navigation/ProjectsStack';
 import type { DomainScreenProps } from '../../navigation/types';
 import { formatHours } from '../../utils/numbers';
 import { TaskRow } from './components/TaskRow';
-import { describeProgress, formatProgress } from './projectProgress';
+import { formatProgress } from './projectProgress';
 import { TASK_STATUS_OPTIONS } from './taskStatus';
 
 export function ProjectDetailScreen({ navigation, route }: DomainScreenProps<ProjectsStackParamList, 'ProjectDetail'>) {
@@ -27,31 +27,29 @@ export function ProjectDetailScreen({ navigation, route }: DomainScreenProps<Pro
     { value: undefined, label: 'All', count: project?.taskCount },
     ...TASK_STATUS_OPTIONS.map((option) => ({ ...option, count: counts?.[option.value] })),
   ];
-  const addTask = () => navigation.navigate('TaskForm', { projectId });
 
   return (
     <Screen
       title={project?.name ?? 'Project'}
       isScrollable={false}
+      subtitle={project?.customer}
       hero={{
-        label: project ? `${project.isArchived ? 'Archived · ' : ''}${describeProgress(project)}` : 'Progress',
+        label: project?.isArchived ? 'Progress · archived' : 'Progress',
         value: project && formatProgress(project),
         figures: [
-          { label: 'Customer', value: project?.customer },
-          { label: 'Logged', value: project && formatHours(project.hours) },
+          { label: 'Tasks done', value: project && `${project.doneTaskCount} of ${project.taskCount}` },
+          { label: 'Hours logged', value: project && formatHours(project.hours) },
         ],
       }}
       actions={
-        <>
-          <IconButton
-            icon="pencil-outline"
-            label="Edit project"
-            variant="onGradient"
-            onPress={() => navigation.navigate('ProjectForm', { projectId })}
-          />
-          <IconButton icon="plus" label="Add a task" variant="onGradient" onPress={addTask} />
-        </>
+        <IconButton
+          icon="pencil-outline"
+          label="Edit project"
+          variant="onGradient"
+          onPress={() => navigation.navigate('ProjectForm', { projectId })}
+        />
       }
+      footer={<Button icon="plus" label="Add a task" onPress={() => navigation.navigate('TaskForm', { projectId })} />}
     >
       <PagedList
         query={{ ...tasks, refetch: () => Promise.all([tasks.refetch(), refetchProject()]) }}
@@ -68,7 +66,6 @@ export function ProjectDetailScreen({ navigation, route }: DomainScreenProps<Pro
           icon: 'clipboard-plus-outline',
           title: 'No tasks in this project',
           message: 'Split the work into tasks, and assign each to someone.',
-          action: { label: 'Add a task', icon: 'plus', onPress: addTask },
         }}
       />
     </Screen>

@@ -16,13 +16,13 @@ interface TaskRowProps {
 export function TaskRow({ task, context, onPress }: TaskRowProps) {
   const format = useFormat();
   const status = TASK_STATUS[task.status];
-  const dueText = task.dueDate && task.status !== 'done' ? `due ${format.date(task.dueDate, 'short')}` : null;
+  const dueText = task.dueDate && task.status !== 'done' ? `Due ${format.date(task.dueDate, 'short')}` : null;
   return (
     <Row
       icon={status.icon}
       accent={status.accent}
       title={task.title}
-      subtitle={[context, dueText].filter(Boolean).join(' · ')}
+      subtitle={[dueText, context].filter(Boolean).join(' · ')}
       status={isOverdue(task, format.today()) ? OVERDUE_STATUS : status}
       onPress={onPress}
     />

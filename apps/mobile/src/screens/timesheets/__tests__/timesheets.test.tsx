@@ -118,6 +118,18 @@ describe('Group timesheet', () => {
     await waitFor(() => expect(requests[0]?.body).toMatchObject({ entries: [{ employeeId: bilal.id, hours: 7.5 }] }));
   });
 
+  it('keeps the hours of one team while another is filled in', async () => {
+    const requests = recordRequests('post', '/timesheets/group');
+    const user = await renderGroupForm();
+    await user.paste(screen.getByLabelText('Hours for Suresh Yadav'), '2');
+
+    await user.press(screen.getByRole('radio', { name: /^Facade/ }));
+    await user.press(screen.getByRole('radio', { name: '8 h' }));
+    await user.press(screen.getByRole('button', { name: 'Save team hours' }));
+
+    await waitFor(() => expect(requests[0]?.body).toMatchObject({ entries: [{ hours: 8 }, { hours: 2 }] }));
+  });
+
   it('marks the member whose day would exceed 24 hours', async () => {
     const user = await renderGroupForm();
 

@@ -1,6 +1,6 @@
 import type { Colleague } from '@crewfold/api-client';
 import { useState } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
+import { useFormState, useWatch, type Control } from 'react-hook-form';
 import { z } from 'zod';
 
 import {
@@ -27,14 +27,14 @@ import { HoursPresets } from './HoursPresets';
 import { MemberHoursRow } from './MemberHoursRow';
 import { WorkField } from './WorkField';
 
-/** Outputs an entry for each of `members` who has hours. Hours typed for another team are left out. */
-function createSchema(members: readonly Colleague[], loggedHoursById: ReadonlyMap<string, number>) {
+/** Outputs an entry for everyone in `roster` who has hours, whichever team is on screen. */
+function createSchema(roster: readonly Colleague[], loggedHoursById: ReadonlyMap<string, number>) {
   const hoursSchema = allowNumber(HOURS_RULES);
   return z.object({
     work: workSchema,
     date: requireChoice('Choose a date'),
     hoursById: z.record(z.string(), z.string().optional()).transform((textById, context) =>
-      members.flatMap(({ id }) => {
+      roster.flatMap(({ id }) => {
         const { data: hours, error } = hoursSchema.safeParse(textById[id] ?? '');
         const message = hours ? describeDailyExcess(hours, loggedHoursById.get(id) ?? 0) : error?.issues[0]?.message;
         if (message) {
@@ -49,16 +49,17 @@ function createSchema(members: readonly Colleague[], loggedHoursById: ReadonlyMa
 type GroupSchema = ReturnType<typeof createSchema>;
 type GroupControl = Control<z.input<GroupSchema>, unknown, z.output<GroupSchema>>;
 
-function GroupTotal({ control, members }: { control: GroupControl; members: readonly Colleague[] }) {
+function GroupTotal({ control, roster }: { control: GroupControl; roster: readonly Colleague[] }) {
   const textById = useWatch({ control, name: 'hoursById' });
-  const entries = members
-    .map(({ id }) => ({ hours: parseHours(textById[id] ?? '') ?? 0 }))
-    .filter(({ hours }) => hours);
+  const entries = roster
+    .map(({ id, department }) => ({ department, hours: parseHours(textById[id] ?? '') ?? 0 }))
+    .filter(({ hours }) => hours > 0);
+  const departments = [...new Set(entries.map(({ department }) => department))].sort();
   return (
     <Panel
-      title={`${entries.length} of ${formatCount(members.length, 'person', 'people')}`}
+      title={formatCount(entries.length, 'person', 'people')}
       value={formatHours(sumHours(entries))}
-      caption="Leave the hours empty for anyone who did not work."
+      caption={departments.join(', ') || 'Leave out anyone who did not work.'}
     />
   );
 }
@@ -90,10 +91,10 @@ export function GroupForm({ roster, rejectedId, onSaved }: GroupFormProps) {
   const [department, setDepartment] = useState<string>();
   const [sharedHours, setSharedHours] = useState('');
   const logged = useLoggedHours(date);
-  const members = roster.filter((member) => department === undefined || member.department === department);
+  const isInTeam = (member: Colleague) => department === undefined || member.department === department;
   const initialHoursById = new Map(rejected?.entries.map(({ employeeId, hours }) => [employeeId, hours]));
   const form = useApiForm({
-    schema: createSchema(members, logged.hoursById),
+    schema: createSchema(roster, logged.hoursById),
     defaultValues: {
       work: rejected?.work ?? NO_WORK,
       date,
@@ -103,18 +104,18 @@ export function GroupForm({ roster, rejectedId, onSaved }: GroupFormProps) {
     onSuccess: onSaved,
   });
   const { control } = form;
-  // Computed, so that typing re-renders the member list only when a team gains its first hours or loses its last.
-  const departmentsWithHours = useWatch({
+  // Computed, so that typing does not re-render the member list.
+  const hasHours = useWatch({
     control,
-    compute: ({ hoursById }) => [
-      ...new Set(roster.filter(({ id }) => hoursById[id]?.trim()).map((member) => member.department)),
-    ],
+    compute: ({ hoursById }) => Object.values(hoursById).some((text) => text?.trim()),
   });
-  const hasHours = members.some((member) => departmentsWithHours.includes(member.department));
+  const { errors } = useFormState({ control });
+  // An error is never hidden behind the choice of team.
+  const listedMembers = roster.filter((member) => isInTeam(member) || errors.hoursById?.[member.id]);
   const teamOptions = listTeamOptions(roster);
 
   function setHoursForAll(text: string) {
-    const textById = Object.fromEntries(members.map(({ id }) => [id, text]));
+    const textById = Object.fromEntries(roster.filter(isInTeam).map(({ id }) => [id, text]));
     setSharedHours(text);
     form.clearErrors('hoursById');
     form.setValue('hoursById', { ...form.getValues('hoursById'), ...textById }, { shouldDirty: true });
@@ -123,7 +124,6 @@ export function GroupForm({ roster, rejectedId, onSaved }: GroupFormProps) {
   function selectTeam(value: string | undefined) {
     setDepartment(value);
     setSharedHours('');
-    form.clearErrors('hoursById');
   }
 
   return (
@@ -150,9 +150,9 @@ export function GroupForm({ roster, rejectedId, onSaved }: GroupFormProps) {
         <HoursPresets value={sharedHours} onChange={setHoursForAll} />
         <WorkField control={control} name="work" />
       </Card>
-      <GroupTotal control={control} members={members} />
+      <GroupTotal control={control} roster={roster} />
       <RowGroup>
-        {members.map((member) => (
+        {listedMembers.map((member) => (
           <MemberHoursRow
             key={member.id}
             control={control}

@@ -4,7 +4,7 @@ import { Chip } from '../../../components';
 import { spacing } from '../../../constants/theme';
 import { formatHours } from '../../../utils/numbers';
 
-const PRESET_HOURS = [1, 2, 4, 8, 10];
+const PRESET_HOURS = [2, 4, 8, 10];
 
 /** `value` is the text of the hours input that the presets fill. */
 export function HoursPresets({ value, onChange }: { value: string; onChange: (value: string) => void }) {
