@@ -28,7 +28,7 @@ function FaceEnrolmentRow({ employee: { id, name }, isEnrolled }: { employee: Em
       icon="face-recognition"
       accent="cyan"
       title={isEnrolled ? 'Reset face enrolment' : 'Face not enrolled'}
-      subtitle={isEnrolled ? 'If they aren't recognised' : 'They enrol at their next check-in'}
+      subtitle={isEnrolled ? "If they aren't recognised" : 'They enrol at their next check-in'}
       onPress={isEnrolled ? confirmReset : undefined}
     />
   );
