@@ -29,6 +29,7 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
         super().__init__()
         self.authenticate_token = database_sync_to_async(authenticate_token)
         self.token: str | None = None
+        self.is_closing = False
         self.timer: asyncio.Task[None]
 
     async def __call__(self, *arguments: Any) -> None:
@@ -40,6 +41,15 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
             # Channels leaves the groups only on a disconnect, and not when a handler raises.
             for group in self.groups:
                 await self.channel_layer.group_discard(group, self.channel_name)
+
+    async def close(self, code: int | bool | None = None, reason: str | None = None) -> None:
+        self.is_closing = True
+        await super().close(code, reason)
+
+    async def send_json(self, content: object, close: bool = False) -> None:
+        # Messages keep arriving from Redis until the app acknowledges the close.
+        if not self.is_closing:
+            await super().send_json(content, close)
 
     async def close_after_authentication_timeout(self) -> None:
         await asyncio.sleep(AUTHENTICATION_TIMEOUT_SECONDS)

@@ -7,15 +7,16 @@ from crewfold.organisations.models import Organisation
 from dev.server.demo.attendance import load_attendance
 from dev.server.demo.bundles import load_bundles
 from dev.server.demo.company import DEMO_CODE, create_demo_company, create_empty_organisation
-from dev.server.demo.employee_import import load_new_crew
 from dev.server.demo.crm import load_crm
 from dev.server.demo.devices import load_devices
+from dev.server.demo.employee_import import load_new_crew
 from dev.server.demo.estimations import load_estimations
 from dev.server.demo.finance import load_finance
 from dev.server.demo.inventory import load_inventory
 from dev.server.demo.leave import load_leave
-from dev.server.demo.meetings import load_meetings
 from dev.server.demo.letters import load_letters
+from dev.server.demo.meetings import load_meetings
+from dev.server.demo.notices import backdate_notices
 from dev.server.demo.overtime import load_overtime
 from dev.server.demo.people import load_people
 from dev.server.demo.projects import load_projects
@@ -48,4 +49,5 @@ class Command(BaseCommand):
         load_crm(company)
         load_bundles(company)
         load_devices(company)
+        backdate_notices(company)
         self.stdout.write(f"Loaded the demo company with code {DEMO_CODE}.")

@@ -113,6 +113,15 @@ async def test_sign_out_closes_the_socket(worker_socket, tokens):
     assert await worker_socket.receive_output(TIMEOUT_SECONDS) == NOT_SIGNED_IN
 
 
+async def test_closed_socket_sends_nothing_more(worker_socket, worker, tokens):
+    await call_api(None, "post", "/auth/logout", {"refresh": tokens.refresh})
+    await worker_socket.receive_output(TIMEOUT_SECONDS)
+
+    await publish_path("/home", worker)
+
+    assert await worker_socket.receive_nothing()
+
+
 async def test_sign_out_on_another_phone_keeps_the_socket_open(worker_socket, worker):
     other_tokens = await run_in_thread(start_session, worker)
     await call_api(None, "post", "/auth/logout", {"refresh": other_tokens.refresh})

@@ -98,7 +98,7 @@ function MeetingForm({ meetingId, defaultValues, onSaved }: MeetingFormProps) {
           />
           <TimeField control={control} name="end" label="End" onPicked={() => void form.trigger('end')} />
         </Columns>
-        <Text variant="caption">Times are in {format.timezone.replaceAll('_', ' ')} time.</Text>
+        <Text variant="caption">Timezone: {format.timezone.replaceAll('_', ' ')}</Text>
         {end > start && (
           <OverlapWarning
             from={format.toTimestamp(date, start)}

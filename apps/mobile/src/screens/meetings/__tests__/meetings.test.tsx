@@ -5,12 +5,14 @@ import {
   createHome,
   createMeeting,
   fakeServer,
+  getApiUrl,
   recordRequests,
   replyWith,
   replyWithError,
   replyWithPage,
 } from '@crewfold/fake-server';
 import { screen, waitFor } from '@testing-library/react-native';
+import { http, HttpResponse } from 'msw';
 
 import { renderApp, renderRoute } from '../../../__tests__/renderApp';
 
@@ -120,4 +122,15 @@ describe('detail', () => {
     await user.press(await screen.findByRole('button', { name: /^Handover review/ }));
     expect(await screen.findByText('Organiser')).toBeOnTheScreen();
   });
+});
+
+it('replaces a meeting on Home once it has ended', async () => {
+  const endedMeeting = createMeeting({ start: '2020-03-08T10:00:00Z', end: '2020-03-08T11:00:00Z' });
+  const homes = [
+    createHome({ nextMeeting: endedMeeting }),
+    createHome({ nextMeeting: createMeeting({ title: 'Tender' }) }),
+  ];
+  fakeServer.use(...homes.map((home) => http.get(getApiUrl('/home'), () => HttpResponse.json(home), { once: true })));
+  await renderApp();
+  expect(await screen.findByText('Tender')).toBeOnTheScreen();
 });

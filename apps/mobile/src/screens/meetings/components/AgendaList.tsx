@@ -20,6 +20,7 @@ export function AgendaList({ agenda, onSchedule }: { agenda: DayAgenda; onSchedu
           accent="success"
           title="On leave"
           subtitle={`${typeName} · ${halfDay ? 'Half day' : format.dateRange(from, to)}`}
+          onPress={() => navigation.navigate('Request', { screen: 'RequestDetail', params: { id } })}
         />
       ))}
       {meetings.map((meeting) => (

@@ -45,11 +45,11 @@ function DayCell({ date, marking = {}, onPress }: DayCellProps) {
         >
           {date?.day}
         </Text>
-      </View>
-      <View style={styles.dots}>
-        {dots.map(({ color }) => (
-          <View key={color} style={[styles.dot, { backgroundColor: color }]} />
-        ))}
+        <View style={styles.dots}>
+          {dots.map(({ color }) => (
+            <View key={color} style={[styles.dot, isSelected ? styles.selectedDot : { backgroundColor: color }]} />
+          ))}
+        </View>
       </View>
     </Touchable>
   );
@@ -158,10 +158,10 @@ const useStyles = createStyles(({ colors }) => ({
   stepper: { paddingHorizontal: spacing.md },
   weekdays: { flexDirection: 'row', paddingVertical: spacing.xs },
   weekday: { flex: 1 },
-  day: { alignSelf: 'stretch', minHeight: MIN_TARGET_SIZE, alignItems: 'center', gap: 2, paddingTop: 2 },
+  day: { alignSelf: 'stretch', minHeight: MIN_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
   dayNumber: {
-    width: 33,
-    height: 33,
+    width: 38,
+    height: 38,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
@@ -169,8 +169,9 @@ const useStyles = createStyles(({ colors }) => ({
   },
   today: { backgroundColor: colors.primaryTint },
   selected: { backgroundColor: colors.primary },
-  dots: { flexDirection: 'row', gap: 3 },
-  dot: { width: 6, height: 6, borderRadius: 3 },
+  dots: { position: 'absolute', bottom: 4, flexDirection: 'row', gap: 2 },
+  dot: { width: 5, height: 5, borderRadius: radius.pill },
+  selectedDot: { backgroundColor: colors.onPrimary },
   legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.lg },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 }));

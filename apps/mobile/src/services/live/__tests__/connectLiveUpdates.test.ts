@@ -5,7 +5,7 @@ import { connectLiveUpdates } from '../connectLiveUpdates';
 const CONNECTION_LOST = 1006;
 const NOT_SIGNED_IN = 4401;
 
-function connect() {
+function connectWithFakes() {
   const sockets: FakeSocket[] = [];
   const callbacks = { refreshSession: jest.fn(async () => undefined), onReady: jest.fn(), onStalePaths: jest.fn() };
   const stop = connectLiveUpdates({
@@ -39,13 +39,13 @@ afterEach(() => {
 });
 
 it('sends the access token as its first message', () => {
-  const socket = connect().getSocket();
+  const socket = connectWithFakes().getSocket();
   socket.simulateOpen();
   expect(socket.sentMessages).toEqual(['access-token']);
 });
 
 it('doubles the retry delay up to 30 seconds', async () => {
-  const { getSocket } = connect();
+  const { getSocket } = connectWithFakes();
   const delays: number[] = [];
   while (delays.length < 7) {
     delays.push(await measureRetryDelay(getSocket()));
@@ -54,27 +54,27 @@ it('doubles the retry delay up to 30 seconds', async () => {
 });
 
 it('resets the retry delay once the server is ready', async () => {
-  const { getSocket } = connect();
+  const { getSocket } = connectWithFakes();
   await measureRetryDelay(getSocket());
   getSocket().simulateMessage({ type: 'ready' });
   expect(await measureRetryDelay(getSocket())).toBe(1000);
 });
 
 it('reports that a ready socket is a retry', async () => {
-  const { getSocket, onReady } = connect();
+  const { getSocket, onReady } = connectWithFakes();
   await measureRetryDelay(getSocket());
   getSocket().simulateMessage({ type: 'ready' });
   expect(onReady).toHaveBeenCalledWith(true);
 });
 
 it('refreshes the session when the server refuses the token', async () => {
-  const { getSocket, refreshSession } = connect();
+  const { getSocket, refreshSession } = connectWithFakes();
   await measureRetryDelay(getSocket(), NOT_SIGNED_IN);
   expect(refreshSession).toHaveBeenCalledTimes(1);
 });
 
 it('opens no socket after it is stopped during a retry delay', async () => {
-  const { getSocket, sockets, stop } = connect();
+  const { getSocket, sockets, stop } = connectWithFakes();
   getSocket().simulateClose(CONNECTION_LOST);
   stop();
   await jest.runOnlyPendingTimersAsync();
