@@ -1,6 +1,7 @@
 """The ASGI application that Daphne serves: the HTTP API and the live-update socket."""
 
 import os
+from typing import Any
 
 from channels.routing import ProtocolTypeRouter, URLRouter
 from channels.security.websocket import WebsocketDenier
@@ -17,8 +18,9 @@ http_application = BodyLimitMiddleware(get_asgi_application())
 from crewfold.notifications.consumers import LiveConsumer  # noqa: E402
 from crewfold.people.tokens import authenticate_access_token  # noqa: E402
 
-socket_routes = [
-    path("api/v1/live", LiveConsumer.as_asgi(authenticate_token=authenticate_access_token)),
-    re_path("", WebsocketDenier.as_asgi()),
+# The stubs type `path` for HTTP views only.
+socket_routes: list[Any] = [
+    path("api/v1/live", LiveConsumer.as_asgi(authenticate_token=authenticate_access_token)),  # type: ignore[arg-type]
+    re_path("", WebsocketDenier.as_asgi()),  # type: ignore[arg-type]
 ]
 application = ProtocolTypeRouter({"http": http_application, "websocket": URLRouter(socket_routes)})

@@ -64,7 +64,7 @@ def build_icalendar(meeting: Meeting, *, invitee: Employee, method: str) -> str:
     calendar.add("version", "2.0")
     calendar.add("method", method)
     calendar.add_component(event)
-    return calendar.to_ical().decode()
+    return str(calendar.to_ical(), "utf-8")
 
 
 def format_headline(meeting: Meeting, announcement: Announcement) -> str:

@@ -22,7 +22,8 @@ def check_duration(meeting: Meeting) -> None:
 
 def add_invitees(meeting: Meeting, employee_ids: set[UUID]) -> None:
     employees = Employee.objects.filter(organisation_id=meeting.organisation_id, status=EmployeeStatus.ACTIVE)
-    unknown_ids = employee_ids - set(employees.filter(id__in=employee_ids).values_list("id", flat=True))
+    invitees = employees.filter(id__in=employee_ids).only("id")
+    unknown_ids = employee_ids - {invitee.id for invitee in invitees}
     if unknown_ids:
         raise NotFoundError(
             "not_found",
@@ -30,7 +31,7 @@ def add_invitees(meeting: Meeting, employee_ids: set[UUID]) -> None:
             message="Someone on this list is no longer a colleague.",
             field="invitee_ids",
         )
-    meeting.invitees.add(*employee_ids)
+    meeting.invitees.add(*invitees)
     announce_meeting(meeting, employee_ids=employee_ids, announcement=INVITED)
 
 
@@ -70,7 +71,7 @@ def update_meeting(
     meeting.revision += 1
     # Announced before the changes apply, since a removed invitee must not learn the new details.
     announce_meeting(meeting, employee_ids=previous_ids - current_ids, announcement=REMOVED)
-    meeting.invitees.remove(*(previous_ids - current_ids))
+    meeting.invitees.remove(*meeting.invitees.exclude(id__in=current_ids))
 
     for name, value in values.items():
         setattr(meeting, name, value)
