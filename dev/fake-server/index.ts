@@ -7,6 +7,7 @@ export * from './handlers/inventory';
 export * from './handlers/meetings';
 export * from './handlers/notifications';
 export * from './handlers/letters';
+export * from './handlers/payroll';
 export * from './handlers/people';
 export * from './handlers/projects';
 export * from './handlers/requests';

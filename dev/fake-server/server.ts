@@ -10,6 +10,7 @@ import { inventoryHandlers } from './handlers/inventory';
 import { meetingHandlers } from './handlers/meetings';
 import { notificationHandlers } from './handlers/notifications';
 import { letterHandlers } from './handlers/letters';
+import { payrollHandlers } from './handlers/payroll';
 import { peopleHandlers } from './handlers/people';
 import { projectHandlers } from './handlers/projects';
 import { requestHandlers } from './handlers/requests';
@@ -28,6 +29,7 @@ export const fakeServer = setupServer(
   ...meetingHandlers,
   ...notificationHandlers,
   ...letterHandlers,
+  ...payrollHandlers,
   ...peopleHandlers,
   ...projectHandlers,
   ...requestHandlers,

@@ -22,6 +22,8 @@ PERIODIC_TASKS = {
     "crewfold.people.tasks.delete_expired_sign_in_records": DAILY,
     "crewfold.workflows.tasks.complete_due_exits": HOURLY,
     "crewfold.leave.tasks.allocate_due_leave": EVERY_MINUTE,
+    "crewfold.payroll.tasks.schedule_month_ends": HOURLY,
+    "crewfold.payroll.tasks.announce_posted_runs": EVERY_MINUTE,
     "crewfold.attendance.tasks.delete_expired_selfies": HOURLY,
 }
 

@@ -36,6 +36,7 @@ DOMAIN_APPS = [
     "crewfold.crm",
     "crewfold.bundles",
     "crewfold.devices",
+    "crewfold.payroll",
     "crewfold.workflows",
     "crewfold.dashboards",
 ]

@@ -22,3 +22,9 @@ def list_working_dates(
     return [
         day for day in iterate_dates(start_date, end_date) if day.isoweekday() in working_days and day not in holidays
     ]
+
+
+def add_months(month: date, count: int) -> date:
+    """Return the first day of the month that is `count` months after `month`."""
+    year, month_index = divmod(month.year * 12 + month.month - 1 + count, 12)
+    return date(year, month_index + 1, 1)

@@ -23,3 +23,7 @@ def format_date_range(start_date: date, end_date: date) -> str:
     if start_date.replace(day=1) == end_date.replace(day=1):
         return f"{start_date.day} to {format_date(end_date)}"
     return f"{format_date(start_date)} to {format_date(end_date)}"
+
+
+def format_month(month: date) -> str:
+    return f"{month:%B %Y}"

@@ -16,5 +16,9 @@ def round_money(amount: Decimal, currency: str) -> Decimal:
     return amount.quantize(get_minor_unit(currency), rounding=ROUND_HALF_UP)
 
 
+def format_amount(amount: Decimal, currency: str) -> str:
+    return f"{round_money(amount, currency):,}"
+
+
 def format_money(amount: Decimal, currency: str) -> str:
-    return f"{currency} {round_money(amount, currency):,}"
+    return f"{currency} {format_amount(amount, currency)}"

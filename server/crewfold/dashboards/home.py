@@ -20,6 +20,7 @@ from crewfold.letters.selectors import build_letter_figures
 from crewfold.meetings.selectors import get_next_meeting
 from crewfold.notifications.selectors import build_notice_figures
 from crewfold.organisations.models import Module, Organisation, Role
+from crewfold.payroll.selectors.payslips import build_payroll_figures
 from crewfold.people.models import User
 from crewfold.people.selectors import build_people_figures
 from crewfold.projects.selectors import build_project_figures
@@ -35,6 +36,7 @@ FIGURE_BUILDERS: list[Callable[[User], Figures]] = [
     build_leave_figures,
     build_letter_figures,
     build_notice_figures,
+    build_payroll_figures,
     build_people_figures,
     build_setup_figures,
     build_team_figures,

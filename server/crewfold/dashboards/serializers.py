@@ -1,6 +1,7 @@
 from rest_framework import serializers
 
 from crewfold.attendance.serializers.events import AttendanceSummarySerializer
+from crewfold.core.fields import MonthField
 from crewfold.core.serializers import Serializer
 from crewfold.meetings.serializers import MeetingSummarySerializer
 
@@ -27,6 +28,9 @@ class HomeFiguresSerializer(Serializer):
     team_checked_in_count = serializers.IntegerField(allow_null=True)
     letter_count = serializers.IntegerField(allow_null=True)
     annual_leave_days = serializers.FloatField(allow_null=True)
+    latest_payslip_month = MonthField(allow_null=True)
+    draft_payroll_month = MonthField(allow_null=True)
+    posted_payroll_month = MonthField(allow_null=True)
     active_employee_count = serializers.IntegerField(allow_null=True)
     login_count = serializers.IntegerField(allow_null=True)
     has_site = serializers.BooleanField(allow_null=True)

@@ -24,6 +24,10 @@ AMOUNT_RANGES: dict[str, tuple[Decimal, Decimal]] = {
 }
 
 
+def convert_to_hours(*, unit: str, amount: Decimal) -> Decimal:
+    return amount * HOURS_PER_DAY if unit == OvertimeUnit.DAYS else amount
+
+
 class OvertimeRequest(EmployeeRequest):
     """`start_date` is the request's date. Overtime in days continues on consecutive dates until `end_date`."""
 
@@ -47,7 +51,7 @@ class OvertimeRequest(EmployeeRequest):
 
     @property
     def hours(self) -> Decimal:
-        return self.amount * HOURS_PER_DAY if self.unit == OvertimeUnit.DAYS else self.amount
+        return convert_to_hours(unit=self.unit, amount=self.amount)
 
     @property
     def is_paid(self) -> bool:

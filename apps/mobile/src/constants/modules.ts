@@ -3,6 +3,7 @@ import type { Home, Me } from '@crewfold/api-client';
 import type { IconName } from '../components';
 import type { Format } from '../hooks';
 import type { RootNavigation } from '../navigation/types';
+import { formatMonthName } from '../utils/dates';
 import { formatCount, formatDays, formatDuration, formatHours } from '../utils/numbers';
 import { ACCESS, isAllowed, type AccessRule } from './access';
 import { BUNDLES, type BundleKey } from './bundles';
@@ -86,6 +87,27 @@ export const MODULE_TILES: readonly ModuleTile[] = [
     getCaption: ({ figures }) =>
       figures.openOpportunityCount ? formatCount(figures.openOpportunityCount, 'open deal') : null,
     open: (navigation) => navigation.navigate('Crm', { screen: 'CrmHome' }),
+  },
+  {
+    title: 'Payslips',
+    icon: 'cash-multiple',
+    accent: 'success',
+    access: ACCESS.payslips,
+    description: 'Pay and gratuity',
+    getCaption: ({ figures }, format) => figures.latestPayslipMonth && format.month(figures.latestPayslipMonth),
+    open: (navigation) => navigation.navigate('Payroll', { screen: 'PayslipList' }),
+  },
+  {
+    title: 'Payroll',
+    icon: 'bank-transfer',
+    accent: 'indigo',
+    access: ACCESS.payroll,
+    description: 'Run month end',
+    getCaption: ({ figures: { draftPayrollMonth, postedPayrollMonth } }) => {
+      const month = draftPayrollMonth ?? postedPayrollMonth;
+      return month && `${formatMonthName(month)} ${draftPayrollMonth ? 'is a draft' : 'is posted'}`;
+    },
+    open: (navigation) => navigation.navigate('Payroll', { screen: 'RunList' }),
   },
   {
     title: 'Finance',

@@ -32,6 +32,7 @@ export const STACKS = {
   Leave: defineStack<import('./LeaveStack').LeaveStackParamList>(ACCESS.leave, () => require('./LeaveStack').LeaveStack),
   Letters: defineStack<import('./LettersStack').LettersStackParamList>(ACCESS.letters, () => require('./LettersStack').LettersStack),
   Meetings: defineStack<import('./MeetingsStack').MeetingsStackParamList>(ACCESS.everyone, () => require('./MeetingsStack').MeetingsStack),
+  Payroll: defineStack<import('./PayrollStack').PayrollStackParamList>(ACCESS.payslips, () => require('./PayrollStack').PayrollStack),
   People: defineStack<import('./PeopleStack').PeopleStackParamList>(ACCESS.people, () => require('./PeopleStack').PeopleStack),
   PeopleImport: defineStack<import('./PeopleImportStack').PeopleImportStackParamList>(ACCESS.people, () => require('./PeopleImportStack').PeopleImportStack),
   Projects: defineStack<import('./ProjectsStack').ProjectsStackParamList>(ACCESS.projects, () => require('./ProjectsStack').ProjectsStack),

@@ -71,3 +71,8 @@ export function formatDateRange(from: string, to: string, today: string): string
 export function formatMonth(month: string): string {
   return format(parseISO(month), 'MMMM yyyy');
 }
+
+/** "March" */
+export function formatMonthName(month: string): string {
+  return format(parseISO(month), 'MMMM');
+}

@@ -18,6 +18,7 @@ from dev.server.demo.letters import load_letters
 from dev.server.demo.meetings import load_meetings
 from dev.server.demo.notices import backdate_notices
 from dev.server.demo.overtime import load_overtime
+from dev.server.demo.payroll import load_payroll
 from dev.server.demo.people import load_people
 from dev.server.demo.projects import load_projects
 from dev.server.demo.timesheets import load_timesheets
@@ -46,6 +47,7 @@ class Command(BaseCommand):
         load_attendance(company)
         load_inventory(company)
         load_finance(company)
+        load_payroll(company)
         load_crm(company)
         load_bundles(company)
         load_devices(company)

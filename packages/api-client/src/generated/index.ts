@@ -14,6 +14,7 @@ export * from './meetings/meetings';
 export * from './notifications/notifications';
 export * from './organisations/organisations';
 export * from './overtime/overtime';
+export * from './payroll/payroll';
 export * from './people/people';
 export * from './projects/projects';
 export * from './timesheets/timesheets';

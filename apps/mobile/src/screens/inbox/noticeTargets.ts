@@ -29,7 +29,11 @@ export const NOTICE_TARGETS: Record<NoticeTarget, TargetDefinition> = {
     accent: 'pink',
     open: (navigation, id) => navigation.navigate('Letters', { screen: 'LetterDetail', params: { id } }),
   },
-  payslip: { icon: 'cash-multiple', accent: 'teal' },
+  payslip: {
+    icon: 'cash-multiple',
+    accent: 'teal',
+    open: (navigation, id) => navigation.navigate('Payroll', { screen: 'PayslipDetail', params: { id } }),
+  },
   task: {
     icon: 'clipboard-check-outline',
     accent: 'indigo',

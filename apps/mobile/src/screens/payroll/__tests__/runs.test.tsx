@@ -1,0 +1,88 @@
+import {
+  createPayrollRun,
+  createPayslip,
+  fakeServer,
+  recordRequests,
+  replyWith,
+  replyWithError,
+  replyWithNetworkError,
+  replyWithPage,
+} from '@crewfold/fake-server';
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { renderRoute } from '../../../__tests__/renderApp';
+
+function renderRun() {
+  return renderRoute('Payroll', { screen: 'RunDetail', params: { id: 'run-1' } }, { user: { roles: ['hr'] } });
+}
+
+async function postRun() {
+  const { user } = await renderRun();
+  await user.press(await screen.findByRole('button', { name: 'Post draft entry' }));
+  await user.press(await screen.findByRole('button', { name: 'Post' }));
+  return user;
+}
+
+it('opens the draft that month end calculated', async () => {
+  fakeServer.use(replyWithPage('/payroll/runs', []));
+  const { user } = await renderRoute('Payroll', { screen: 'RunList' }, { user: { roles: ['hr'] } });
+
+  await user.press(await screen.findByRole('button', { name: 'Run month end' }));
+  await user.press(await screen.findByRole('button', { name: 'Calculate draft' }));
+
+  expect(await screen.findByRole('button', { name: 'Omar Saleh, 4 h overtime, 30,625.00' })).toBeOnTheScreen();
+});
+
+it('does not show runs to an accountant', async () => {
+  await renderRoute('Payroll', { screen: 'RunList' }, { user: { roles: ['accountant'] } });
+
+  expect(await screen.findByText('Not allowed')).toBeOnTheScreen();
+});
+
+it('names each reason in the review list', async () => {
+  const payslip = createPayslip({ reviewReasons: ['absence', 'net_change'], absentDays: [4, 8], previousNet: 24500 });
+  fakeServer.use(replyWithPage('/payroll/runs/:id/payslips', [payslip]));
+  const { user } = await renderRun();
+
+  await user.press(await screen.findByRole('tab', { name: 'To review' }));
+
+  expect(await screen.findByText('2 days absent · Up 25% on February')).toBeOnTheScreen();
+});
+
+it('posts the revision that was on screen', async () => {
+  fakeServer.use(replyWith('get', '/payroll/runs/:id', createPayrollRun({ revision: 7 })));
+  const requests = recordRequests('post', '/payroll/runs/:id/post');
+
+  await postRun();
+
+  expect(await screen.findByText('March 2027 posted')).toBeOnTheScreen();
+  expect(requests.map(({ body }) => body)).toEqual([{ revision: 7 }]);
+});
+
+it('posts nothing when the confirmation is cancelled', async () => {
+  const requests = recordRequests('post', '/payroll/runs/:id/post');
+  const { user } = await renderRun();
+
+  await user.press(await screen.findByRole('button', { name: 'Post draft entry' }));
+  await user.press(await screen.findByRole('button', { name: 'Cancel' }));
+
+  expect(requests).toEqual([]);
+});
+
+it('offers to recalculate when the inputs changed', async () => {
+  fakeServer.use(replyWithError('post', '/payroll/runs/:id/post', 409, { code: 'inputs_changed' }));
+  const requests = recordRequests('post', '/payroll/runs');
+  const user = await postRun();
+
+  await user.press(await screen.findByRole('button', { name: 'Recalculate' }));
+
+  await waitFor(() => expect(requests.map(({ body }) => body)).toEqual([{ month: '2027-03' }]));
+});
+
+it('says that posting needs a connection', async () => {
+  fakeServer.use(replyWithNetworkError('post', '/payroll/runs/:id/post'));
+
+  await postRun();
+
+  expect(await screen.findByText('Connection needed')).toBeOnTheScreen();
+});
