@@ -52,7 +52,7 @@ def add_overtime(company: DemoCompany, username: str, day: date) -> None:
         reason="Finishing before the inspection",
     )
     approve_overtime_request(actor=company.hr, overtime_request=request)
-    backdate_request(request, sent_at=company.organisation.get_day_start(day) - timedelta(hours=8))
+    backdate_request(request, company=company, days_ago=(company.today - day).days + 1)
 
 
 def add_late_unpaid_leave(company: DemoCompany, month: date) -> None:
