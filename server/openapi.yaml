@@ -4785,6 +4785,476 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /payroll/items:
+    post:
+      operationId: createPayrollItem
+      tags:
+      - payroll
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewPayrollItemRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayrollItem'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /payroll/items/{id}:
+    delete:
+      operationId: deletePayrollItem
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payroll
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /payroll/runs:
+    get:
+      operationId: listPayrollRuns
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      tags:
+      - payroll
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPayrollRunList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createPayrollRun
+      description: Create the month's draft (201), or recalculate it (200).
+      tags:
+      - payroll
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewPayrollRunRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayrollRun'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayrollRun'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /payroll/runs/{id}:
+    get:
+      operationId: getPayrollRun
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payroll
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayrollRun'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /payroll/runs/{id}/exports/bank-transfers:
+    get:
+      operationId: exportBankTransfers
+      parameters:
+      - in: query
+        name: format
+        schema:
+          type: string
+          enum:
+          - csv
+          - xlsx
+          default: xlsx
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payroll
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /payroll/runs/{id}/exports/gratuity:
+    get:
+      operationId: exportGratuitySheet
+      parameters:
+      - in: query
+        name: format
+        schema:
+          type: string
+          enum:
+          - csv
+          - xlsx
+          default: xlsx
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payroll
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /payroll/runs/{id}/exports/register:
+    get:
+      operationId: exportPayrollRegister
+      parameters:
+      - in: query
+        name: format
+        schema:
+          type: string
+          enum:
+          - csv
+          - xlsx
+          default: xlsx
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payroll
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /payroll/runs/{id}/gratuity:
+    get:
+      operationId: listGratuityLines
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: search
+        schema:
+          type: string
+        description: A name, employee number or department.
+      tags:
+      - payroll
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedGratuityLineList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /payroll/runs/{id}/payslips:
+    get:
+      operationId: listRunPayslips
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: needsReview
+        schema:
+          type: boolean
+          default: false
+        description: Only the payslips to review.
+      - in: query
+        name: search
+        schema:
+          type: string
+        description: A name, employee number or department.
+      tags:
+      - payroll
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPayslipList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /payroll/runs/{id}/post:
+    post:
+      operationId: postPayrollRun
+      description: Post the run and its journals. Answers 409 `inputs_changed` when
+        the draft needs recalculating.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payroll
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RunPostingRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayrollRun'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /payslips:
+    get:
+      operationId: listPayslips
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      tags:
+      - payroll
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPayslipList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /payslips/{id}:
+    get:
+      operationId: getPayslip
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payroll
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayslipDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /payslips/{id}/document:
+    get:
+      operationId: getPayslipDocument
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payroll
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PrintableDocument'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /payslips/gratuity:
+    get:
+      operationId: getGratuityBalance
+      description: The caller's opening balance, and everything that posted runs have
+        accrued.
+      tags:
+      - payroll
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GratuityBalance'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /projects:
     get:
       operationId: listProjects
@@ -7734,6 +8204,76 @@ components:
       - lng
       - name
       - radiusM
+    GratuityBalance:
+      type: object
+      properties:
+        openingBalance:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        toDate:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        lastMonth:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+          nullable: true
+      required:
+      - openingBalance
+      - toDate
+      - lastMonth
+    GratuityLine:
+      type: object
+      properties:
+        payslipId:
+          type: string
+          format: uuid
+        runId:
+          type: string
+          format: uuid
+        employeeId:
+          type: string
+          format: uuid
+        employeeName:
+          type: string
+          maxLength: 120
+        yearsOfService:
+          type: number
+          format: double
+          maximum: 1000
+          minimum: -1000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+        accrued:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        correction:
+          type: number
+          format: double
+          maximum: 100000000000
+        toDate:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        journalEntryId:
+          type: string
+          format: uuid
+      required:
+      - payslipId
+      - runId
+      - employeeId
+      - employeeName
+      - yearsOfService
+      - accrued
+      - correction
+      - toDate
+      - journalEntryId
     GroupTimesheetRequest:
       type: object
       description: The service resolves both ids in one query.
@@ -7931,6 +8471,18 @@ components:
           type: number
           format: double
           nullable: true
+        latestPayslipMonth:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+          nullable: true
+        draftPayrollMonth:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+          nullable: true
+        postedPayrollMonth:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+          nullable: true
         activeEmployeeCount:
           type: integer
           nullable: true
@@ -7974,6 +8526,9 @@ components:
       - teamCheckedInCount
       - letterCount
       - annualLeaveDays
+      - latestPayslipMonth
+      - draftPayrollMonth
+      - postedPayrollMonth
       - activeEmployeeCount
       - loginCount
       - hasSite
@@ -9727,6 +10282,55 @@ components:
       - compensation
       - date
       - unit
+    NewPayrollItemRequest:
+      type: object
+      description: 'The base of a create body: an optional client-generated id makes
+        the request safe to repeat.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        runId:
+          type: string
+          format: uuid
+        employeeId:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - deduction
+          - adjustment
+          type: string
+          x-spec-enum-id: 7c18c2f7a5e3fb03
+        description:
+          type: string
+          minLength: 1
+          maxLength: 200
+        amount:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: -100000000000
+          description: A deduction is above 0. An adjustment is signed.
+      required:
+      - amount
+      - description
+      - employeeId
+      - kind
+      - runId
+    NewPayrollRunRequest:
+      type: object
+      description: 'The base of a create body: an optional client-generated id makes
+        the request safe to repeat.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        month:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+      required:
+      - month
     NewReadingRequest:
       type: object
       properties:
@@ -10414,6 +11018,20 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedGratuityLineList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/GratuityLine'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedHolidayList:
       type: object
       required:
@@ -10648,6 +11266,34 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/PayRate'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedPayrollRunList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PayrollRun'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedPayslipList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Payslip'
         next:
           type: string
           format: uri
@@ -11503,6 +12149,444 @@ components:
       - amount
       - date
       - paymentAccount
+    PayrollItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        runId:
+          type: string
+          format: uuid
+        employeeId:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - deduction
+          - adjustment
+          type: string
+          x-spec-enum-id: 7c18c2f7a5e3fb03
+        description:
+          type: string
+          maxLength: 200
+        amount:
+          type: number
+          format: double
+          maximum: 100000000000
+      required:
+      - id
+      - runId
+      - employeeId
+      - kind
+      - description
+      - amount
+    PayrollRun:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        month:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+        status:
+          enum:
+          - draft
+          - posted
+          type: string
+          x-spec-enum-id: 3dba3ce4a74c4bdb
+        revision:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        payslipCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        reviewCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        basic:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        allowances:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        overtimePay:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        adjustments:
+          type: number
+          format: double
+          maximum: 100000000000
+        deductions:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        unrecovered:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        totals:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+          description: The net pay of all payslips.
+        gratuityTotal:
+          type: number
+          format: double
+          maximum: 100000000000
+          description: The amount of the gratuity journal.
+        gratuityToDate:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        gratuityJournalId:
+          type: string
+          format: uuid
+        salaryJournalId:
+          type: string
+          format: uuid
+          nullable: true
+        calculatedAt:
+          type: string
+          format: date-time
+        postedAt:
+          type: string
+          format: date-time
+          nullable: true
+        postedByName:
+          type: string
+          nullable: true
+        earlierDraftMonth:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+          nullable: true
+          description: The first earlier month that is still a draft.
+      required:
+      - id
+      - month
+      - status
+      - revision
+      - payslipCount
+      - reviewCount
+      - basic
+      - allowances
+      - overtimePay
+      - adjustments
+      - deductions
+      - unrecovered
+      - totals
+      - gratuityTotal
+      - gratuityToDate
+      - gratuityJournalId
+      - salaryJournalId
+      - calculatedAt
+      - postedAt
+      - postedByName
+      - earlierDraftMonth
+    Payslip:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        runId:
+          type: string
+          format: uuid
+        month:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+        status:
+          enum:
+          - draft
+          - posted
+          type: string
+          x-spec-enum-id: 3dba3ce4a74c4bdb
+        employeeId:
+          type: string
+          format: uuid
+        employeeName:
+          type: string
+          maxLength: 120
+        department:
+          type: string
+          maxLength: 80
+        jobTitle:
+          type: string
+          maxLength: 80
+        joinDate:
+          type: string
+          format: date
+        exitDate:
+          type: string
+          format: date
+          nullable: true
+        overtimeHours:
+          type: number
+          format: double
+          maximum: 1000000
+          minimum: -1000000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+        basic:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        allowances:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        overtimePay:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        adjustments:
+          type: number
+          format: double
+          maximum: 100000000000
+        deductions:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        unrecovered:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        net:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        previousNet:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+          nullable: true
+        absentDays:
+          type: array
+          items:
+            type: integer
+          description: Days of the month.
+        reviewReasons:
+          type: array
+          items:
+            enum:
+            - joiner
+            - leaver
+            - no_pay_rate
+            - absence
+            - correction
+            - unrecovered
+            - no_bank_account
+            - net_change
+            type: string
+            x-spec-enum-id: 53c4ed97fef0b64b
+          readOnly: true
+      required:
+      - id
+      - runId
+      - month
+      - status
+      - employeeId
+      - employeeName
+      - department
+      - jobTitle
+      - joinDate
+      - exitDate
+      - overtimeHours
+      - basic
+      - allowances
+      - overtimePay
+      - adjustments
+      - deductions
+      - unrecovered
+      - net
+      - previousNet
+      - absentDays
+      - reviewReasons
+    PayslipDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        runId:
+          type: string
+          format: uuid
+        month:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+        status:
+          enum:
+          - draft
+          - posted
+          type: string
+          x-spec-enum-id: 3dba3ce4a74c4bdb
+        employeeId:
+          type: string
+          format: uuid
+        employeeName:
+          type: string
+          maxLength: 120
+        department:
+          type: string
+          maxLength: 80
+        jobTitle:
+          type: string
+          maxLength: 80
+        joinDate:
+          type: string
+          format: date
+        exitDate:
+          type: string
+          format: date
+          nullable: true
+        overtimeHours:
+          type: number
+          format: double
+          maximum: 1000000
+          minimum: -1000000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+        basic:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        allowances:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        overtimePay:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        adjustments:
+          type: number
+          format: double
+          maximum: 100000000000
+        deductions:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        unrecovered:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        net:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        previousNet:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+          nullable: true
+        absentDays:
+          type: array
+          items:
+            type: integer
+          description: Days of the month.
+        reviewReasons:
+          type: array
+          items:
+            enum:
+            - joiner
+            - leaver
+            - no_pay_rate
+            - absence
+            - correction
+            - unrecovered
+            - no_bank_account
+            - net_change
+            type: string
+            x-spec-enum-id: 53c4ed97fef0b64b
+          readOnly: true
+        employeeNumber:
+          type: string
+          maxLength: 32
+        iban:
+          type: string
+          maxLength: 34
+        monthlyBasic:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        yearsOfService:
+          type: number
+          format: double
+          maximum: 1000
+          minimum: -1000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+        gratuityToDate:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/StatementLine'
+          readOnly: true
+      required:
+      - id
+      - runId
+      - month
+      - status
+      - employeeId
+      - employeeName
+      - department
+      - jobTitle
+      - joinDate
+      - exitDate
+      - overtimeHours
+      - basic
+      - allowances
+      - overtimePay
+      - adjustments
+      - deductions
+      - unrecovered
+      - net
+      - previousNet
+      - absentDays
+      - reviewReasons
+      - employeeNumber
+      - iban
+      - monthlyBasic
+      - yearsOfService
+      - gratuityToDate
+      - lines
     PeopleSummary:
       type: object
       properties:
@@ -12152,6 +13236,12 @@ components:
       required:
       - selfie
       - reference
+    RunPostingRequest:
+      type: object
+      properties:
+        revision:
+          type: integer
+          description: The reviewed revision. Another one gets 409.
     SelfieRequest:
       type: object
       description: 'The base of a create body: an optional client-generated id makes
@@ -12247,6 +13337,36 @@ components:
       - stage
       - count
       - totalValue
+    StatementLine:
+      type: object
+      properties:
+        section:
+          enum:
+          - earnings
+          - adjustments
+          - deductions
+          - gratuity
+          type: string
+          x-spec-enum-id: ded6100c77bf1216
+        description:
+          type: string
+        explanation:
+          type: string
+        amount:
+          type: number
+          format: double
+          maximum: 100000000000
+          description: Negative lowers pay.
+        itemId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - section
+      - description
+      - explanation
+      - amount
+      - itemId
     StockAdjustmentRequest:
       type: object
       description: 'The base of a create body: an optional client-generated id makes
