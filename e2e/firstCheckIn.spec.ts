@@ -45,7 +45,7 @@ test('a new organisation reaches its first check-in through screens alone', asyn
     await pressButton(page, 'Import 2 rows');
   });
 
-  const oneTimePassword = await test.step('issues logins and signs out', async () => {
+  const oneTimePassword = await test.step('creates logins and signs out', async () => {
     await pressButton(page, /^Issue logins/);
     await pressButton(page, 'Issue 2 logins');
     await pressButton(page, /^Omar Saleh/);

@@ -282,3 +282,13 @@ def test_earlier_join_date_extends_the_starting_pay(client):
     upload_file(client, f"{HEADER}\n{OMAR.replace('2025-03-18', '2024-11-18')}")
 
     assert get_employee("A1").pay_rates.get().effective_month == date(2024, 11, 1)
+
+
+def test_bringing_a_future_join_date_forward_keeps_the_allowances(client, organisation):
+    employee = EmployeeFactory(organisation=organisation, employee_number="A1", join_date=date(2027, 6, 1))
+    PayRateFactory(employee=employee, monthly_allowances=500)
+
+    upload_file(client, f"{HEADER}\nA1,Omar Saleh,Projects,2027-04-01,3100")
+
+    rates = employee.pay_rates.values_list("effective_month", "monthly_basic", "monthly_allowances")
+    assert list(rates) == [(date(2027, 4, 1), 3100, 500)]

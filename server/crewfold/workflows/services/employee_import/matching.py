@@ -39,7 +39,9 @@ def compare_row(row: Row, employee: Employee | None, roster: Roster) -> RowChang
     employee = employee or Employee(
         organisation_id=roster.organisation.id, employee_number=row.values["employee_number"]
     )
-    stored = roster.get_values(employee, join_date=row.values["join_date"] or roster.today)
+    # The starting pay of a future joiner moves with their join date, so look it up by the later of the two.
+    join_date = max(row.values["join_date"] or roster.today, employee.join_date or roster.today)
+    stored = roster.get_values(employee, join_date=join_date)
     after = {key: row.values[key] for key, value in stored.items() if is_changed(row.values.get(key), value)}
     return RowChange(row, employee, is_new, before={key: stored[key] for key in after}, after=after)
 

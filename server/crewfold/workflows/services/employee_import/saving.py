@@ -44,7 +44,9 @@ def save_employees(changes: list[RowChange]) -> None:
 def build_pay_rate(change: RowChange, roster: Roster) -> PayRate:
     """A first rate starts in the month of joining, and a change in the current month."""
     join_date: date = change.row.values["join_date"]
-    stored_pay = roster.find_pay(change.employee.id, join_date=join_date)
+    stored_pay = roster.find_pay(
+        change.employee.id, join_date=max(join_date, change.before.get("join_date") or join_date)
+    )
     amounts = {key: change.after.get(key, amount) for key, amount in (stored_pay or NO_PAY).items()}
     return PayRate(
         organisation_id=roster.organisation.id,
