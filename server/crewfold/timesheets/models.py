@@ -29,7 +29,7 @@ def build_daily_limit_trigger(name: str, operation: pgtrigger.Operation) -> pgtr
         level=pgtrigger.Statement,
         when=pgtrigger.After,
         operation=operation,
-        referencing=pgtrigger.Referencing(new="written_entries"),
+        referencing=pgtrigger.Referencing(new="written_entries"),  # type: ignore[no-untyped-call]
         func=CHECK_DAILY_LIMIT,
     )
 

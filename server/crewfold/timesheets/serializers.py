@@ -19,7 +19,7 @@ HOURS_RANGE_MESSAGE = f"Enter between {MIN_HOURS} and {MAX_HOURS} hours."
 
 class HoursField(DecimalField):
     def __init__(self, **kwargs: Any) -> None:
-        messages = dict.fromkeys(["min_value", "max_value"], HOURS_RANGE_MESSAGE)
+        messages: dict[str, Any] = dict.fromkeys(["min_value", "max_value"], HOURS_RANGE_MESSAGE)
         super().__init__(None, None, min_value=MIN_HOURS, max_value=MAX_HOURS, error_messages=messages, **kwargs)
 
     def run_validation(self, data: Any = serializers.empty) -> Any:

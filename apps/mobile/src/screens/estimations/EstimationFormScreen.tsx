@@ -8,7 +8,7 @@ import {
 import { useController, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Card, FormScreen, Notice, NumberField, Panel, QueryView, Screen, TextField } from '../../components';
+import { Card, FormScreen, Notice, NumberField, Panel, QueryScreen, TextField } from '../../components';
 import { useApiForm, useFormat } from '../../hooks';
 import type { ProjectsStackParamList } from '../../navigation/ProjectsStack';
 import type { DomainScreenProps } from '../../navigation/types';
@@ -88,15 +88,20 @@ function EstimationForm({ source, navigation, route }: Props & { source?: Estima
   );
 }
 
+function PrefilledEstimationForm({ estimationId, ...props }: Props & { estimationId: string }) {
+  const query = useGetEstimation(estimationId);
+  return (
+    <QueryScreen title="Estimation" query={query}>
+      {(source) => <EstimationForm {...props} source={source} />}
+    </QueryScreen>
+  );
+}
+
 export function EstimationFormScreen(props: Props) {
-  const { estimationId = '' } = props.route.params;
-  const query = useGetEstimation(estimationId, { query: { enabled: estimationId !== '' } });
-  if (estimationId && !query.data) {
-    return (
-      <Screen title="Estimation">
-        <QueryView query={query}>{() => null}</QueryView>
-      </Screen>
-    );
-  }
-  return <EstimationForm {...props} source={query.data} />;
+  const { estimationId } = props.route.params;
+  return estimationId ? (
+    <PrefilledEstimationForm {...props} estimationId={estimationId} />
+  ) : (
+    <EstimationForm {...props} />
+  );
 }

@@ -1,7 +1,7 @@
 import { createProject, updateProject, useGetProjectSummary, type Project } from '@crewfold/api-client';
 import { z } from 'zod';
 
-import { Card, FormScreen, QueryView, Screen, SwitchField, TextField } from '../../components';
+import { Card, FormScreen, QueryScreen, SwitchField, TextField } from '../../components';
 import { useApiForm } from '../../hooks';
 import type { ProjectsStackParamList } from '../../navigation/ProjectsStack';
 import type { DomainScreenProps } from '../../navigation/types';
@@ -51,15 +51,19 @@ function ProjectForm({ project, navigation }: { project?: Project; navigation: P
   );
 }
 
-export function ProjectFormScreen({ navigation, route }: Props) {
-  const projectId = route.params?.projectId ?? '';
-  const query = useGetProjectSummary(projectId, { query: { enabled: projectId !== '' } });
-  if (projectId && !query.data) {
-    return (
-      <Screen title="Edit project">
-        <QueryView query={query}>{() => null}</QueryView>
-      </Screen>
-    );
-  }
-  return <ProjectForm project={query.data} navigation={navigation} />;
+function EditProjectForm({ projectId, navigation }: { projectId: string; navigation: Props['navigation'] }) {
+  const query = useGetProjectSummary(projectId);
+  return (
+    <QueryScreen title="Edit project" query={query}>
+      {(project) => <ProjectForm project={project} navigation={navigation} />}
+    </QueryScreen>
+  );
+}
+
+export function ProjectFormScreen({ navigation, route: { params } }: Props) {
+  return params ? (
+    <EditProjectForm projectId={params.projectId} navigation={navigation} />
+  ) : (
+    <ProjectForm navigation={navigation} />
+  );
 }

@@ -1,7 +1,7 @@
 import { createTask, updateTask, useGetTask, type Task } from '@crewfold/api-client';
 import { z } from 'zod';
 
-import { Card, DateField, EmployeeField, FormScreen, QueryView, Screen, TextField } from '../../components';
+import { Card, DateField, EmployeeField, FormScreen, QueryScreen, TextField } from '../../components';
 import { useApiForm } from '../../hooks';
 import type { ProjectsStackParamList } from '../../navigation/ProjectsStack';
 import type { DomainScreenProps } from '../../navigation/types';
@@ -53,15 +53,21 @@ function TaskForm({ projectId, task, onSaved }: { projectId: string; task?: Task
   );
 }
 
+function EditTaskForm({ taskId, onSaved }: { taskId: string; onSaved: () => void }) {
+  const query = useGetTask(taskId);
+  return (
+    <QueryScreen title="Edit task" query={query}>
+      {(task) => <TaskForm projectId={task.projectId} task={task} onSaved={onSaved} />}
+    </QueryScreen>
+  );
+}
+
 export function TaskFormScreen({ navigation, route }: DomainScreenProps<ProjectsStackParamList, 'TaskForm'>) {
-  const { projectId, taskId = '' } = route.params;
-  const query = useGetTask(taskId, { query: { enabled: taskId !== '' } });
-  if (taskId && !query.data) {
-    return (
-      <Screen title="Edit task">
-        <QueryView query={query}>{() => null}</QueryView>
-      </Screen>
-    );
-  }
-  return <TaskForm projectId={projectId} task={query.data} onSaved={() => navigation.goBack()} />;
+  const { projectId, taskId } = route.params;
+  const onSaved = () => navigation.goBack();
+  return taskId ? (
+    <EditTaskForm taskId={taskId} onSaved={onSaved} />
+  ) : (
+    <TaskForm projectId={projectId} onSaved={onSaved} />
+  );
 }

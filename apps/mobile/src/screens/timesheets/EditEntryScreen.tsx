@@ -1,6 +1,6 @@
 import { deleteTimesheetEntry, updateTimesheetEntry, useGetTimesheetEntry } from '@crewfold/api-client';
 
-import { IconButton, QueryView, Screen, useConfirm } from '../../components';
+import { IconButton, QueryScreen, useConfirm } from '../../components';
 import { useApiAction } from '../../hooks';
 import type { TimesheetsStackParamList } from '../../navigation/TimesheetsStack';
 import type { DomainScreenProps } from '../../navigation/types';
@@ -21,7 +21,6 @@ export function EditEntryScreen({ navigation, route }: DomainScreenProps<Timeshe
     successMessage: 'Hours deleted',
     onSuccess: () => navigation.goBack(),
   });
-  const entry = query.data;
 
   async function confirmDeletion() {
     const message = 'A linked timecard loses the row at its next sync.';
@@ -30,26 +29,23 @@ export function EditEntryScreen({ navigation, route }: DomainScreenProps<Timeshe
     }
   }
 
-  if (!entry) {
-    return (
-      <Screen title={TITLE}>
-        <QueryView query={query}>{() => null}</QueryView>
-      </Screen>
-    );
-  }
   return (
-    <EntryForm
-      title={TITLE}
-      employeeId={entry.employeeId}
-      entryId={entryId}
-      initialValues={{ work: pickWork(entry), date: entry.date, hours: entry.hours, note: entry.note }}
-      actions={<IconButton icon="trash-can-outline" label="Delete hours" onPress={() => void confirmDeletion()} />}
-      send={({ work: { projectId, taskId }, ...values }) =>
-        updateTimesheetEntry(entryId, { projectId, taskId, ...values })
-      }
-      invalidates={TIMESHEET_PATHS}
-      successMessage="Hours saved"
-      onSuccess={() => navigation.goBack()}
-    />
+    <QueryScreen title={TITLE} query={query}>
+      {(entry) => (
+        <EntryForm
+          title={TITLE}
+          employeeId={entry.employeeId}
+          entryId={entryId}
+          initialValues={{ work: pickWork(entry), date: entry.date, hours: entry.hours, note: entry.note }}
+          actions={<IconButton icon="trash-can-outline" label="Delete hours" onPress={() => void confirmDeletion()} />}
+          send={({ work: { projectId, taskId }, ...values }) =>
+            updateTimesheetEntry(entryId, { projectId, taskId, ...values })
+          }
+          invalidates={TIMESHEET_PATHS}
+          successMessage="Hours saved"
+          onSuccess={() => navigation.goBack()}
+        />
+      )}
+    </QueryScreen>
   );
 }
