@@ -6,7 +6,7 @@ from crewfold.organisations.models import Organisation
 
 @shared_task
 def allocate_due_leave() -> None:
-    """Open a new year, and grant leave to people who were added or hired since the last run."""
+    """Open a new year in each organisation where one has begun, and make any grant that is still missing."""
     for organisation in Organisation.objects.iterator():
         if is_allocation_due(organisation):
             allocate_yearly_leave(organisation=organisation, actor=None)
