@@ -1,4 +1,4 @@
-"""Face enrolment and verification. No transaction is open while the model runs."""
+"""Face enrolment and verification."""
 
 import hashlib
 from datetime import timedelta
@@ -6,8 +6,9 @@ from functools import partial
 from uuid import UUID, uuid4
 
 from django.core.files.storage import default_storage
-from django.db import transaction
+from django.db import connection, transaction
 from django.utils.timezone import now
+from PIL.Image import Image
 
 from crewfold.attendance.faces.images import decode_selfie, encode_selfie
 from crewfold.attendance.faces.matcher import FaceCountError, get_face_matcher
@@ -22,10 +23,17 @@ from crewfold.people.models import User
 SELFIE_RETENTION = timedelta(days=90)
 
 
+def encode_face(image: Image) -> bytes:
+    # Selfies that wait for the model must not use up the connection pool.
+    if not connection.in_atomic_block:
+        connection.close()
+    return get_face_matcher().encode_face(image)
+
+
 def enrol_face(*, actor: User, content: bytes) -> None:
     image = decode_selfie(content)
     try:
-        encoding = get_face_matcher().encode_face(image)
+        encoding = encode_face(image)
     except FaceCountError as error:
         message = f"{error.reason.capitalize()}. Face the camera alone, in good light."
         raise RuleError("face_not_clear", detail=str(error), message=message) from error
@@ -63,9 +71,8 @@ def verify_face(*, actor: User, content: bytes, id: UUID | None = None) -> FaceV
         message = "Enrol your face before you check in."
         raise RuleError("face_not_enrolled", detail=f"user {actor.id} has no face reference", message=message)
     image = decode_selfie(content)
-    matcher = get_face_matcher()
     try:
-        face_score, reason = matcher.compute_score(bytes(actor.face_encoding), matcher.encode_face(image)), None
+        face_score, reason = get_face_matcher().compute_score(bytes(actor.face_encoding), encode_face(image)), None
     except FaceCountError as error:
         face_score, reason = 0.0, error.reason
     upload_digest = hashlib.sha256(content).hexdigest()

@@ -8,7 +8,7 @@ import pytest
 from PIL import Image, ImageEnhance
 from skimage import data
 
-from crewfold.attendance.faces.dlib_matcher import DlibFaceMatcher
+from crewfold.attendance.faces.dlib_matcher import DlibFaceMatcher, get_process_pool
 from crewfold.attendance.tests.factories import create_geofence, encode_image, send_event, upload_selfie
 
 PORTRAIT = Image.fromarray(data.astronaut())
@@ -67,6 +67,14 @@ def test_concurrent_threads_get_the_same_encoding():
         encodings = set(executor.map(DlibFaceMatcher().encode_face, [PORTRAIT] * 4))
 
     assert len(encodings) == 1
+
+
+def test_matching_recovers_after_its_process_dies(worker):
+    get_process_pool().submit(os._exit, 1).exception()
+
+    statuses = [upload_selfie(worker, "/face/enrol", encode_image(PORTRAIT)).status_code for _ in range(2)]
+
+    assert statuses == [503, 201]
 
 
 @pytest.mark.skipif(not FIXTURES_DIRECTORY, reason="FACE_FIXTURES_DIRECTORY is not set")
