@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 
 import { getDate, type Company } from './support/Company';
 import { expect, test } from './support/fixtures';
-import { findText, pickDateTime, pressButton, signInAs } from './support/preview';
+import { findText, pickDateTime, pressButton, pressButtons, signInAs } from './support/preview';
 import { dragByTouch, startTouchDrag } from './support/touchDrag';
 
 const CANDIDATE = { name: 'Rania Khoury', department: 'Sales', status: 'candidate' };
@@ -85,4 +85,20 @@ test('HR issues a login, and the person signs in with it', async ({ page, compan
   await page.evaluate((credentials) => window.crewfoldPreview.signIn(credentials), login);
 
   await expect(findText(page, 'Choose your own password')).toBeVisible();
+});
+
+test('HR schedules a raise for next year', async ({ page, company }) => {
+  await company.addPerson({ name: 'Omar Saleh', monthlyBasic: 14500 });
+  await signInAs(page, company.admin);
+  await pressButtons(page, /^People,/, /^Omar Saleh/);
+  await page.getByRole('tab', { name: 'Pay' }).click();
+  await pressButton(page, 'Change pay');
+  await page.getByRole('textbox', { name: 'Monthly basic' }).fill('16000');
+  await pressButtons(page, /^From,/, 'Next year');
+  await page.getByRole('radio', { name: /^June/ }).click();
+  await pressButton(page, 'Save pay');
+
+  await expect(findText(page, 'Scheduled')).toBeVisible();
+  await expect(findText(page, /^16,000\.00$/)).toBeVisible();
+  await expect(findText(page, /AED.14,500\.00/)).toBeVisible();
 });

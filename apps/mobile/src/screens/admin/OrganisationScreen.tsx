@@ -12,9 +12,8 @@ import {
   FormScreen,
   MultiChoiceField,
   NumberField,
-  QueryView,
+  QueryScreen,
   RecordField,
-  Screen,
   Section,
   TextField,
   type RecordSource,
@@ -124,12 +123,9 @@ function OrganisationForm({ options: { timezones, currencies, isCurrencyFixed } 
 
 export function OrganisationScreen() {
   const query = useGetOrganisationOptions();
-  if (query.data) {
-    return <OrganisationForm options={query.data} />;
-  }
   return (
-    <Screen title="Organisation">
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+    <QueryScreen title="Organisation" query={query}>
+      {(options) => <OrganisationForm options={options} />}
+    </QueryScreen>
   );
 }

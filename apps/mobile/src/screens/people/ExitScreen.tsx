@@ -1,4 +1,10 @@
-import { exitEmployee, useListColleagues, type Employee, type ExitRequestExitReason } from '@crewfold/api-client';
+import {
+  exitEmployee,
+  useListColleagues,
+  useGetEmployee,
+  type Employee,
+  type ExitRequestExitReason,
+} from '@crewfold/api-client';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -8,6 +14,7 @@ import {
   DateField,
   EmployeeField,
   FormScreen,
+  QueryScreen,
   IdentityCard,
   Panel,
   Text,
@@ -17,7 +24,6 @@ import { useApiForm, useFormat } from '../../hooks';
 import type { PeopleStackParamList } from '../../navigation/PeopleStack';
 import type { DomainScreenProps } from '../../navigation/types';
 import { allowRecord, requireChoice } from '../../utils/fieldSchemas';
-import { EmployeeLoader } from './components/EmployeeLoader';
 import { describePosition, EXIT_REASON_LABELS, PEOPLE_PATHS } from './employment';
 
 const schema = z.object({
@@ -80,9 +86,10 @@ function ExitForm({ employee, onSaved }: { employee: Employee; onSaved: () => vo
 }
 
 export function ExitScreen({ navigation, route }: DomainScreenProps<PeopleStackParamList, 'Exit'>) {
+  const query = useGetEmployee(route.params.employeeId);
   return (
-    <EmployeeLoader title="Record exit" employeeId={route.params.employeeId}>
+    <QueryScreen title="Record exit" query={query}>
       {(employee) => <ExitForm employee={employee} onSaved={() => navigation.goBack()} />}
-    </EmployeeLoader>
+    </QueryScreen>
   );
 }

@@ -1,12 +1,11 @@
-import { hireEmployee, type Employee } from '@crewfold/api-client';
+import { hireEmployee, useGetEmployee, type Employee } from '@crewfold/api-client';
 import { z } from 'zod';
 
-import { Card, DateField, EmployeeField, FormScreen, IdentityCard, Notice } from '../../components';
+import { Card, DateField, EmployeeField, FormScreen, QueryScreen, IdentityCard, Notice } from '../../components';
 import { useApiForm, useFormat } from '../../hooks';
 import type { PeopleStackParamList } from '../../navigation/PeopleStack';
 import type { DomainScreenProps } from '../../navigation/types';
 import { allowRecord, requireChoice } from '../../utils/fieldSchemas';
-import { EmployeeLoader } from './components/EmployeeLoader';
 import { PayFields } from './components/PayFields';
 import { describePosition, getManager, PEOPLE_PATHS } from './employment';
 import { getPayDefaults, PAY_SCHEMAS } from './payFields';
@@ -42,9 +41,10 @@ function HireForm({ candidate, onHired }: { candidate: Employee; onHired: () => 
 
 export function HireScreen({ navigation, route }: DomainScreenProps<PeopleStackParamList, 'Hire'>) {
   const { employeeId } = route.params;
+  const query = useGetEmployee(employeeId);
   return (
-    <EmployeeLoader title="Hire" employeeId={employeeId}>
+    <QueryScreen title="Hire" query={query}>
       {(candidate) => <HireForm candidate={candidate} onHired={() => navigation.popTo('Person', { employeeId })} />}
-    </EmployeeLoader>
+    </QueryScreen>
   );
 }

@@ -1,10 +1,9 @@
-import { createEmployee, updateEmployee, type Employee } from '@crewfold/api-client';
+import { createEmployee, updateEmployee, useGetEmployee, type Employee } from '@crewfold/api-client';
 
-import { Card, FormScreen, Section } from '../../components';
+import { Card, FormScreen, QueryScreen, Section } from '../../components';
 import { useApiForm, useFormat } from '../../hooks';
 import type { PeopleStackParamList } from '../../navigation/PeopleStack';
 import type { DomainScreenProps } from '../../navigation/types';
-import { EmployeeLoader } from './components/EmployeeLoader';
 import { PayFields } from './components/PayFields';
 import { EmploymentFields, ProfileFields } from './components/PersonFields';
 import { PEOPLE_PATHS } from './employment';
@@ -59,9 +58,10 @@ function EditPersonForm({ employee, onSaved }: { employee: Employee; onSaved: ()
 }
 
 export function EditPersonScreen({ navigation, route }: DomainScreenProps<PeopleStackParamList, 'EditPerson'>) {
+  const query = useGetEmployee(route.params.employeeId);
   return (
-    <EmployeeLoader title="Edit profile" employeeId={route.params.employeeId}>
+    <QueryScreen title="Edit profile" query={query}>
       {(employee) => <EditPersonForm employee={employee} onSaved={() => navigation.goBack()} />}
-    </EmployeeLoader>
+    </QueryScreen>
   );
 }

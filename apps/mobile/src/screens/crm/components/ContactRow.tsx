@@ -1,19 +1,11 @@
 import type { Lead } from '@crewfold/api-client';
 
-import { Row, RowGroup, useToast } from '../../../components';
-import { useServices } from '../../../services';
+import { Row, RowGroup } from '../../../components';
+import { useDialler } from '../../../hooks';
 
 /** Calls the contact when tapped. It renders nothing without a name or a number. */
 export function ContactRow({ contactName, contactPhone }: Pick<Lead, 'contactName' | 'contactPhone'>) {
-  const { system } = useServices();
-  const showToast = useToast();
-
-  async function callContact() {
-    if (!(await system.dialPhoneNumber(contactPhone))) {
-      showToast("This device can't make calls.", { isError: true });
-    }
-  }
-
+  const dialPhoneNumber = useDialler();
   if (!contactName && !contactPhone) {
     return null;
   }
@@ -25,7 +17,7 @@ export function ContactRow({ contactName, contactPhone }: Pick<Lead, 'contactNam
           accent="success"
           title={`Call ${contactName}`.trim()}
           subtitle={contactPhone}
-          onPress={callContact}
+          onPress={() => dialPhoneNumber(contactPhone)}
         />
       ) : (
         <Row icon="account-outline" accent="slate" title={contactName} subtitle="No phone number" />

@@ -1,17 +1,13 @@
 import type { Employee } from '@crewfold/api-client';
 
 import { Button, Columns, useToast } from '../../../components';
+import { useDialler } from '../../../hooks';
 import { useServices } from '../../../services';
 
 export function ContactButtons({ employee: { phone, email } }: { employee: Employee }) {
   const { system } = useServices();
   const showToast = useToast();
-
-  async function callPerson() {
-    if (!(await system.dialPhoneNumber(phone))) {
-      showToast("This device can't make calls.", { isError: true });
-    }
-  }
+  const dialPhoneNumber = useDialler();
 
   async function mailPerson() {
     if (!(await system.openUrl(`mailto:${email}`))) {
@@ -24,7 +20,9 @@ export function ContactButtons({ employee: { phone, email } }: { employee: Emplo
   }
   return (
     <Columns>
-      {phone ? <Button variant="outline" icon="phone-outline" label="Call" onPress={callPerson} /> : null}
+      {phone ? (
+        <Button variant="outline" icon="phone-outline" label="Call" onPress={() => dialPhoneNumber(phone)} />
+      ) : null}
       {email ? <Button variant="outline" icon="email-outline" label="Email" onPress={mailPerson} /> : null}
     </Columns>
   );
