@@ -47,8 +47,10 @@ export function BoardCard<Item extends BoardItem, Stage extends string>(props: B
   const styles = useStyles();
   const cardRef = useAnimatedRef<View>();
   const title = source.getTitle(item);
+  // eslint-disable-next-line react-hooks/refs -- The gesture reads cardRef when a drag starts, not during render.
+  const gesture = createGesture({ item, stage }, cardRef).enabled(isMovable);
   return (
-    <GestureDetector gesture={createGesture({ item, stage }, cardRef).enabled(isMovable)}>
+    <GestureDetector gesture={gesture}>
       <Animated.View ref={cardRef} collapsable={false} style={styles.card}>
         <View style={isDragged && styles.hidden}>
           <Touchable label={title} disabled={isDragged} onPress={() => onOpen(item)}>
