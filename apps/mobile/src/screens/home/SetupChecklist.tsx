@@ -62,7 +62,9 @@ export function SetupChecklist({ figures }: { figures: HomeFigures }) {
   return (
     <Card>
       <View style={styles.heading}>
-        <Text variant="section" role="heading" style={styles.title}>Set up your organisation</Text>
+        <Text variant="section" role="heading" style={styles.title}>
+          Set up your organisation
+        </Text>
         <Text variant="label" color="primary">{`${doneCount} of ${steps.length}`}</Text>
       </View>
       <ProgressBar label="Set-up progress" value={doneCount / steps.length} />
