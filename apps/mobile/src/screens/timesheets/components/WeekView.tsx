@@ -46,14 +46,14 @@ export function WeekView({ week: { query, entries }, date, onChangeDate }: WeekV
     <>
       <WeekStepper date={date} onChange={onChangeDate} />
       <WeekChart entries={entries} isLoaded={query.isLoaded} selectedDate={date} onSelect={onChangeDate} />
-      {isUnavailable && (
-        <Notice
-          tone="warning"
-          message="This week could not be loaded, so some hours may be missing here."
-          action={{ label: 'Retry', onPress: query.retry }}
-        />
-      )}
       <Section title={format.relativeDate(date)}>
+        {isUnavailable && (
+          <Notice
+            tone="warning"
+            message="This week could not be loaded, so some hours may be missing here."
+            action={{ label: 'Retry', onPress: query.retry }}
+          />
+        )}
         {!query.isLoaded && !isUnavailable && <SkeletonRows rowCount={2} />}
         <RowGroup>
           {dayEntries.map((entry) => (
