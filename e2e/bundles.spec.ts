@@ -9,7 +9,7 @@ import { findText, pickDateTime, pressButton, signInAs } from './support/preview
 type BundleKey = api.BundleItem['bundle'];
 
 async function addOperator(company: Company, bundle: BundleKey): Promise<Person> {
-  await company.admin.patch('/organisation', { enabledModules: ['projects', bundle] });
+  await company.admin.patch('/organisation', { enabledModules: ['hr', 'projects', bundle] });
   return company.addPerson({ name: 'Yusuf Demir', roles: ['operator', 'sales'] });
 }
 

@@ -36,7 +36,7 @@ class BundleItem(OrganisationRecord):
     # The values of the kind's fields, by key. Records are stored as ids, and mirrored in `references`.
     data = models.JSONField(default=dict)
     # Before tax. Null for a kind that charges nothing.
-    amount = MoneyField(null=True)
+    amount = models.DecimalField(max_digits=18, decimal_places=3, null=True)
     amount_note = models.CharField(max_length=120, blank=True)
     tax_amount = MoneyField(default=Decimal(0))
     closed_at = models.DateTimeField(null=True)

@@ -3,7 +3,7 @@
 from collections.abc import Callable
 from datetime import UTC, datetime
 
-from django.db.backends.postgresql.psycopg_any import DateTimeTZRange
+from psycopg.types.range import Range
 
 from crewfold.bundles.definitions import ItemChange, build_field_error
 from crewfold.bundles.models import Reservation
@@ -19,7 +19,7 @@ def reserve_period(
 ) -> None:
     """Reserve the item in the field `resource_key` from `start` up to, but not including, `end`. Both are naive."""
     resource = change.values[resource_key]
-    period = DateTimeTZRange(start.replace(tzinfo=UTC), end.replace(tzinfo=UTC))
+    period = Range(start.replace(tzinfo=UTC), end.replace(tzinfo=UTC))
     others = Reservation.objects.filter(resource=resource, period__overlap=period).exclude(item_id=change.item.id)
     if other := others.select_related("item").order_by("period").first():
         booked_period = describe_period(other.period.lower.astimezone(UTC), other.period.upper.astimezone(UTC))

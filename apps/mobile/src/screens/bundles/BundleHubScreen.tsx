@@ -8,6 +8,7 @@ import type { DomainScreenProps } from '../../navigation/types';
 import { formatNumber } from '../../utils/numbers';
 import { LatestReadingsSection } from '../devices/components/LatestReadingsSection';
 import { useBundleKinds } from './bundleData';
+import { RecentSection } from './components/RecentSection';
 
 function buildHero(summary: BundleSummary | undefined, description: string, format: Format): HeroProps {
   const [mainFigure, ...figures] = summary?.figures ?? [];
@@ -19,7 +20,7 @@ function buildHero(summary: BundleSummary | undefined, description: string, form
     value: mainFigure.isMoney ? format.money(mainFigure.value) : formatNumber(mainFigure.value),
     figures: figures.map(({ label, value, isMoney }) => ({
       label,
-      value: isMoney ? format.money(value, { isRounded: true }) : formatNumber(value),
+      value: isMoney ? format.amount(value) : formatNumber(value),
     })),
   };
 }
@@ -37,7 +38,7 @@ function describeCounts(kind: BundleKind, summary: BundleSummary): string {
   return parts
     .filter(([count]) => count > 0)
     .slice(0, 2)
-    .map(([count, label]) => `${formatNumber(count)} ${label.toLowerCase()}`)
+    .map(([count, label]) => `${formatNumber(count)}\u00A0${label.toLowerCase()}`)
     .join(', ');
 }
 
@@ -83,6 +84,11 @@ export function BundleHubScreen({ route, navigation }: DomainScreenProps<Bundles
                   ))}
                 </TileGrid>
                 {bundle === 'factory' && <LatestReadingsSection />}
+                <RecentSection
+                  bundle={bundle}
+                  kinds={kinds}
+                  onOpen={(id) => navigation.navigate('BundleItem', { bundle, id })}
+                />
               </>
             )}
           </QueryView>

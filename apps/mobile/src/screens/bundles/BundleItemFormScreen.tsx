@@ -7,7 +7,7 @@ import {
 } from '@crewfold/api-client';
 import { useState } from 'react';
 
-import { Card, FormScreen, Notice, QueryView, Screen, TextField } from '../../components';
+import { Card, Columns, FormScreen, Notice, QueryView, Screen, TextField } from '../../components';
 import { BUNDLES } from '../../constants/bundles';
 import { useApiForm, useFormat } from '../../hooks';
 import type { BundlesStackParamList } from '../../navigation/BundlesStack';
@@ -19,6 +19,7 @@ import {
   buildNewValues,
   buildSavedValues,
   getDependentValues,
+  groupIntoRows,
   pickChangedData,
   type ItemData,
 } from './itemForm';
@@ -86,7 +87,9 @@ function ItemForm({ kinds, item, linkedItem, route, navigation }: ItemFormProps)
         {!kind.titleFrom && (
           <TextField control={form.control} name="title" label={kind.titleLabel} placeholder={kind.defaultTitle} />
         )}
-        {fields.filter((field) => field.type !== 'lines').map(renderField)}
+        {groupIntoRows(fields.filter((field) => field.type !== 'lines')).map((row) => (
+          <Columns key={row[0]?.key}>{row.map(renderField)}</Columns>
+        ))}
       </Card>
       {fields
         .filter((field) => field.type === 'lines')

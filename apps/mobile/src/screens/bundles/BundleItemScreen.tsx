@@ -30,9 +30,7 @@ function ItemDetail({ kinds, item, navigation, onRefresh }: ItemDetailProps) {
   const { accent } = BUNDLES[item.bundle];
   const status = getStatusPill(kind, item);
   const actionProps = { kind, item, navigation };
-  const timestamp = item.closedAt
-    ? `${status.label} ${format.dateTime(item.closedAt)}`
-    : `Added ${format.dateTime(item.createdAt)}`;
+  const timestamp = format.dateTime(item.closedAt ?? item.createdAt);
   const listFields = (type: string) => kind.dataFields.filter((field) => field.type === type);
 
   return (

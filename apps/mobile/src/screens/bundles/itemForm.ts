@@ -16,7 +16,7 @@ import {
 } from '../../utils/fieldSchemas';
 import { listItemLines, toItemLineValues } from '../../utils/itemLines';
 import { findLinkField } from './bundleData';
-import { getLines, getLinkedIds, getRecord } from './itemText';
+import { getLines, getLinkedIds, getRecord, isRangeEnd } from './itemText';
 
 export type ItemData = Record<string, unknown>;
 
@@ -117,4 +117,17 @@ export function buildNewValues(kind: BundleKind, today: string, linkedItem?: Bun
 export function pickChangedData(data: ItemData, current: ItemFormValues, initial: ItemFormValues): ItemData {
   const isChanged = (key: string) => JSON.stringify(current.data[key]) !== JSON.stringify(initial.data[key]);
   return Object.fromEntries(Object.entries(data).filter(([key]) => isChanged(key)));
+}
+
+/** Groups `fields` into the form's rows. Two dates or two times in a row share one. */
+export function groupIntoRows(fields: readonly BundleField[]): BundleField[][] {
+  const rows: BundleField[][] = [];
+  fields.forEach((field, index) => {
+    if (isRangeEnd(fields, index)) {
+      rows.at(-1)?.push(field);
+    } else {
+      rows.push([field]);
+    }
+  });
+  return rows;
 }

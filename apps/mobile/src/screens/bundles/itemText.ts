@@ -9,6 +9,7 @@ import { formatCount, formatNumber } from '../../utils/numbers';
 type StoredLine = Pick<ItemLine, 'inventoryItemId' | 'qty' | 'unitPrice'>;
 type StatusAccents = Record<BundleItem['status'], Accent>;
 
+const NO_BREAK_SPACE = '\u00A0';
 const WORK_ACCENTS: StatusAccents = { open: 'warning', in_progress: 'blue', closed: 'success' };
 const CATALOGUE_ACCENTS: StatusAccents = { open: 'success', in_progress: 'blue', closed: 'slate' };
 
@@ -61,13 +62,19 @@ export function formatFieldValue(item: BundleItem, field: BundleField, format: F
   }
 }
 
-/** Joins the summary fields. Two dates or two times in a row read as a range. */
+/** Two dates or two times in a row form a range. */
+export function isRangeEnd(fields: readonly BundleField[], index: number): boolean {
+  const type = fields[index]?.type;
+  return (type === 'date' || type === 'time') && fields[index - 1]?.type === type;
+}
+
+/** Joins the item's code and its summary fields. */
 export function summariseItem(kind: BundleKind, item: BundleItem, format: Format): string {
   const fields = kind.dataFields.filter((field) => field.isSummary && field.key in item.data);
   const texts = fields.map((field, index) => {
-    const text = formatFieldValue(item, field, format);
-    const isRangeEnd = ['date', 'time'].includes(field.type) && fields[index - 1]?.type === field.type;
-    const separator = isRangeEnd ? ' – ' : ' · ';
+    const value = formatFieldValue(item, field, format);
+    const text = field.type === 'date' ? value?.replaceAll(' ', NO_BREAK_SPACE) : value;
+    const separator = isRangeEnd(fields, index) ? ' – ' : ' · ';
     return `${index > 0 ? separator : ''}${field.key === 'dueDate' ? `Due ${text}` : text}`;
   });
   return [kind.isCatalogue ? '' : item.code, texts.join('')].filter(Boolean).join(' · ');

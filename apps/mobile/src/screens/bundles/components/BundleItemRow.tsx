@@ -8,14 +8,16 @@ import { getStatusPill, summariseItem } from '../itemText';
 interface BundleItemRowProps {
   kind: BundleKind;
   item: BundleItem;
+  /** For a list that mixes kinds. */
+  hasIcon?: boolean;
   onPress: () => void;
 }
 
-export function BundleItemRow({ kind, item, onPress }: BundleItemRowProps) {
+export function BundleItemRow({ kind, item, hasIcon, onPress }: BundleItemRowProps) {
   const format = useFormat();
   return (
     <Row
-      icon={kind.icon}
+      icon={hasIcon ? kind.icon : undefined}
       accent={BUNDLES[item.bundle].accent}
       title={item.title}
       subtitle={[summariseItem(kind, item, format), item.progress?.label].filter(Boolean).join('\n')}

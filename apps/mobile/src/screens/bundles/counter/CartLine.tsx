@@ -35,7 +35,7 @@ export function CartLine({ control, index, line, onRemove }: CartLineProps) {
         <View style={styles.row}>
           <Text variant="caption" color={shortStockQty === null ? undefined : 'warning'} style={styles.text}>
             {shortStockQty === null
-              ? `${format.amount(Number(line.unitPrice))} / ${line.unit}`
+              ? `${format.amount(Number(line.unitPrice))} each`
               : `Only ${formatQuantity(shortStockQty, line.unit)} in stock`}
           </Text>
           <IconButton
