@@ -47,7 +47,7 @@ export function InboxScreen() {
     if (readAt === null) {
       markRead.mutate(id);
     }
-    NOTICE_TARGETS[target].open?.(navigation, targetId);
+    NOTICE_TARGETS[target].open(navigation, targetId);
   }
 
   return (

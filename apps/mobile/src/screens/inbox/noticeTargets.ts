@@ -7,7 +7,7 @@ import type { RootNavigation } from '../../navigation/types';
 interface TargetDefinition {
   icon: IconName;
   accent: Accent;
-  open?: (navigation: RootNavigation, id: string) => void;
+  open: (navigation: RootNavigation, id: string) => void;
 }
 
 function openRequest(navigation: RootNavigation, id: string): void {
