@@ -37,10 +37,12 @@ def annotate_balance(
 ) -> QuerySet[Any]:
     """Add `days`, the sum of the movements, and `pending_days`, which pending requests reserve."""
     owner = Q(employee=employee, leave_type=leave_type)
-    return queryset.annotate(
-        days=build_sum_subquery(LeaveMovement.objects.filter(owner), "days"),
-        pending_days=build_sum_subquery(LeaveRequest.objects.filter(owner, status=RequestStatus.PENDING), "days"),
-    )
+    figures: Figures = {
+        "days": build_sum_subquery(LeaveMovement.objects.filter(owner), "days"),
+        "pending_days": build_sum_subquery(LeaveRequest.objects.filter(owner, status=RequestStatus.PENDING), "days"),
+    }
+    balances: QuerySet[Any] = queryset.annotate(**figures)
+    return balances
 
 
 def get_balances(employee: Employee) -> "QuerySet[WithAnnotations[LeaveType, BalanceAnnotations]]":
@@ -61,7 +63,7 @@ def get_balance(*, employee: Employee, type_code: str) -> "WithAnnotations[Leave
     return get_leave_type(get_balances(employee), code=type_code)
 
 
-def annotate_taken_days(leave_types: QuerySet[Any], *, employee: Employee, year: int) -> QuerySet[Any]:
+def annotate_taken_days(leave_types: QuerySet[LeaveType], *, employee: Employee, year: int) -> QuerySet[LeaveType]:
     """Add `taken_days`: the approved leave that starts in `year`."""
     requests = LeaveRequest.objects.filter(
         employee=employee, leave_type=OuterRef("pk"), status=RequestStatus.APPROVED, start_date__year=year

@@ -62,10 +62,9 @@ def build_overtime_request(
 def preview_overtime(*, actor: User, **terms: Any) -> dict[str, object]:
     """Return what the actor would get for `terms` as leave and as cash. Nothing is stored."""
     overtime_request = build_overtime_request(actor=actor, **terms)
-    employees = annotate_pay(Employee.objects.filter(id=actor.employee_id), on_date=overtime_request.start_date)
-    pay = calculate_overtime_pay(
-        hours=overtime_request.hours, monthly_basic=employees.values_list("monthly_basic", flat=True).get()
-    )
+    employees = Employee.objects.filter(id=actor.employee_id)
+    employee: Any = annotate_pay(employees, on_date=overtime_request.start_date).get()
+    pay = calculate_overtime_pay(hours=overtime_request.hours, monthly_basic=employee.monthly_basic)
     return {
         "hours": overtime_request.hours,
         "end_date": overtime_request.end_date,

@@ -25,9 +25,10 @@ def filter_team_leave(
     *, employee_id: UUID | OuterRef, manager_id: UUID | OuterRef, start_date: date | OuterRef, end_date: date | OuterRef
 ) -> QuerySet[EmployeeRequest]:
     """Return the leave requests in the dates from the manager's other direct reports."""
+    is_teammate = Q(employee__manager_id=manager_id) & ~Q(employee_id=employee_id)
     return EmployeeRequest.objects.filter(
-        kind=RequestKind.LEAVE, employee__manager_id=manager_id, start_date__lte=end_date, end_date__gte=start_date
-    ).exclude(employee_id=employee_id)
+        is_teammate, kind=RequestKind.LEAVE, start_date__lte=end_date, end_date__gte=start_date
+    )
 
 
 def get_request_summaries(actor: User) -> QuerySet[EmployeeRequest]:
