@@ -8,7 +8,7 @@ import { IconButton } from '../primitives/IconButton';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import type { BoardEntry, BoardItem, BoardSource } from './types';
-import type { CreateDragGesture } from './useBoardDrag';
+import { HOLD_DURATION_MS, type CreateDragGesture } from './useBoardDrag';
 
 interface CardContentProps<Item extends BoardItem, Stage extends string> {
   item: Item;
@@ -53,7 +53,13 @@ export function BoardCard<Item extends BoardItem, Stage extends string>(props: B
     <GestureDetector gesture={gesture}>
       <Animated.View ref={cardRef} collapsable={false} style={styles.card}>
         <View style={isDragged && styles.hidden}>
-          <Touchable label={title} disabled={isDragged} onPress={() => onOpen(item)}>
+          {/* A handled long press cancels onPress, so releasing a dragged card does not open it. */}
+          <Touchable
+            label={title}
+            delayLongPress={HOLD_DURATION_MS}
+            onLongPress={() => {}}
+            onPress={() => onOpen(item)}
+          >
             <CardContent item={item} source={source} />
           </Touchable>
           {!source.isLocked?.(item) && (

@@ -17,7 +17,7 @@ import { useServices } from '../../services';
 import { getColumnIndex, getScrollDirection, type ScrollDirection } from './geometry';
 
 /** A shorter touch is a tap or a scroll. */
-const HOLD_DURATION_MS = 250;
+export const HOLD_DURATION_MS = 250;
 const EDGE_SCROLL_INTERVAL_MS = 700;
 const NO_COLUMN = -1;
 
