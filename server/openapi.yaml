@@ -7149,8 +7149,10 @@ components:
         amount:
           type: number
           format: double
-          maximum: 100000000000
-          minimum: 0
+          maximum: 1000000000000000
+          minimum: -1000000000000000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
           nullable: true
         amountNote:
           type: string

@@ -60,10 +60,11 @@ DATABASES = {
         "CONN_HEALTH_CHECKS": True,
     }
 }
-DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
-    "min_size": 1,
-    "max_size": env.int("DATABASE_POOL_SIZE", default=10),
-    "timeout": 10,
+DATABASES["default"]["OPTIONS"] = {
+    "pool": {"min_size": 1, "max_size": env.int("DATABASE_POOL_SIZE", default=10), "timeout": 10},
+    # PostgreSQL's JIT compilation takes longer than any of these queries.
+    "options": "-c jit=off",
+    **DATABASES["default"].get("OPTIONS", {}),
 }
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
@@ -110,6 +111,8 @@ REST_FRAMEWORK = {
     "DEFAULT_SCHEMA_CLASS": "crewfold.core.schema.ApiSchema",
     "DEFAULT_METADATA_CLASS": None,
     "EXCEPTION_HANDLER": "crewfold.core.exception_handler.handle_exception",
+    # The JSON encoder writes timestamps as ISO 8601, without a timezone conversion for each value.
+    "DATETIME_FORMAT": None,
     "COERCE_DECIMAL_TO_STRING": False,
     "URL_FORMAT_OVERRIDE": None,
     "UNAUTHENTICATED_USER": None,

@@ -3,6 +3,7 @@
 Because fields are renamed, per-field `validate_<name>` hooks do not run. Use `validators=[...]` or `validate`.
 """
 
+from functools import cached_property
 from typing import Any, TypeVar
 
 from django.db import models
@@ -11,6 +12,7 @@ from rest_framework import serializers
 from crewfold.core import fields, model_fields
 from crewfold.core.naming import convert_to_camel_case
 
+InstanceT = TypeVar("InstanceT")
 ModelT = TypeVar("ModelT", bound=models.Model)
 FieldMap = dict[str, serializers.Field[Any, Any, Any, Any]]
 
@@ -27,12 +29,29 @@ def rename_fields(field_map: FieldMap) -> FieldMap:
     return renamed
 
 
-class Serializer(serializers.Serializer[Any]):
+class BaseSerializer(serializers.Serializer[InstanceT]):
     def get_fields(self) -> FieldMap:
         return rename_fields(super().get_fields())
 
+    @cached_property
+    def output_fields(self) -> FieldMap:
+        return {name: field for name, field in self.fields.items() if not field.write_only}
 
-class ModelSerializer(serializers.ModelSerializer[ModelT]):
+    def to_representation(self, instance: InstanceT) -> dict[str, Any]:
+        """Read stored attributes directly: DRF's general lookup is the main cost of serialising a page."""
+        stored = getattr(instance, "__dict__", {})
+        representation = {}
+        for name, field in self.output_fields.items():
+            value = stored[field.source] if field.source in stored else field.get_attribute(instance)
+            representation[name] = None if value is None else field.to_representation(value)
+        return representation
+
+
+class Serializer(BaseSerializer[Any]):
+    pass
+
+
+class ModelSerializer(BaseSerializer[ModelT], serializers.ModelSerializer[ModelT]):
     serializer_field_mapping = {
         **serializers.ModelSerializer.serializer_field_mapping,
         models.DateField: fields.DateField,
@@ -41,9 +60,6 @@ class ModelSerializer(serializers.ModelSerializer[ModelT]):
         models.FloatField: fields.FloatField,
         model_fields.MoneyField: fields.MoneyField,
     }
-
-    def get_fields(self) -> FieldMap:
-        return rename_fields(super().get_fields())
 
     def get_validators(self) -> list[Any]:
         """Leave uniqueness to database constraints: DRF's validators would query across organisations."""

@@ -49,6 +49,9 @@ class ScopedViewSet(GenericViewSet[ModelT]):
             return super().get_queryset()
         return self.restrict_queryset(super().get_queryset().filter(organisation=self.organisation))
 
+    def filter_queryset(self, queryset: QuerySet[ModelT, Any]) -> QuerySet[ModelT, Any]:
+        return super().filter_queryset(queryset) if self.request.query_params else queryset
+
     def get_object(self) -> ModelT:
         """Return the record in the path. List filters do not apply to it."""
         return self.get_queryset().get(pk=self.kwargs["pk"])

@@ -55,9 +55,9 @@ class ColleagueSerializer(ModelSerializer[Employee]):
 
 class EmployeeSerializer(ModelSerializer[Employee]):
     manager_id = serializers.UUIDField(allow_null=True)
-    manager_name = serializers.CharField(source="manager.name", allow_null=True)
+    manager_name = serializers.CharField(allow_null=True)
     successor_id = serializers.UUIDField(allow_null=True)
-    successor_name = serializers.CharField(source="successor.name", allow_null=True)
+    successor_name = serializers.CharField(allow_null=True)
     monthly_basic = MoneyField()
     monthly_allowances = MoneyField()
 

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import F, QuerySet
 from django_filters import rest_framework as filters
 from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
@@ -31,7 +31,9 @@ class EmployeeFilterSet(ColleagueFilterSet):
 class EmployeeViewSet(
     ListMixin[Employee], RetrieveMixin[Employee], CreateMixin[Employee], UpdateMixin[Employee], DestroyMixin[Employee]
 ):
-    queryset = Employee.objects.select_related("manager", "successor").order_by("name")
+    queryset = Employee.objects.annotate(manager_name=F("manager__name"), successor_name=F("successor__name")).order_by(
+        "name"
+    )
     serializer_class = serializers.EmployeeSerializer
     input_serializers = {
         "create": serializers.EmployeeInputSerializer,
