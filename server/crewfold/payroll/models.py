@@ -84,7 +84,7 @@ class Payslip(OrganisationRecord):
     join_date = models.DateField()
     # Null unless employment had ended by the end of the run's month.
     exit_date = models.DateField(null=True)
-    # ISO weekdays. JSON rather than an array, which would turn off Django's UNNEST bulk insert.
+    # ISO weekdays.
     working_days = models.JSONField()
     rate_month = models.DateField()
     monthly_basic = MoneyField()

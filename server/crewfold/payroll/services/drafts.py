@@ -6,6 +6,7 @@ from uuid import UUID, uuid4
 
 from django.db import transaction
 from django.utils.timezone import now
+from psycopg.types.json import Jsonb
 
 from crewfold.audit.models import AuditCategory
 from crewfold.audit.services import record_audit_entry
@@ -21,11 +22,11 @@ from crewfold.payroll.calculation.review import list_review_reasons
 from crewfold.payroll.models import PayrollRun, Payslip, PayslipLine, RunStatus, build_payslip_id
 from crewfold.payroll.selectors.absences import find_absent_days
 from crewfold.payroll.selectors.inputs import load_run_inputs
+from crewfold.payroll.services.bulk_insert import copy_rows
 from crewfold.payroll.services.journals import create_run_journal, update_gratuity_journal
 from crewfold.people.locks import lock_organisation
 from crewfold.people.models import User
 
-BATCH_SIZE = 2000
 TOTAL_COLUMNS = (
     "basic",
     "allowances",
@@ -68,7 +69,7 @@ def replace_payslips(
     )
     previous_nets = dict(previous_payslips.values_list("employee_id", "net"))
     owner = {"organisation_id": run.organisation_id, "created_at": run.calculated_at}
-    payslips, lines = [], []
+    payslip_rows, line_rows = [], []
     outdated_ids = stored.keys() - calculated.keys()
     for employee_id, payslip in calculated.items():
         previous_net, absent_days = previous_nets.get(employee_id), absences.get(employee_id, [])
@@ -80,27 +81,18 @@ def replace_payslips(
         reasons = list_review_reasons(
             payslip.values, month=run.month, previous_net=previous_net, absent_days=absent_days
         )
-        payslips.append(
-            Payslip(
-                id=payslip_id,
-                run_id=run.id,
-                digest=payslip.digest,
-                previous_net=previous_net,
-                absent_days=absent_days,
-                needs_review=bool(reasons),
-                **payslip.values._asdict(),
-                **owner,
-            )
-        )
-        lines += [
-            PayslipLine(payslip_id=payslip_id, position=position, **line._asdict(), **owner)
+        review = {"previous_net": previous_net, "absent_days": Jsonb(absent_days), "needs_review": bool(reasons)}
+        values = payslip.values._asdict() | {"working_days": Jsonb(payslip.values.working_days)}
+        payslip_rows.append({"id": payslip_id, "run_id": run.id, "digest": payslip.digest, **owner, **values, **review})
+        line_rows += [
+            {"id": uuid4(), "payslip_id": payslip_id, "position": position, **owner, **line._asdict()}
             for position, line in enumerate(payslip.lines)
         ]
 
     PayslipLine.objects.filter(payslip__run=run, payslip__employee_id__in=outdated_ids).delete()
     run.payslips.filter(employee_id__in=outdated_ids).delete()
-    Payslip.objects.bulk_create(payslips, batch_size=BATCH_SIZE)
-    PayslipLine.objects.bulk_create(lines, batch_size=BATCH_SIZE)
+    copy_rows(Payslip, payslip_rows)
+    copy_rows(PayslipLine, line_rows)
     if {row[0] for row in stored.values()} != {payslip.digest for payslip in calculated.values()}:
         run.revision += 1
 

@@ -68,7 +68,7 @@ export function summarisePayslip(payslip: Payslip, format: Format): string {
   if (adjustments !== 0) {
     return `${format.amount(Math.abs(adjustments))} ${adjustments > 0 ? 'added' : 'taken off'}`;
   }
-  return describeNetChange(payslip) ?? payslip.department;
+  return describeNetChange(payslip) ?? 'Regular pay';
 }
 
 export function formatEmployeeCount(count: number): string {
