@@ -111,7 +111,7 @@ class Payslip(OrganisationRecord):
     has_corrections = models.BooleanField()
 
     # For review only: these change no amount, and are not in `digest`.
-    previous_net = MoneyField(null=True)
+    previous_net = models.DecimalField(max_digits=18, decimal_places=3, null=True)
     # Days of the month.
     absent_days = models.JSONField()
     needs_review = models.BooleanField()
