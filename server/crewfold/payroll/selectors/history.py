@@ -10,7 +10,7 @@ from uuid import UUID
 from django.db.models import Exists, F, Max, Min, OuterRef, Q, QuerySet, Sum
 
 from crewfold.core.dates import get_month_end
-from crewfold.payroll.calculation.inputs import EmployeeInputs, PostedLine, PostedMonth
+from crewfold.payroll.calculation.inputs import NO_RATE, EmployeeInputs, PostedLine, PostedMonth
 from crewfold.payroll.calculation.lines import ITEM_KINDS, OVERTIME_KINDS
 from crewfold.payroll.models import LineKind, PayrollRun, Payslip, PayslipLine, RunStatus, build_payslip_id
 from crewfold.people.models import PayRate
@@ -49,14 +49,16 @@ def find_changed_payslips(payslips: QuerySet[Payslip]) -> set[EmployeeMonth]:
     other_rates = PayRate.objects.filter(
         employee_id=OuterRef("employee_id"), effective_month__range=(OuterRef("rate_month"), OuterRef("run__month"))
     ).exclude(monthly_basic=OuterRef("monthly_basic"), monthly_allowances=OuterRef("monthly_allowances"))
+    own_rate = PayRate.objects.filter(employee_id=OuterRef("employee_id"), effective_month=OuterRef("rate_month"))
     has_other_dates = (
         ~Q(join_date=F("employee__join_date"))
         | Q(exit_date__isnull=False)
         | Q(employee__exit_date__lt=F("run__month") + LONGEST_MONTH)
     )
-    # Two queries, because PostgreSQL cannot plan an EXISTS under OR as a join.
+    # Separate selects, because PostgreSQL cannot plan an EXISTS under OR as a join.
     keys = payslips.values_list("employee_id", "run__month")
-    return {*keys.filter(Exists(other_rates)), *keys.filter(has_other_dates)}
+    withdrawn_rate_keys = keys.filter(~Exists(own_rate)).exclude(rate_month=NO_RATE.effective_month)
+    return {*keys.filter(Exists(other_rates)).union(withdrawn_rate_keys), *keys.filter(has_other_dates)}
 
 
 def load_posted_lines(

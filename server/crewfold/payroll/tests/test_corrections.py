@@ -143,3 +143,23 @@ def test_rehire_keeps_the_pay_of_the_earlier_employment(organisation, payroll):
 
     assert payroll.find_payslip(payroll.post("2027-03"), user)["net"] == 1400
     assert payroll.calculate_payslip(user, "2027-04") is None
+
+
+def test_raise_withdrawn_after_posting_is_recovered(organisation, hr, payroll):
+    user = create_paid_user(organisation, 3000)
+    set_basic(user, 3600, "2027-02")
+    payroll.post("2027-02")
+
+    create_client(hr).patch(f"/employees/{user.employee_id}", {"monthlyBasic": 3000, "payEffectiveMonth": "2027-02"})
+
+    assert list_lines(payroll.calculate_payslip(user), "adjustments") == [("Pay for February 2027", -600)]
+
+
+def test_overtime_approved_for_a_date_after_the_exit_is_not_paid(organisation, hr, payroll):
+    user = create_paid_user(organisation, 30000)
+    create_approved_overtime(user, hr, "2027-05-10", amount=4, compensation="cash")
+    create_approved_overtime(user, hr, "2027-05-11", amount=8, compensation="cash")
+
+    change_employee(user, exit_date=date(2027, 5, 10))
+
+    assert payroll.calculate_payslip(user, "2027-05")["overtimePay"] == 625
