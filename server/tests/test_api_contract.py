@@ -77,3 +77,19 @@ def test_list_of_50_rows_takes_at_most_4_queries(organisation, hr, manager, djan
 
     with django_assert_max_num_queries(4):
         assert len(client.get("/employees").json()["results"]) == PAGE_SIZE
+
+
+@pytest.mark.parametrize(
+    ("path", "body"),
+    [
+        ("/leave", {"type": "unpaid", "from": "2027-03-08", "to": "2027-03-08"}),
+        ("/overtime", {"date": "2027-03-01", "unit": "hours", "amount": 2, "compensation": "cash"}),
+        ("/timesheets", {"date": "2027-03-01", "hours": 8}),
+    ],
+)
+def test_own_record_takes_no_employee_id_but_the_callers(manager, worker, path, body):
+    client = create_client(manager)
+
+    responses = [client.post(path, {**body, "employeeId": user.employee_id}) for user in (worker, manager)]
+
+    assert [response.status_code for response in responses] == [403, 201]

@@ -10,7 +10,7 @@ from crewfold.leave.models import LeaveAllocation, LeaveMovement, LeaveRequest, 
 from crewfold.leave.selectors import HALF_DAY
 from crewfold.organisations.fields import ScopedRelatedField
 from crewfold.organisations.models import Holiday
-from crewfold.organisations.serializers import RecordIdSerializer
+from crewfold.organisations.serializers import OwnRecordSerializer, RecordIdSerializer
 from crewfold.people.models import Employee
 
 MAX_ADJUSTMENT_DAYS = Decimal(999)
@@ -34,7 +34,7 @@ class LeaveRequestSerializer(EmployeeRequestSerializer[LeaveRequest]):
         fields = [*REQUEST_FIELDS, "type", "type_name", "from_", "to", "half_day", "days"]
 
 
-class NewLeaveSerializer(RecordIdSerializer):
+class NewLeaveSerializer(OwnRecordSerializer):
     type = serializers.CharField(source="type_code", max_length=40)
     from_ = DateField(source="start_date")
     to = DateField(source="end_date")

@@ -1,6 +1,9 @@
+from typing import Any
+
 from babel.numbers import is_currency
 from rest_framework import serializers
 
+from crewfold.core.errors import NotAllowedError
 from crewfold.core.serializers import ModelSerializer, Serializer
 from crewfold.organisations.fields import ChoiceSetField, WorkingDaysField
 from crewfold.organisations.models import Module, Organisation
@@ -21,6 +24,19 @@ class RecordIdSerializer(Serializer):
     """The base of a create body: an optional client-generated id makes the request safe to repeat."""
 
     id = serializers.UUIDField(required=False)
+
+
+class OwnRecordSerializer(RecordIdSerializer):
+    """The base of a body whose record belongs to the caller, and so must not name another employee."""
+
+    employee_id = serializers.UUIDField(required=False, help_text="If given, the caller's own.")
+
+    def to_internal_value(self, data: Any) -> Any:
+        values = super().to_internal_value(data)
+        own_id = self.context["request"].user.employee_id
+        if (employee_id := values.pop("employee_id", own_id)) != own_id:
+            raise NotAllowedError(detail=f"employeeId must be the caller's own, got {employee_id}")
+        return values
 
 
 class OrganisationSerializer(ModelSerializer[Organisation]):

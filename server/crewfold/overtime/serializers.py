@@ -3,7 +3,7 @@ from rest_framework import serializers
 from crewfold.approvals.serializers import REQUEST_FIELDS, EmployeeRequestSerializer
 from crewfold.core.fields import DateField, DecimalField, MoneyField
 from crewfold.core.serializers import Serializer
-from crewfold.organisations.serializers import RecordIdSerializer
+from crewfold.organisations.serializers import OwnRecordSerializer
 from crewfold.overtime.models import Compensation, OvertimeRequest, OvertimeUnit
 
 
@@ -28,7 +28,7 @@ class OvertimeTermsSerializer(Serializer):
     compensation = serializers.ChoiceField(Compensation.choices)
 
 
-class NewOvertimeSerializer(RecordIdSerializer, OvertimeTermsSerializer):
+class NewOvertimeSerializer(OwnRecordSerializer, OvertimeTermsSerializer):
     reason = serializers.CharField(max_length=500, allow_blank=True, default="")
 
 

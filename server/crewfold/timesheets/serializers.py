@@ -6,7 +6,7 @@ from rest_framework import serializers
 from crewfold.core.fields import DateField, DecimalField
 from crewfold.core.serializers import ModelSerializer, Serializer
 from crewfold.core.tables import ImportReportSerializer
-from crewfold.organisations.serializers import RecordIdSerializer
+from crewfold.organisations.serializers import OwnRecordSerializer, RecordIdSerializer
 from crewfold.people.models import Employee
 from crewfold.people.serializers.employees import ColleagueSerializer
 from crewfold.projects.models import Project
@@ -62,7 +62,7 @@ class WorkInputSerializer(RecordIdSerializer):
     note = serializers.CharField(max_length=MAX_NOTE_LENGTH, required=False, allow_blank=True)
 
 
-class TimesheetEntryInputSerializer(WorkInputSerializer):
+class TimesheetEntryInputSerializer(OwnRecordSerializer, WorkInputSerializer):
     hours = HoursField()
 
 

@@ -139,7 +139,10 @@ def update_entry(*, actor: User, entry: TimesheetEntry, **values: Any) -> None:
     lock_employee(entry.employee_id)
     entry.refresh_from_db()
     if "project_id" in values or "task_id" in values:
-        work = get_work(actor=actor, project_id=values.pop("project_id", None), task_id=values.pop("task_id", None))
+        # A new task decides the project. Without one, the stored task stays for as long as its project does.
+        project_id = values.pop("project_id", None if values.get("task_id") else entry.project_id)
+        task_id = values.pop("task_id", entry.task_id if project_id == entry.project_id else None)
+        work = get_work(actor=actor, project_id=project_id, task_id=task_id)
         values.update(project=work.project, task=work.task)
     changes = {name: value for name, value in values.items() if getattr(entry, name) != value}
     if not changes:

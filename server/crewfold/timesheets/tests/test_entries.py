@@ -243,3 +243,11 @@ def test_list_takes_2_queries(manager, worker, teammate, task, path, django_asse
 
     with django_assert_num_queries(2):
         assert client.get(path).status_code == 200
+
+
+def test_repeating_the_project_in_an_edit_keeps_the_task(worker, task):
+    entry_id = post_hours(worker, 7.5, taskId=task.id).json()["id"]
+
+    entry = create_client(worker).patch(f"/timesheets/{entry_id}", {"projectId": task.project_id, "hours": 8}).json()
+
+    assert entry["taskId"] == str(task.id)
