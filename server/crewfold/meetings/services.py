@@ -3,6 +3,7 @@ from typing import Any
 from uuid import UUID
 
 from django.db import transaction
+from django.utils.timezone import now
 
 from crewfold.core.errors import ConflictError, NotAllowedError, NotFoundError, RuleError
 from crewfold.meetings.invitations import CANCELLED, INVITED, MEETING_PATHS, REMOVED, UPDATED, announce_meeting
@@ -86,10 +87,20 @@ def update_meeting(
         publish_stale_paths(MEETING_PATHS, organisation_id=meeting.organisation_id, user_ids=user_ids)
 
 
-@transaction.atomic
-def cancel_meeting(*, actor: User, meeting_id: UUID) -> None:
-    meeting = lock_own_meeting(actor=actor, meeting_id=meeting_id)
+def mark_cancelled(meeting: Meeting) -> None:
     meeting.is_cancelled = True
     meeting.revision += 1
     meeting.save(update_fields=["is_cancelled", "revision"])
     announce_meeting(meeting, employee_ids=get_invitee_ids(meeting), announcement=CANCELLED)
+
+
+@transaction.atomic
+def cancel_meeting(*, actor: User, meeting_id: UUID) -> None:
+    mark_cancelled(lock_own_meeting(actor=actor, meeting_id=meeting_id))
+
+
+def cancel_upcoming_meetings(organiser: Employee) -> None:
+    """Cancel what `organiser` has scheduled, when they leave: nobody else could change or cancel it."""
+    meetings = Meeting.objects.filter(organiser=organiser, is_cancelled=False, start__gt=now())
+    for meeting in meetings.select_related("organisation", "organiser").select_for_update(of=["self"]):
+        mark_cancelled(meeting)

@@ -8,6 +8,7 @@ from crewfold.approvals.services import REQUEST_PATHS
 from crewfold.attendance.services.faces import reset_face
 from crewfold.audit.models import AuditCategory, AuditEntry
 from crewfold.audit.services import build_audit_entry, record_audit_entry, save_audited_changes
+from crewfold.meetings.services import cancel_upcoming_meetings
 from crewfold.notifications.live import publish_stale_paths
 from crewfold.organisations.models import Organisation, Role
 from crewfold.people.locks import lock_all_employees, lock_organisation
@@ -59,6 +60,7 @@ def apply_exit(*, actor: User | None, leaver: Employee) -> None:
     """Apply the effects of `leaver` becoming exited. The caller holds the organisation and employee locks."""
     reassign_reports(actor=actor, leaver=leaver)
     cancel_pending_requests(actor=actor, leaver=leaver)
+    cancel_upcoming_meetings(leaver)
     if hasattr(leaver, "user"):
         end_all_sessions(leaver.user)
         reset_face(actor=actor, user=leaver.user)

@@ -5,6 +5,7 @@ from django.core.files.base import ContentFile
 
 from crewfold.approvals.models import EmployeeRequest
 from crewfold.audit.models import AuditEntry
+from crewfold.meetings.models import Meeting
 from crewfold.people.models import Employee
 from crewfold.workflows.tasks import complete_due_exits
 from tests.api import create_client
@@ -165,3 +166,13 @@ def test_clearing_the_exit_date_restores_the_employee(hr, worker):
     employee = create_client(hr).patch(f"/employees/{worker.employee_id}", {"exitDate": None}).json()
 
     assert (employee["status"], employee["exitReason"]) == ("active", None)
+
+
+def test_exit_cancels_only_the_meetings_that_the_leaver_has_yet_to_hold(hr, worker):
+    for day in ("2027-02-25", "2027-03-04"):
+        times = {"start": f"{day}T10:00:00+04:00", "end": f"{day}T11:00:00+04:00"}
+        create_client(worker).post("/meetings", {"title": "Site walk", "inviteeIds": [hr.employee_id], **times})
+
+    record_exit(hr, worker.employee)
+
+    assert [meeting.is_cancelled for meeting in Meeting.objects.order_by("start")] == [False, True]
