@@ -1,3 +1,4 @@
+from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.db.models import Q
 from django.db.models.functions import Lower
@@ -45,6 +46,8 @@ class LeaveRequest(EmployeeRequest):
     half_day = models.BooleanField(default=False)
     # 0 when holidays added later cover every date.
     days = models.DecimalField(max_digits=4, decimal_places=1)
+    # ISO weekdays, kept when the week changes after the leave has started. Null follows the employee's week.
+    working_days = ArrayField(models.PositiveSmallIntegerField(), null=True)
 
     class Meta:
         constraints = [models.CheckConstraint(name="leave_days_not_negative", condition=Q(days__gte=0))]

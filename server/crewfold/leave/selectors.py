@@ -12,7 +12,7 @@ from crewfold.core.dates import list_working_dates
 from crewfold.core.errors import NotAllowedError, RuleError
 from crewfold.core.queries import Figures, build_sum_subquery
 from crewfold.leave.models import ANNUAL_CODE, LeaveMovement, LeaveRequest, LeaveType
-from crewfold.organisations.models import Module, Organisation, Role
+from crewfold.organisations.models import Module, Role
 from crewfold.people.models import Employee, User
 
 HALF_DAY = Decimal("0.5")
@@ -80,12 +80,6 @@ def get_balance_holder(*, actor: User, employee: Employee | None) -> Employee:
 
 def get_granted_days(leave_type: LeaveType, *, year: int) -> dict[UUID, Decimal]:
     return dict(leave_type.grants.filter(year=year).values_list("employee_id", "days"))
-
-
-def get_opening_balances(organisation: Organisation, *, type_code: str = ANNUAL_CODE) -> dict[UUID, Decimal]:
-    """Return this year's grant by employee id, for export. An employee without a grant has no entry."""
-    leave_type = LeaveType.objects.get(organisation=organisation, code=type_code)
-    return get_granted_days(leave_type, year=organisation.get_today().year)
 
 
 def get_approved_leave(*, organisation_id: UUID, start_date: date, end_date: date) -> QuerySet[LeaveRequest]:

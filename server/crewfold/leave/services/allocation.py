@@ -29,6 +29,8 @@ def prorate_yearly_days(yearly_days: Decimal, *, join_date: date, year: int) -> 
     year_start, next_year_start = date(year, 1, 1), date(year + 1, 1, 1)
     if join_date <= year_start:
         return yearly_days
+    if join_date >= next_year_start:
+        return Decimal(0)
     exact_days = yearly_days * (next_year_start - join_date).days / (next_year_start - year_start).days
     return min((exact_days * 2).quantize(Decimal(1), ROUND_HALF_UP) / 2, yearly_days)
 
@@ -77,9 +79,10 @@ def get_employees_due(leave_type: LeaveType, *, year: int) -> QuerySet[Employee]
     is_current = Q(yearly_days=None) | Q(yearly_days=leave_type.yearly_days, join_date=OuterRef("join_date"))
     employees = Employee.objects.filter(
         ~Exists(grants.filter(is_current)),
+        # A join date that moves into next year withdraws this year's grant.
+        Q(join_date__year__lte=year) | Exists(grants),
         organisation_id=leave_type.organisation_id,
         status=EmployeeStatus.ACTIVE,
-        join_date__year__lte=year,
     ).exclude(exit_date__year__lt=year)
     return employees if leave_type.yearly_days else employees.filter(Exists(grants))
 
@@ -158,8 +161,7 @@ def allocate_yearly_leave(*, organisation: Organisation, actor: User | None) -> 
 def set_opening_balances(*, actor: User, days_by_employee: Mapping[UUID, Decimal], type_code: str = ANNUAL_CODE) -> int:
     """Replace this year's grant of each employee, who must be of the actor's organisation. Return how many changed.
 
-    Leave already taken stays deducted. A value equal to the current grant, as `get_opening_balances` exports it,
-    changes nothing.
+    Leave already taken stays deducted. Later changes of yearly days or of the join date leave the new grant alone.
     """
     year = open_leave_year(actor.organisation)
     leave_type = LeaveType.objects.get(organisation=actor.organisation, code=type_code)
@@ -173,12 +175,11 @@ def set_opening_balances(*, actor: User, days_by_employee: Mapping[UUID, Decimal
             days=days,
         )
         for employee_id, days in days_by_employee.items()
-        if previous_days.get(employee_id) != days
     ]
     changes = save_grants(grants, previous_days=previous_days)
     reason = f"Opening balance for {year}"
-    post_movements(changes, leave_type=leave_type, actor=actor, action="Imported opening balances", reason=reason)
-    return len(grants)
+    action = "Imported opening balances"
+    return post_movements(changes, leave_type=leave_type, actor=actor, action=action, reason=reason)
 
 
 @transaction.atomic

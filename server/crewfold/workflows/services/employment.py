@@ -3,18 +3,21 @@
 from typing import Any
 
 from django.db import transaction
+from django.db.models import Q
 
 from crewfold.core.errors import ConflictError
 from crewfold.leave.services.allocation import allocate_yearly_leave
+from crewfold.leave.services.recounts import apply_week_change
 from crewfold.people.locks import lock_all_employees, lock_organisation
 from crewfold.people.models import Employee, EmployeeStatus, RecruitStage, User
+from crewfold.people.selectors import get_working_days
 from crewfold.people.services.employees import create_employee, update_employee
 from crewfold.workflows.services.exits import apply_exit
 
 Values = dict[str, Any]
 
 # A change to one of these can reach other employees' rows.
-EMPLOYMENT_FIELDS = {"status", "recruit_stage", "join_date", "exit_date"}
+EMPLOYMENT_FIELDS = {"status", "recruit_stage", "join_date", "exit_date", "working_days"}
 
 
 def resolve_status(*, actor: User, employee: Employee, values: Values) -> Values:
@@ -56,12 +59,15 @@ def change_employee(*, actor: User, employee: Employee, **values: Any) -> None:
         lock_all_employees(actor.organisation)
     employee.refresh_from_db()
     previous_status, previous_join_date = employee.status, employee.join_date
+    previous_days = get_working_days(employee=employee, organisation=actor.organisation)
     values = resolve_status(actor=actor, employee=employee, values=values)
     is_reinstated = previous_status == EmployeeStatus.EXITED and values["status"] == EmployeeStatus.ACTIVE
     if is_reinstated and employee.manager and employee.manager.status == EmployeeStatus.EXITED:
         values.setdefault("manager", None)
     update_employee(actor=actor, employee=employee, **values)
 
+    if get_working_days(employee=employee, organisation=actor.organisation) != previous_days:
+        apply_week_change(actor=actor, request_condition=Q(employee=employee), previous_days=previous_days)
     has_new_status = employee.status != previous_status
     if employee.status == EmployeeStatus.EXITED and has_new_status:
         apply_exit(actor=actor, leaver=employee)

@@ -3,6 +3,7 @@
 from typing import Any
 
 from django.db import transaction
+from django.db.models import Q
 
 from crewfold.audit.models import AuditCategory
 from crewfold.audit.services import save_audited_changes
@@ -10,6 +11,7 @@ from crewfold.core.constraints import translate_violation
 from crewfold.core.errors import RuleError
 from crewfold.finance.services.accounts import create_default_accounts
 from crewfold.leave.services.leave_types import create_default_leave_types
+from crewfold.leave.services.recounts import apply_week_change
 from crewfold.notifications.live import publish_stale_paths
 from crewfold.organisations.models import BUNDLE_MODULES, Module, Organisation, Role
 from crewfold.organisations.selectors import has_recorded_money
@@ -75,7 +77,10 @@ def update_organisation(*, actor: User, **changes: Any) -> None:
             message="The currency cannot change once money is recorded.",
             field="currency",
         )
+    previous_days = organisation.working_days
     save_audited_changes(
         organisation, changes, actor=actor, category=AuditCategory.ORGANISATION, action="Changed settings"
     )
+    if organisation.working_days != previous_days:
+        apply_week_change(actor=actor, request_condition=Q(employee__working_days=None), previous_days=previous_days)
     publish_stale_paths(["/me", "/home", "/organisation"], organisation_id=organisation.id, roles=list(Role))

@@ -8,6 +8,8 @@ from django.core.files.uploadedfile import SimpleUploadedFile
 from crewfold.audit.models import AuditEntry
 from crewfold.leave.models import LeaveMovement, LeaveType
 from crewfold.leave.selectors import get_balance
+from crewfold.leave.tasks import allocate_due_leave
+from crewfold.leave.tests.factories import create_approved_leave, fetch_balance
 from crewfold.people.models import Employee, PayRate
 from tests.api import create_client, get_status_codes, run_concurrently
 from tests.factories import EmployeeFactory, PayRateFactory
@@ -292,3 +294,22 @@ def test_bringing_a_future_join_date_forward_keeps_the_allowances(client, organi
 
     rates = employee.pay_rates.values_list("effective_month", "monthly_basic", "monthly_allowances")
     assert list(rates) == [(date(2027, 4, 1), 3100, 500)]
+
+
+@pytest.mark.usefixtures("yearly_leave")
+def test_export_imports_again_unchanged_after_leave_was_taken(client, hr, worker):
+    allocate_due_leave()
+    create_approved_leave(worker, hr, "2027-02-08", "2027-02-09")
+
+    response = upload_file(client, client.get("/exports/employees", {"format": "csv"}).getvalue())
+
+    assert (get_counts(response), fetch_balance(worker)["days"]) == ((0, 0, 3), 28)
+
+
+@pytest.mark.usefixtures("yearly_leave")
+def test_repeated_import_of_a_new_join_date_with_opening_leave_changes_nothing(client):
+    upload_file(client, f"{HEADER}\n{OMAR}")
+    redated_file = f"{HEADER},Opening leave\nA1,Omar Saleh,Projects,2027-02-01,3100,30"
+    upload_file(client, redated_file)
+
+    assert get_counts(upload_file(client, redated_file)) == (0, 0, 1)

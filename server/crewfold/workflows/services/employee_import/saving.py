@@ -71,7 +71,13 @@ def save_pay_rates(changes: list[RowChange], roster: Roster) -> None:
 def save_leave(changes: list[RowChange], roster: Roster, actor: User) -> None:
     for leave_type in roster.leave_types:
         key = get_leave_key(leave_type)
-        if days_by_employee := {change.employee.id: change.after[key] for change in changes if key in change.after}:
+        days_by_employee = {
+            change.employee.id: change.row.values[key]
+            for change in changes
+            # An unchanged cell counts beside a new join date, which would otherwise prorate the grant again.
+            if change.row.values.get(key) is not None and change.after.keys() & {key, "join_date"}
+        }
+        if days_by_employee:
             set_opening_balances(actor=actor, days_by_employee=days_by_employee, type_code=leave_type.code)
     allocate_yearly_leave(organisation=roster.organisation, actor=actor)
 
