@@ -4366,6 +4366,31 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createOpportunity
+      tags:
+      - crm
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewOpportunityRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OpportunityDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /opportunities/{id}:
     get:
       operationId: getOpportunity
@@ -10163,12 +10188,16 @@ components:
       - type
     NewLeaveRequest:
       type: object
-      description: 'The base of a create body: an optional client-generated id makes
-        the request safe to repeat.'
+      description: The base of a body whose record belongs to the caller, and so must
+        not name another employee.
       properties:
         id:
           type: string
           format: uuid
+        employeeId:
+          type: string
+          format: uuid
+          description: If given, the caller's own.
         type:
           type: string
           minLength: 1
@@ -10245,14 +10274,51 @@ components:
       required:
       - employeeId
       - template
-    NewOvertimeRequest:
+    NewOpportunityRequest:
       type: object
-      description: 'The base of a create body: an optional client-generated id makes
-        the request safe to repeat.'
+      description: Converts the lead, then applies the other fields as a change would.
       properties:
         id:
           type: string
           format: uuid
+        title:
+          type: string
+          maxLength: 200
+        value:
+          type: number
+          format: double
+          maximum: 100000000000
+          minimum: 0
+        leadId:
+          type: string
+          format: uuid
+        stage:
+          enum:
+          - prospect
+          - proposal
+          - negotiation
+          - won
+          - lost
+          type: string
+          x-spec-enum-id: 768918965708efc9
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/NewItemLineRequest'
+      required:
+      - leadId
+    NewOvertimeRequest:
+      type: object
+      description: The base of a body whose record belongs to the caller, and so must
+        not name another employee.
+      properties:
+        id:
+          type: string
+          format: uuid
+        employeeId:
+          type: string
+          format: uuid
+          description: If given, the caller's own.
         date:
           type: string
           format: date
@@ -11670,7 +11736,7 @@ components:
     PatchedEntryDetailsRequest:
       type: object
       description: '`amount` is before tax, and defaults to the total of `lines`.
-        A journal takes `journalLines` in their place.'
+        A journal may take `journalLines` instead.'
       properties:
         date:
           type: string
@@ -12028,11 +12094,16 @@ components:
           nullable: true
     PatchedTimesheetEntryInputRequest:
       type: object
-      description: The service resolves both ids in one query.
+      description: The base of a body whose record belongs to the caller, and so must
+        not name another employee.
       properties:
         id:
           type: string
           format: uuid
+        employeeId:
+          type: string
+          format: uuid
+          description: If given, the caller's own.
         projectId:
           type: string
           format: uuid
@@ -12383,8 +12454,10 @@ components:
         previousNet:
           type: number
           format: double
-          maximum: 100000000000
-          minimum: 0
+          maximum: 1000000000000000
+          minimum: -1000000000000000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
           nullable: true
         absentDays:
           type: array
@@ -12510,8 +12583,10 @@ components:
         previousNet:
           type: number
           format: double
-          maximum: 100000000000
-          minimum: 0
+          maximum: 1000000000000000
+          minimum: -1000000000000000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
           nullable: true
         absentDays:
           type: array
@@ -13768,11 +13843,16 @@ components:
       - syncedToSheet
     TimesheetEntryInputRequest:
       type: object
-      description: The service resolves both ids in one query.
+      description: The base of a body whose record belongs to the caller, and so must
+        not name another employee.
       properties:
         id:
           type: string
           format: uuid
+        employeeId:
+          type: string
+          format: uuid
+          description: If given, the caller's own.
         projectId:
           type: string
           format: uuid

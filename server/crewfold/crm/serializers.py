@@ -5,6 +5,7 @@ from crewfold.core.serializers import ModelSerializer, Serializer
 from crewfold.crm.models import Lead, LeadStatus, Opportunity, Stage, StageChange
 from crewfold.finance.models import EntryStatus
 from crewfold.inventory.line_serializers import ItemLineSerializer, NewItemLineSerializer
+from crewfold.organisations.serializers import RecordIdSerializer
 
 LEAD_FIELDS = ["id", "name", "contact_name", "contact_phone", "source", "notes", "status"]
 
@@ -45,6 +46,14 @@ class ConversionSerializer(Serializer):
 class OpportunityChangeSerializer(ConversionSerializer):
     stage = serializers.ChoiceField(Stage.choices)
     lines = NewItemLineSerializer(many=True)
+
+
+class NewOpportunitySerializer(RecordIdSerializer, ConversionSerializer):
+    """Converts the lead, then applies the other fields as a change would."""
+
+    lead_id = serializers.UUIDField()
+    stage = serializers.ChoiceField(Stage.choices, required=False)
+    lines = NewItemLineSerializer(many=True, required=False)
 
 
 class OpportunitySerializer(ModelSerializer[Opportunity]):

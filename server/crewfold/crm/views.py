@@ -57,16 +57,26 @@ class OpportunityFilterSet(FilterSet):
     stage = filters.ChoiceFilter(choices=Stage.choices)
 
 
-class OpportunityViewSet(ListMixin[Opportunity], RetrieveMixin[Opportunity]):
+class OpportunityViewSet(ListMixin[Opportunity], RetrieveMixin[Opportunity], CreateMixin[Opportunity]):
     queryset = Opportunity.objects.select_related("lead").order_by("-stage_changed_at")
     serializer_class = serializers.OpportunityDetailSerializer
-    input_serializers = {"partial_update": serializers.OpportunityChangeSerializer}
+    input_serializers = {
+        "create": serializers.NewOpportunitySerializer,
+        "partial_update": serializers.OpportunityChangeSerializer,
+    }
     filterset_class = OpportunityFilterSet
     search_fields = ["lead__name", "title"]
-    access = dict.fromkeys(["list", "retrieve", "partial_update", "get_pipeline", "list_stage_changes"], SALES_TEAM)
+    access = dict.fromkeys(["list", "retrieve", "get_pipeline", "list_stage_changes", *input_serializers], SALES_TEAM)
 
     def get_serializer_class(self) -> SerializerClass:
         return serializers.OpportunitySerializer if self.action == "list" else super().get_serializer_class()
+
+    def create_record(self, values: Values) -> Opportunity:
+        leads = Lead.objects.filter(organisation=self.organisation).select_for_update(no_key=True)
+        lead = leads.get(id=values.pop("lead_id"))
+        opportunity = services.convert_lead(actor=self.actor, lead=lead, id=values.pop("id"))
+        services.update_opportunity(actor=self.actor, opportunity=opportunity, **values)
+        return opportunity
 
     def partial_update(self, request: Request, pk: UUID) -> Response:
         with transaction.atomic():

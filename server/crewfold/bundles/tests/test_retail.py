@@ -102,3 +102,12 @@ def test_figures_count_only_today_in_the_organisations_timezone(workspace, bill,
     BundleItem.objects.filter(id=bill["id"]).update(closed_at="2027-02-28T20:00Z")
 
     assert workspace.get_figures("retail") == {"Sales today": 157.5, "Bills": 1, "Refunds": 0, "To deliver": 0}
+
+
+def test_last_return_refunds_what_rounding_left_of_the_bill(workspace, glass):
+    line = {"inventoryItemId": str(glass.id), "qty": 0.25, "unitPrice": 0.33}
+    bill = workspace.create("bill", status="closed", lines=[{**line, "qty": 0.5}])
+
+    refunds = [post_return(workspace, bill, [line]).json()["total"] for _ in range(2)]
+
+    assert (bill["total"], refunds) == (0.17, [0.08, 0.09])

@@ -8,6 +8,7 @@ PERMISSIONS = {
     "PATCH /leads/{id}": Allowed("sales", "crm"),
     "POST /leads/{id}/convert": Allowed("sales", "crm"),
     "GET /opportunities": Allowed("sales", "crm"),
+    "POST /opportunities": Allowed("sales", "crm"),
     "GET /opportunities/pipeline": Allowed("sales", "crm"),
     "GET /opportunities/{id}": Allowed("sales", "crm"),
     "PATCH /opportunities/{id}": Allowed("sales", "crm"),

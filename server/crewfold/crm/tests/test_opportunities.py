@@ -137,3 +137,25 @@ def test_stage_move_takes_at_most_8_queries(client, item_id, django_assert_max_n
 
     with django_assert_max_num_queries(8):
         assert client.patch(path, {"stage": "proposal"}).status_code == 200
+
+
+def test_creating_an_opportunity_converts_its_lead(client):
+    lead_id = client.post("/leads", {"name": "Dune Towers"}).json()["id"]
+
+    opportunity = client.post("/opportunities", {"leadId": lead_id, "value": 900, "stage": "proposal"}).json()
+
+    assert (opportunity["value"], opportunity["stage"]) == (900, "proposal")
+    assert client.get(f"/leads/{lead_id}").json()["status"] == "converted"
+
+
+def test_opportunity_cannot_be_created_for_a_lead_of_another_organisation(client, outsider):
+    lead_id = client.post("/leads", {"name": "Dune Towers"}).json()["id"]
+
+    assert create_client(outsider).post("/opportunities", {"leadId": lead_id}).status_code == 404
+
+
+@pytest.mark.usefixtures("won_path")
+def test_finance_posts_the_draft_sale_by_changing_its_status(accountant):
+    create_client(accountant).patch(f"/ledger/{LedgerEntry.objects.get().id}", {"status": "posted"})
+
+    assert (get_stock(), list_sales()) == (6, [("sale", "posted", 1000)])

@@ -37,7 +37,7 @@ class NewJournalLineSerializer(Serializer):
 
 
 class EntryDetailsSerializer(Serializer):
-    """`amount` is before tax, and defaults to the total of `lines`. A journal takes `journalLines` in their place."""
+    """`amount` is before tax, and defaults to the total of `lines`. A journal may take `journalLines` instead."""
 
     date = DateField()
     status = serializers.ChoiceField(EntryStatus.choices, required=False)
@@ -60,7 +60,7 @@ class NewEntrySerializer(RecordIdSerializer, EntryDetailsSerializer):
     kind = serializers.ChoiceField(EntryKind.choices)
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        if attrs["kind"] == EntryKind.JOURNAL and "postings" not in attrs:
+        if attrs["kind"] == EntryKind.JOURNAL and not attrs.keys() & {"postings", "amount"}:
             raise serializers.ValidationError({"journalLines": "Add the debit and credit lines."}, code="required")
         if attrs["kind"] != EntryKind.JOURNAL and "amount" not in attrs and not attrs.get("lines"):
             raise serializers.ValidationError({"amount": "Enter an amount."}, code="required")

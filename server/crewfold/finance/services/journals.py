@@ -9,7 +9,7 @@ from django.db import transaction
 from crewfold.core.errors import RuleError
 from crewfold.core.money import format_money
 from crewfold.finance.double_entry import Posting
-from crewfold.finance.models import EntryKind, EntrySource, LedgerEntry, SystemAccount
+from crewfold.finance.models import Account, EntryKind, EntrySource, LedgerEntry, SystemAccount
 from crewfold.finance.selectors import get_system_accounts
 from crewfold.finance.services.posting import (
     check_not_archived,
@@ -25,6 +25,17 @@ def build_system_postings(organisation: Organisation, net_debits: Mapping[System
     """Return postings to system accounts. A positive amount is a debit, and a negative one a credit."""
     accounts = get_system_accounts(organisation.id)
     return [Posting(accounts[key], net_debit) for key, net_debit in net_debits.items()]
+
+
+def build_transfer_postings(
+    organisation: Organisation, *, amount: Decimal, debited: Account | None, credited: Account | None
+) -> list[Posting]:
+    """Return the two postings of a journal that has only an amount. The default accounts make it an accrual."""
+    accounts = get_system_accounts(organisation.id)
+    return [
+        Posting(debited or accounts[SystemAccount.GENERAL_EXPENSES], amount),
+        Posting(credited or accounts[SystemAccount.PAYABLE], -amount),
+    ]
 
 
 def summarise_postings(entry: LedgerEntry, postings: Sequence[Posting]) -> None:

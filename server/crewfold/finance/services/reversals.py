@@ -142,14 +142,16 @@ def reverse_entry_part(
 ) -> LedgerEntry:
     """Reverse `lines` of a sale or purchase, and move their stock back. Refuses more than remains.
 
-    `amount` is before tax, and defaults to the total of `lines`. `values` may hold `description`, `source`, `ref_id`.
+    `amount` is before tax, and defaults to the total of `lines`, or to all that remains if they are the last.
+    `values` may hold `description`, `source`, `ref_id`.
     """
     lock_reversible_entry(entry, date)
     check_lines_remain(entry, lines)
     currency = entry.organisation.currency
     remaining_amount, remaining_tax = get_remaining_amounts(entry)
     if amount is None:
-        amount = min(calculate_lines_total(lines, currency), remaining_amount)
+        returns_all = bool(lines) and sum_quantities(added=lines) == sum_quantities(added=list_remaining_lines(entry))
+        amount = remaining_amount if returns_all else min(calculate_lines_total(lines, currency), remaining_amount)
     if amount > remaining_amount:
         raise RuleError(
             "reversal_exceeds_entry",

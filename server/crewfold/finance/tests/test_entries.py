@@ -57,7 +57,7 @@ def test_tax_is_rounded_half_up_to_the_minor_unit(client, organisation, currency
         ({"amount": 5, "account": "9999"}, 404, "account"),
         ({"amount": 5, "paymentAccount": "Sales"}, 422, "paymentAccount"),
         ({"amount": 5, "journalLines": build_journal_lines(5, 5)}, 422, "journalLines"),
-        ({"kind": "journal", "amount": 5}, 400, "journalLines"),
+        ({"kind": "journal"}, 400, "journalLines"),
         ({"kind": "journal", "journalLines": build_journal_lines(5, 0)}, 422, "journalLines.1.non_field_errors"),
     ],
 )
@@ -174,3 +174,14 @@ def test_another_organisation_cannot_reach_an_entry(client, outsider):
     ]
 
     assert [response.status_code for response in responses] == [404, 404, 404]
+
+
+@pytest.mark.parametrize(
+    ("accounts", "expected_net_debits"),
+    [
+        ({}, {"General expenses": 50, "Accounts payable": -50}),
+        ({"account": "Salaries payable", "paymentAccount": "Bank"}, {"Salaries payable": 50, "Bank": -50}),
+    ],
+)
+def test_journal_with_only_an_amount_gets_two_lines(client, accounts, expected_net_debits):
+    assert get_net_debits(create_posted(client, "journal", amount=50, **accounts)) == expected_net_debits

@@ -21,7 +21,7 @@ from crewfold.finance.serializers.inputs import (
     check_fields_fit_kind,
 )
 from crewfold.finance.services.entries import create_entry, delete_entry, update_entry
-from crewfold.finance.services.journals import create_journal, update_journal
+from crewfold.finance.services.journals import build_transfer_postings, create_journal, update_journal
 from crewfold.finance.services.payments import record_payment
 from crewfold.finance.services.posting import post_entry
 from crewfold.finance.services.reversals import reverse_entry
@@ -84,6 +84,13 @@ class LedgerViewSet(
 
     def create_record(self, values: Values) -> LedgerEntry:
         kind, status = values.pop("kind"), values.pop("status", EntryStatus.DRAFT)
+        if kind == EntryKind.JOURNAL and "postings" not in values:
+            values["postings"] = build_transfer_postings(
+                self.organisation,
+                amount=values.pop("amount"),
+                debited=values.pop("account", None),
+                credited=values.pop("payment_account", None),
+            )
         check_fields_fit_kind(kind, values)
         if kind != EntryKind.JOURNAL:
             return create_entry(actor=self.actor, kind=kind, status=status, **values)
@@ -94,6 +101,10 @@ class LedgerViewSet(
 
     def update_record(self, record: LedgerEntry, values: Values) -> None:
         status = values.pop("status", EntryStatus.DRAFT)
+        if status == EntryStatus.POSTED and not values:
+            # Not an edit, so it also applies to a draft that another module made.
+            post_entry(actor=self.actor, entry=record)
+            return
         check_fields_fit_kind(record.kind, values)
         if record.kind == EntryKind.JOURNAL:
             update_journal(entry=record, **values)
