@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { useServices } from '../services';
 
@@ -24,8 +24,14 @@ export function usePermission<Status extends string>(service: PermissionService<
 
   useEffect(() => {
     void refreshPermission();
-    const subscription = AppState.addEventListener('change', (state) => state === 'active' && void refreshPermission());
-    return () => subscription.remove();
+    const subscriptions = [
+      AppState.addEventListener('change', (state) => state === 'active' && void refreshPermission()),
+    ];
+    if (Platform.OS === 'android') {
+      // Location can be turned on in the notification shade, which takes the focus but leaves the app active.
+      subscriptions.push(AppState.addEventListener('focus', () => void refreshPermission()));
+    }
+    return () => subscriptions.forEach((subscription) => subscription.remove());
   }, [refreshPermission]);
 
   return { status, refreshPermission, requestPermission };

@@ -30,10 +30,13 @@ const PERSISTED_PATHS = [
   '/todos',
 ];
 
+/** Other people's selfies and days. A large team's would also outgrow the 2 MB that Android reads for one key. */
+const EXCLUDED_PATHS = ['/attendance/review', '/attendance/team'];
+
 export function isPersistedKey(queryKey: QueryKey): boolean {
-  const [path, params] = queryKey as [unknown, string | { search?: string } | undefined];
+  const params = queryKey[1] as string | { search?: string } | undefined;
   const isSearch = typeof params === 'object' && Boolean(params.search);
-  return matchesPathPrefix(queryKey, PERSISTED_PATHS) && !String(path).includes('selfie') && !isSearch;
+  return matchesPathPrefix(queryKey, PERSISTED_PATHS) && !matchesPathPrefix(queryKey, EXCLUDED_PATHS) && !isSearch;
 }
 
 function shouldRetry(failureCount: number, error: unknown): boolean {

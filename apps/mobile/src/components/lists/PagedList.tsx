@@ -23,7 +23,7 @@ interface PagedListProps<Item> {
   getGroupTitle?: (item: Item) => string;
   /** Defaults to the item's `id`. */
   getKey?: (item: Item) => string;
-  /** Scrolls with the list. Pinned controls belong in the screen's `toolbar`. */
+  /** Scrolls with the list, and remounts whenever that empties. A search field belongs in the screen's `toolbar`. */
   header?: ReactNode;
 }
 

@@ -4,9 +4,10 @@ import { z } from 'zod';
 
 import { Card, FormScreen, Notice, Section, SwitchField } from '../../components';
 import { BUNDLE_MODULES, type ModuleKey } from '../../constants/access';
+import { ORGANISATION_PATHS } from '../../constants/stalePaths';
 import { useApiForm } from '../../hooks';
 import { useCurrentUser } from '../../store/sessionStore';
-import { MODULE_DETAILS, MODULE_KEYS, ORGANISATION_PATHS } from './moduleDetails';
+import { MODULE_DETAILS, MODULE_KEYS } from './moduleDetails';
 
 const schema = z.record(z.string(), z.boolean());
 

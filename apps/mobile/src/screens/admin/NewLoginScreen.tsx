@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { Button, Card, EmployeeField, FormScreen, IdentityCard, Screen, TextField } from '../../components';
 import { ACCESS } from '../../constants/access';
+import { LOGIN_PATHS } from '../../constants/stalePaths';
 import { useAccess, useApiForm } from '../../hooks';
 import type { AdminStackParamList } from '../../navigation/AdminStack';
 import type { DomainScreenProps } from '../../navigation/types';
@@ -11,7 +12,7 @@ import { requireRecord, requireText } from '../../utils/fieldSchemas';
 import { newPasswordSchema } from '../auth/usePasswordForm';
 import { RolesField } from './components/RolesField';
 import { SignInDetails, type Credentials } from './components/SignInDetails';
-import { formatRoles, generatePassword, LOGIN_PATHS, rolesSchema, suggestUsername } from './logins';
+import { formatRoles, generatePassword, rolesSchema, suggestUsername } from './logins';
 
 const schema = z.object({
   employeeId: requireRecord('Choose an employee'),

@@ -18,11 +18,11 @@ import {
   TextField,
   type RecordSource,
 } from '../../components';
+import { ORGANISATION_PATHS } from '../../constants/stalePaths';
 import { useApiForm } from '../../hooks';
 import { useCurrentUser } from '../../store/sessionStore';
 import { allowEmail, allowText, requireNumber, requireRecord, requireText } from '../../utils/fieldSchemas';
 import { WEEKDAY_OPTIONS } from '../../utils/weekdays';
-import { ORGANISATION_PATHS } from './moduleDetails';
 
 const schema = z.object({
   name: requireText('Enter a name', 120),

@@ -5,8 +5,6 @@ import { z } from 'zod';
 import type { StatusPillProps } from '../../components';
 import { ROLE_LABELS, type Role } from '../../constants/access';
 
-export const LOGIN_PATHS = ['/users', '/audit-log', '/employees', '/home', '/me'];
-
 /** 32 characters that are not mistaken for one another on paper. 32 divides 256, so each is equally likely. */
 const PASSWORD_ALPHABET = 'abcdefghijkmnpqrstuvwxyz23456789';
 

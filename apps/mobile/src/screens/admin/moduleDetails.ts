@@ -17,6 +17,3 @@ export const MODULE_DETAILS: Record<ModuleKey, { label: string; hint: string }> 
 };
 
 export const MODULE_KEYS = Object.keys(MODULE_DETAILS) as ModuleKey[];
-
-/** What a change to the organisation makes stale. */
-export const ORGANISATION_PATHS = ['/organisation', '/me', '/home', '/audit-log', '/attendance', '/leave'];

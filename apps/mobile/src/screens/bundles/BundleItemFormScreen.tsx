@@ -7,12 +7,13 @@ import {
 } from '@crewfold/api-client';
 import { useState } from 'react';
 
-import { Card, Columns, FormScreen, Notice, QueryView, Screen, TextField } from '../../components';
+import { Card, Columns, FormScreen, Notice, QueryScreen, TextField } from '../../components';
 import { BUNDLES } from '../../constants/bundles';
+import { BUNDLE_ITEM_PATHS } from '../../constants/stalePaths';
 import { useApiForm, useFormat } from '../../hooks';
 import type { BundlesStackParamList } from '../../navigation/BundlesStack';
 import type { DomainScreenProps } from '../../navigation/types';
-import { getKind, ITEM_PATHS, useBundleKinds } from './bundleData';
+import { getKind, useBundleKinds } from './bundleData';
 import { DataField } from './components/DataField';
 import {
   buildItemSchema,
@@ -52,7 +53,7 @@ function ItemForm({ kinds, item, linkedItem, route, navigation }: ItemFormProps)
     schema: buildItemSchema(kind, isClosing),
     defaultValues: initialValues,
     send: (values, { id }) => saveItem(values, id),
-    invalidates: ITEM_PATHS,
+    invalidates: BUNDLE_ITEM_PATHS,
     successMessage: isClosing ? kind.statusLabels.closed : `${kind.name} ${item ? 'saved' : 'added'}`,
     onSuccess: ({ id }) => (item ? navigation.goBack() : navigation.replace('BundleItem', { bundle, id })),
   });
@@ -105,13 +106,19 @@ export function BundleItemFormScreen(props: ScreenProps) {
   const kindsQuery = useBundleKinds(bundle);
   const sourceId = id ?? linkedTo;
   const sourceQuery = useGetBundleItem(sourceId ?? '', { query: { enabled: sourceId !== undefined } });
-  if (kindsQuery.data && (sourceQuery.data || !sourceId)) {
-    const source = id ? { item: sourceQuery.data } : { linkedItem: sourceQuery.data };
-    return <ItemForm {...props} {...source} kinds={kindsQuery.data} />;
-  }
+  const { title } = BUNDLES[bundle];
+
   return (
-    <Screen title={BUNDLES[bundle].title}>
-      <QueryView query={kindsQuery}>{() => <QueryView query={sourceQuery}>{() => null}</QueryView>}</QueryView>
-    </Screen>
+    <QueryScreen title={title} query={kindsQuery}>
+      {(kinds) =>
+        sourceId ? (
+          <QueryScreen title={title} query={sourceQuery} isForm>
+            {(source) => <ItemForm {...props} {...(id ? { item: source } : { linkedItem: source })} kinds={kinds} />}
+          </QueryScreen>
+        ) : (
+          <ItemForm {...props} kinds={kinds} />
+        )
+      }
+    </QueryScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { useGetBundleSummary, type BundleItem, type BundleKind, type BundleKindCounts } from '@crewfold/api-client';
 import { useState } from 'react';
 
-import { FilterChips, IconButton, PagedList, QueryView, Screen, SearchField, type Option } from '../../components';
+import { FilterChips, IconButton, PagedList, QueryScreen, Screen, SearchField, type Option } from '../../components';
 import { BUNDLES } from '../../constants/bundles';
 import type { BundlesStackParamList } from '../../navigation/BundlesStack';
 import type { DomainScreenProps } from '../../navigation/types';
@@ -71,12 +71,9 @@ function ItemList({ kind, route, navigation }: ScreenProps & { kind: BundleKind 
 export function BundleItemListScreen(props: ScreenProps) {
   const { bundle, kind } = props.route.params;
   const kindsQuery = useBundleKinds(bundle);
-  if (kindsQuery.data) {
-    return <ItemList {...props} kind={getKind(kindsQuery.data, kind)} />;
-  }
   return (
-    <Screen title={BUNDLES[bundle].title}>
-      <QueryView query={kindsQuery}>{() => null}</QueryView>
-    </Screen>
+    <QueryScreen title={BUNDLES[bundle].title} query={kindsQuery}>
+      {(kinds) => <ItemList {...props} kind={getKind(kinds, kind)} />}
+    </QueryScreen>
   );
 }

@@ -1,11 +1,10 @@
 import { useGetBundleItem, type BundleItem, type BundleKind } from '@crewfold/api-client';
 
-import { IdentityCard, ItemLinesSection, Notice, QueryView, Screen } from '../../components';
+import { IdentityCard, ItemLinesSection, Notice, QueryScreen, Screen } from '../../components';
 import { BUNDLES } from '../../constants/bundles';
 import { useFormat } from '../../hooks';
 import type { BundlesStackParamList } from '../../navigation/BundlesStack';
 import type { DomainScreenProps } from '../../navigation/types';
-import { isAccessRevoked } from '../../utils/queries';
 import { findLinkField, getKind, useBundleKinds } from './bundleData';
 import { ChargeSection } from './components/ChargeSection';
 import { ChecklistSection } from './components/ChecklistSection';
@@ -85,14 +84,15 @@ export function BundleItemScreen({ route, navigation }: ScreenProps) {
   const { bundle, id } = route.params;
   const kindsQuery = useBundleKinds(bundle);
   const itemQuery = useGetBundleItem(id);
-  if (kindsQuery.data && itemQuery.data && !isAccessRevoked(itemQuery.error)) {
-    return (
-      <ItemDetail kinds={kindsQuery.data} item={itemQuery.data} navigation={navigation} onRefresh={itemQuery.refetch} />
-    );
-  }
+  const { title } = BUNDLES[bundle];
+
   return (
-    <Screen title={BUNDLES[bundle].title}>
-      <QueryView query={kindsQuery}>{() => <QueryView query={itemQuery}>{() => null}</QueryView>}</QueryView>
-    </Screen>
+    <QueryScreen title={title} query={kindsQuery}>
+      {(kinds) => (
+        <QueryScreen title={title} query={itemQuery}>
+          {(item) => <ItemDetail kinds={kinds} item={item} navigation={navigation} onRefresh={itemQuery.refetch} />}
+        </QueryScreen>
+      )}
+    </QueryScreen>
   );
 }

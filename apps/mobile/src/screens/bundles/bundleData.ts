@@ -10,8 +10,6 @@ import {
 import type { BundleKey } from '../../constants/bundles';
 import { usePagedQuery } from '../../hooks';
 
-/** Closing an item may also move stock and record a sale. */
-export const ITEM_PATHS = ['/bundle-items', '/inventory', '/ledger', '/home'];
 const REGISTRY_STALE_TIME_MS = 10 * 60_000;
 
 /** The bundle's kinds, which change only when the server is updated. */

@@ -12,6 +12,7 @@ import {
   Section,
   Text,
 } from '../../components';
+import { OPPORTUNITY_PATHS } from '../../constants/stalePaths';
 import { useApiAction, useFormat } from '../../hooks';
 import type { CrmStackParamList } from '../../navigation/CrmStack';
 import type { DomainScreenProps } from '../../navigation/types';
@@ -62,7 +63,7 @@ export function LeadDetailScreen({ navigation, route }: DomainScreenProps<CrmSta
   const opportunityId = query.data?.opportunityId;
   const conversion = useApiAction({
     send: () => convertLead(id, {}),
-    invalidates: ['/leads', '/opportunities', '/home'],
+    invalidates: ['/leads', ...OPPORTUNITY_PATHS],
     successMessage: 'Added to the pipeline',
     onSuccess: (opportunity) => navigation.replace('OpportunityDetail', { id: opportunity.id }),
   });

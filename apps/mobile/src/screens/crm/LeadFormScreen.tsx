@@ -55,7 +55,7 @@ function LeadForm({ lead }: { lead?: Lead }) {
 function EditLead({ id }: { id: string }) {
   const query = useGetLead(id);
   return (
-    <QueryScreen title="Edit lead" query={query}>
+    <QueryScreen title="Edit lead" query={query} isForm>
       {(lead) => <LeadForm lead={lead} />}
     </QueryScreen>
   );

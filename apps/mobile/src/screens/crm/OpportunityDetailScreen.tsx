@@ -10,12 +10,13 @@ import {
   SelectSheet,
   StatusPill,
 } from '../../components';
+import { OPPORTUNITY_PATHS } from '../../constants/stalePaths';
 import { useApiAction, useDisclosure, useFormat } from '../../hooks';
 import type { CrmStackParamList } from '../../navigation/CrmStack';
 import type { DomainScreenProps } from '../../navigation/types';
 import { ContactRow } from './components/ContactRow';
 import { StageHistory } from './components/StageHistory';
-import { OPPORTUNITY_PATHS, STAGE_KEYS, STAGES, type Stage } from './constants';
+import { STAGE_KEYS, STAGES, type Stage } from './constants';
 
 const STAGE_OPTIONS = STAGE_KEYS.map((value) => ({
   value,

@@ -4,12 +4,12 @@ import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Card, FormScreen, ItemLinesField, MoneyField, QueryScreen, TextField } from '../../components';
+import { OPPORTUNITY_PATHS } from '../../constants/stalePaths';
 import { useApiForm } from '../../hooks';
 import type { CrmStackParamList } from '../../navigation/CrmStack';
 import type { DomainScreenProps } from '../../navigation/types';
 import { allowNumber, allowText } from '../../utils/fieldSchemas';
 import { listItemLines, toItemLineValues } from '../../utils/itemLines';
-import { OPPORTUNITY_PATHS } from './constants';
 
 const schema = z.object({ title: allowText(200), value: allowNumber({ min: 0 }), lines: listItemLines() });
 
@@ -51,7 +51,7 @@ function OpportunityForm({ opportunity }: { opportunity: OpportunityDetail }) {
 export function OpportunityFormScreen({ route }: DomainScreenProps<CrmStackParamList, 'OpportunityForm'>) {
   const query = useGetOpportunity(route.params.id);
   return (
-    <QueryScreen title="Opportunity" query={query}>
+    <QueryScreen title="Opportunity" query={query} isForm>
       {(opportunity) => <OpportunityForm opportunity={opportunity} />}
     </QueryScreen>
   );

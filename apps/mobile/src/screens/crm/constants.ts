@@ -21,6 +21,3 @@ export const STAGES: Record<Stage, StatusPillProps> = {
 };
 
 export const STAGE_KEYS = Object.keys(STAGES) as Stage[];
-
-/** Winning a deal, or undoing a win, also changes stock and the ledger. */
-export const OPPORTUNITY_PATHS = ['/opportunities', '/inventory', '/ledger', '/home'];

@@ -2,7 +2,8 @@ import { createDevice, updateDevice, useGetDevice, type Device, type DeviceWithK
 import { useState } from 'react';
 import { z } from 'zod';
 
-import { Button, Card, FormScreen, IdentityCard, NumberField, QueryView, Screen, TextField } from '../../components';
+import { Button, Card, FormScreen, IdentityCard, NumberField, QueryScreen, Screen, TextField } from '../../components';
+import { DEVICE_PATHS } from '../../constants/stalePaths';
 import { useApiForm } from '../../hooks';
 import type { DevicesStackParamList } from '../../navigation/DevicesStack';
 import type { DomainScreenProps } from '../../navigation/types';
@@ -30,7 +31,7 @@ function DeviceForm<Result>({ device, send, onSuccess }: DeviceFormProps<Result>
       staleAfterMinutes: String(device?.staleAfterMinutes ?? 15),
     },
     send,
-    invalidates: ['/devices', '/home'],
+    invalidates: DEVICE_PATHS,
     onSuccess,
   });
   return (
@@ -72,18 +73,11 @@ export function DeviceFormScreen({ route, navigation }: DomainScreenProps<Device
   if (!id) {
     return <DeviceForm send={(values, context) => createDevice({ ...values, ...context })} onSuccess={setRegistered} />;
   }
-  if (query.data) {
-    return (
-      <DeviceForm
-        device={query.data}
-        send={(values) => updateDevice(id, values)}
-        onSuccess={() => navigation.goBack()}
-      />
-    );
-  }
   return (
-    <Screen title="Edit device">
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+    <QueryScreen title="Edit device" query={query} isForm>
+      {(device) => (
+        <DeviceForm device={device} send={(values) => updateDevice(id, values)} onSuccess={() => navigation.goBack()} />
+      )}
+    </QueryScreen>
   );
 }

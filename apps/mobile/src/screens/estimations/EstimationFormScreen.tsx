@@ -91,7 +91,7 @@ function EstimationForm({ source, navigation, route }: Props & { source?: Estima
 function PrefilledEstimationForm({ estimationId, ...props }: Props & { estimationId: string }) {
   const query = useGetEstimation(estimationId);
   return (
-    <QueryScreen title="Estimation" query={query}>
+    <QueryScreen title="Estimation" query={query} isForm>
       {(source) => <EstimationForm {...props} source={source} />}
     </QueryScreen>
   );

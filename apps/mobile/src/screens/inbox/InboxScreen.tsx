@@ -10,12 +10,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { FilterChips, IconButton, PagedList, Screen, type EmptyStateProps } from '../../components';
+import { NOTICE_PATHS } from '../../constants/stalePaths';
 import { useApiAction, useFormat, usePagedQuery } from '../../hooks';
 import type { RootNavigation } from '../../navigation/types';
 import { NoticeRow } from './NoticeRow';
 import { NOTICE_TARGETS } from './noticeTargets';
-
-const NOTICE_PATHS = ['/notices', '/home'];
 
 const EMPTY_STATES = {
   all: {

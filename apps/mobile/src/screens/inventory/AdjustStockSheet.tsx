@@ -3,11 +3,11 @@ import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { ChoiceField, FormSheet, NumberField, TextField, toOptions } from '../../components';
+import { INVENTORY_PATHS } from '../../constants/stalePaths';
 import { useApiForm } from '../../hooks';
 import { requireNumber, requireText } from '../../utils/fieldSchemas';
 import { formatQuantity } from '../../utils/itemLines';
 import { parseDecimal } from '../../utils/numbers';
-import { INVENTORY_PATHS } from './stockStatus';
 
 const MODE_OPTIONS = toOptions({ add: 'Add', remove: 'Remove', count: 'Set to count' });
 const schema = z.object({

@@ -18,13 +18,14 @@ import {
   Section,
   useConfirm,
 } from '../../components';
+import { INVENTORY_PATHS } from '../../constants/stalePaths';
 import { useApiAction, useDisclosure, useFormat, usePagedQuery } from '../../hooks';
 import type { InventoryStackParamList } from '../../navigation/InventoryStack';
 import type { DomainScreenProps } from '../../navigation/types';
 import { formatQuantity } from '../../utils/itemLines';
 import { AdjustStockSheet } from './AdjustStockSheet';
 import { MovementRow } from './MovementRow';
-import { getStockStatus, INVENTORY_PATHS } from './stockStatus';
+import { getStockStatus } from './stockStatus';
 
 function ItemSummary({ item, onEdit }: { item: InventoryItem; onEdit: () => void }) {
   const format = useFormat();

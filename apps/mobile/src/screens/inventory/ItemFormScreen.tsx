@@ -8,11 +8,11 @@ import { useNavigation } from '@react-navigation/native';
 import { z } from 'zod';
 
 import { Card, Columns, FormScreen, MoneyField, NumberField, QueryScreen, TextField } from '../../components';
+import { INVENTORY_PATHS } from '../../constants/stalePaths';
 import { useApiForm } from '../../hooks';
 import type { InventoryStackParamList } from '../../navigation/InventoryStack';
 import type { DomainScreenProps } from '../../navigation/types';
 import { allowNumber, allowText, requireText } from '../../utils/fieldSchemas';
-import { INVENTORY_PATHS } from './stockStatus';
 
 const quantitySchema = allowNumber({ min: 0, maxDecimals: 3 });
 const schema = z.object({
@@ -82,7 +82,7 @@ function ItemForm({ item }: { item?: InventoryItem }) {
 function EditItemScreen({ id }: { id: string }) {
   const query = useGetInventoryItem(id);
   return (
-    <QueryScreen title="Edit item" query={query}>
+    <QueryScreen title="Edit item" query={query} isForm>
       {(item) => <ItemForm item={item} />}
     </QueryScreen>
   );

@@ -1,8 +1,8 @@
 import { importInventory } from '@crewfold/api-client';
 
 import { DetailSection, ImportScreen, Row, RowGroup } from '../../components';
+import { INVENTORY_PATHS } from '../../constants/stalePaths';
 import { useShareDownload, useTableImport } from '../../hooks';
-import { INVENTORY_PATHS } from './stockStatus';
 
 export function ItemImportScreen() {
   const tableImport = useTableImport({ send: importInventory, invalidates: INVENTORY_PATHS });

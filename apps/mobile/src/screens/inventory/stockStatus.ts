@@ -2,8 +2,6 @@ import type { InventoryItem } from '@crewfold/api-client';
 
 import type { StatusPillProps } from '../../components';
 
-export const INVENTORY_PATHS = ['/inventory', '/home'];
-
 export function getStockStatus({ qty, isLow }: InventoryItem): StatusPillProps | null {
   if (qty === 0) {
     return { label: 'Out of stock', accent: 'error' };

@@ -9,18 +9,18 @@ import {
   FormScreen,
   NumberField,
   Panel,
-  QueryView,
-  Screen,
+  QueryScreen,
   SelectField,
   TextField,
   toOptions,
 } from '../../components';
+import { BALANCE_PATHS } from '../../constants/stalePaths';
 import { useApiForm } from '../../hooks';
 import type { LeaveStackParamList } from '../../navigation/LeaveStack';
 import type { DomainScreenProps } from '../../navigation/types';
 import { listRecords, requireNumber, requireText } from '../../utils/fieldSchemas';
 import { formatCount, parseDecimal } from '../../utils/numbers';
-import { BALANCE_PATHS, MAX_YEARLY_DAYS } from './constants';
+import { MAX_YEARLY_DAYS } from './constants';
 import { formatSignedDays } from './leaveText';
 
 const TITLE = 'Allocate days';
@@ -102,12 +102,9 @@ function AllocationForm({ leaveTypes, onSaved }: { leaveTypes: LeaveType[]; onSa
 
 export function AllocationFormScreen({ navigation }: DomainScreenProps<LeaveStackParamList, 'AllocationForm'>) {
   const query = useListLeaveTypes();
-  if (query.data) {
-    return <AllocationForm leaveTypes={query.data.results} onSaved={() => navigation.goBack()} />;
-  }
   return (
-    <Screen title={TITLE}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+    <QueryScreen title={TITLE} query={query}>
+      {({ results }) => <AllocationForm leaveTypes={results} onSaved={() => navigation.goBack()} />}
+    </QueryScreen>
   );
 }

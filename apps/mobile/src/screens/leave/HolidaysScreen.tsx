@@ -4,10 +4,10 @@ import { useState } from 'react';
 
 import { IconButton, PagedList, Row, Screen, Stepper, useConfirm } from '../../components';
 import { ACCESS } from '../../constants/access';
+import { HOLIDAY_PATHS } from '../../constants/stalePaths';
 import { useAccess, useApiAction, useDisclosure, useFormat, usePagedQuery } from '../../hooks';
 import { DateBadge } from './components/DateBadge';
 import { HolidaySheet } from './components/HolidaySheet';
-import { HOLIDAY_PATHS } from './constants';
 
 export function HolidaysScreen() {
   const format = useFormat();

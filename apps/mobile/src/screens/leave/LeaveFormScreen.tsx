@@ -14,17 +14,16 @@ import {
   DateField,
   FilterChips,
   FormScreen,
-  QueryView,
-  Screen,
+  QueryScreen,
   SwitchField,
   TextField,
 } from '../../components';
+import { REQUEST_PATHS } from '../../constants/stalePaths';
 import { useApiForm, useFormat } from '../../hooks';
 import type { LeaveStackParamList } from '../../navigation/LeaveStack';
 import type { DomainScreenProps } from '../../navigation/types';
 import { allowText } from '../../utils/fieldSchemas';
 import { ApproverCard } from '../requests/components/ApproverCard';
-import { REQUEST_PATHS } from '../requests/constants';
 import { LeavePreviewPanel } from './components/LeavePreviewPanel';
 import { findNextWorkingDate, previewLeave } from './leavePreview';
 
@@ -105,18 +104,15 @@ function LeaveForm({ balances, calendar, onSent }: LeaveFormProps) {
 export function LeaveFormScreen({ navigation }: DomainScreenProps<LeaveStackParamList, 'LeaveForm'>) {
   const balancesQuery = useListLeaveBalances(undefined, ALWAYS_REFETCH);
   const calendarQuery = useGetWorkingCalendar(ALWAYS_REFETCH);
-  if (balancesQuery.data && calendarQuery.data) {
-    return (
-      <LeaveForm
-        balances={balancesQuery.data.results}
-        calendar={calendarQuery.data}
-        onSent={() => navigation.popTo('Tabs', { screen: 'Requests', params: { scope: 'own' } })}
-      />
-    );
-  }
+  const showOwnRequests = () => navigation.popTo('Tabs', { screen: 'Requests', params: { scope: 'own' } });
+
   return (
-    <Screen title={TITLE}>
-      <QueryView<unknown> query={balancesQuery.data ? calendarQuery : balancesQuery}>{() => null}</QueryView>
-    </Screen>
+    <QueryScreen title={TITLE} query={balancesQuery}>
+      {({ results }) => (
+        <QueryScreen title={TITLE} query={calendarQuery}>
+          {(calendar) => <LeaveForm balances={results} calendar={calendar} onSent={showOwnRequests} />}
+        </QueryScreen>
+      )}
+    </QueryScreen>
   );
 }

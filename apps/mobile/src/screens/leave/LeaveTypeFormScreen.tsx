@@ -2,13 +2,14 @@ import { createLeaveType, updateLeaveType, useListLeaveTypes, type LeaveType } f
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Card, FormScreen, NumberField, Panel, QueryView, Screen, SwitchField, TextField } from '../../components';
+import { Card, FormScreen, NumberField, Panel, QueryScreen, SwitchField, TextField } from '../../components';
+import { BALANCE_PATHS } from '../../constants/stalePaths';
 import { useApiForm } from '../../hooks';
 import type { LeaveStackParamList } from '../../navigation/LeaveStack';
 import type { DomainScreenProps } from '../../navigation/types';
 import { allowNumber, requireText } from '../../utils/fieldSchemas';
 import { parseDecimal } from '../../utils/numbers';
-import { BALANCE_PATHS, MAX_YEARLY_DAYS } from './constants';
+import { MAX_YEARLY_DAYS } from './constants';
 import { formatSignedDays } from './leaveText';
 
 const daysSchema = allowNumber({ min: 0, max: MAX_YEARLY_DAYS, maxDecimals: 2 });
@@ -81,15 +82,22 @@ function LeaveTypeForm({ leaveType, onSaved }: { leaveType?: LeaveType; onSaved:
   );
 }
 
-export function LeaveTypeFormScreen({ route, navigation }: DomainScreenProps<LeaveStackParamList, 'LeaveTypeForm'>) {
+function EditLeaveTypeForm({ id, onSaved }: { id: string; onSaved: () => void }) {
   const query = useListLeaveTypes();
-  const leaveType = query.data?.results.find(({ id }) => id === route.params?.id);
-  if (route.params && !leaveType) {
-    return (
-      <Screen title="Edit leave type">
-        <QueryView query={query}>{() => null}</QueryView>
-      </Screen>
-    );
-  }
-  return <LeaveTypeForm leaveType={leaveType} onSaved={() => navigation.goBack()} />;
+  return (
+    <QueryScreen title="Edit leave type" query={query} isForm>
+      {({ results }) => (
+        <LeaveTypeForm leaveType={results.find((leaveType) => leaveType.id === id)} onSaved={onSaved} />
+      )}
+    </QueryScreen>
+  );
+}
+
+export function LeaveTypeFormScreen({ route, navigation }: DomainScreenProps<LeaveStackParamList, 'LeaveTypeForm'>) {
+  const onSaved = () => navigation.goBack();
+  return route.params ? (
+    <EditLeaveTypeForm id={route.params.id} onSaved={onSaved} />
+  ) : (
+    <LeaveTypeForm onSaved={onSaved} />
+  );
 }

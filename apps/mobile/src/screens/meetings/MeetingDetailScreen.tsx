@@ -15,12 +15,13 @@ import {
   Text,
   useConfirm,
 } from '../../components';
+import { MEETING_PATHS } from '../../constants/stalePaths';
 import { useApiAction, useFormat } from '../../hooks';
 import type { MeetingsStackParamList } from '../../navigation/MeetingsStack';
 import type { DomainScreenProps } from '../../navigation/types';
 import { useCurrentUser } from '../../store/sessionStore';
 import { formatDuration } from '../../utils/numbers';
-import { formatMeetingTime, MEETING_PATHS } from './agenda';
+import { formatMeetingTime } from './agenda';
 
 function MeetingDetails({ meeting }: { meeting: Meeting }) {
   const format = useFormat();

@@ -8,18 +8,17 @@ import {
   DateField,
   EmployeesField,
   FormScreen,
-  QueryView,
-  Screen,
+  QueryScreen,
   Text,
   TextField,
   TimeField,
 } from '../../components';
+import { MEETING_PATHS } from '../../constants/stalePaths';
 import { useApiForm, useFormat, type Format } from '../../hooks';
 import type { MeetingsStackParamList } from '../../navigation/MeetingsStack';
 import type { DomainScreenProps } from '../../navigation/types';
 import { useCurrentUser } from '../../store/sessionStore';
 import { allowText, listRecords, requireText } from '../../utils/fieldSchemas';
-import { MEETING_PATHS } from './agenda';
 import { OverlapWarning } from './components/OverlapWarning';
 import { getDefaultTimes, getMovedEnd } from './meetingTimes';
 
@@ -137,18 +136,15 @@ export function NewMeetingScreen({ route, navigation }: DomainScreenProps<Meetin
 export function EditMeetingScreen({ route, navigation }: DomainScreenProps<MeetingsStackParamList, 'EditMeeting'>) {
   const format = useFormat();
   const query = useGetMeeting(route.params.id);
-  if (!query.data) {
-    return (
-      <Screen title="Edit meeting">
-        <QueryView query={query}>{() => null}</QueryView>
-      </Screen>
-    );
-  }
   return (
-    <MeetingForm
-      meetingId={query.data.id}
-      defaultValues={buildSavedValues(query.data, format)}
-      onSaved={() => navigation.goBack()}
-    />
+    <QueryScreen title="Edit meeting" query={query} isForm>
+      {(meeting) => (
+        <MeetingForm
+          meetingId={meeting.id}
+          defaultValues={buildSavedValues(meeting, format)}
+          onSaved={() => navigation.goBack()}
+        />
+      )}
+    </QueryScreen>
   );
 }

@@ -15,8 +15,6 @@ export const AGENDA_KINDS = [
   { key: 'leave', label: 'Your leave', accent: 'success' },
 ] as const satisfies { key: keyof DayAgenda; label: string; accent: Accent }[];
 
-export const MEETING_PATHS = ['/meetings', '/calendar', '/home'];
-
 /** Returns the agenda of each of `dates`. A meeting belongs to the date of its start in the organisation's timezone. */
 export function buildAgendas(calendar: CalendarMonth, dates: string[], format: Format): Map<string, DayAgenda> {
   const agendas = new Map<string, DayAgenda>();

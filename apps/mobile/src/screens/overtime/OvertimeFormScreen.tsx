@@ -2,11 +2,11 @@ import { createOvertimeRequest } from '@crewfold/api-client';
 import { useWatch } from 'react-hook-form';
 
 import { Card, ChoiceField, Columns, DateField, FormScreen, NumberField, TextField, toOptions } from '../../components';
+import { REQUEST_PATHS } from '../../constants/stalePaths';
 import { useApiForm, useFormat } from '../../hooks';
 import type { RequestStackParamList } from '../../navigation/RequestStack';
 import type { DomainScreenProps } from '../../navigation/types';
 import { ApproverCard } from '../requests/components/ApproverCard';
-import { REQUEST_PATHS } from '../requests/constants';
 import { OvertimePreviewPanel } from './OvertimePreviewPanel';
 import { AMOUNT_RANGES, overtimeSchema } from './overtimeSchema';
 

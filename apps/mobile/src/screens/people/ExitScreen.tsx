@@ -20,11 +20,12 @@ import {
   Text,
   toOptions,
 } from '../../components';
+import { PEOPLE_PATHS } from '../../constants/stalePaths';
 import { useApiForm, useFormat } from '../../hooks';
 import type { PeopleStackParamList } from '../../navigation/PeopleStack';
 import type { DomainScreenProps } from '../../navigation/types';
 import { allowRecord, requireChoice } from '../../utils/fieldSchemas';
-import { describePosition, EXIT_REASON_LABELS, PEOPLE_PATHS } from './employment';
+import { describePosition, EXIT_REASON_LABELS } from './employment';
 
 const schema = z.object({
   exitDate: requireChoice('Choose the last working day'),
@@ -44,7 +45,7 @@ function ExitForm({ employee, onSaved }: { employee: Employee; onSaved: () => vo
       successorId: successorId ? { id: successorId, name: successorName ?? '' } : null,
     },
     send: (values) => exitEmployee(id, values),
-    invalidates: [...PEOPLE_PATHS, '/payroll'],
+    invalidates: PEOPLE_PATHS,
     successMessage: 'Exit recorded',
     onSuccess: onSaved,
   });
@@ -88,7 +89,7 @@ function ExitForm({ employee, onSaved }: { employee: Employee; onSaved: () => vo
 export function ExitScreen({ navigation, route }: DomainScreenProps<PeopleStackParamList, 'Exit'>) {
   const query = useGetEmployee(route.params.employeeId);
   return (
-    <QueryScreen title="Record exit" query={query}>
+    <QueryScreen title="Record exit" query={query} isForm>
       {(employee) => <ExitForm employee={employee} onSaved={() => navigation.goBack()} />}
     </QueryScreen>
   );

@@ -2,12 +2,13 @@ import { hireEmployee, useGetEmployee, type Employee } from '@crewfold/api-clien
 import { z } from 'zod';
 
 import { Card, DateField, EmployeeField, FormScreen, QueryScreen, IdentityCard, Notice } from '../../components';
+import { PEOPLE_PATHS } from '../../constants/stalePaths';
 import { useApiForm, useFormat } from '../../hooks';
 import type { PeopleStackParamList } from '../../navigation/PeopleStack';
 import type { DomainScreenProps } from '../../navigation/types';
 import { allowRecord, requireChoice } from '../../utils/fieldSchemas';
 import { PayFields } from './components/PayFields';
-import { describePosition, getManager, PEOPLE_PATHS } from './employment';
+import { describePosition, getManager } from './employment';
 import { getPayDefaults, PAY_SCHEMAS } from './payFields';
 
 const schema = z.object({ joinDate: requireChoice('Choose a join date'), managerId: allowRecord(), ...PAY_SCHEMAS });
@@ -43,7 +44,7 @@ export function HireScreen({ navigation, route }: DomainScreenProps<PeopleStackP
   const { employeeId } = route.params;
   const query = useGetEmployee(employeeId);
   return (
-    <QueryScreen title="Hire" query={query}>
+    <QueryScreen title="Hire" query={query} isForm>
       {(candidate) => <HireForm candidate={candidate} onHired={() => navigation.popTo('Person', { employeeId })} />}
     </QueryScreen>
   );

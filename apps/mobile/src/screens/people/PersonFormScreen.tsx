@@ -1,12 +1,12 @@
 import { createEmployee, updateEmployee, useGetEmployee, type Employee } from '@crewfold/api-client';
 
 import { Card, FormScreen, QueryScreen, Section } from '../../components';
+import { PEOPLE_PATHS } from '../../constants/stalePaths';
 import { useApiForm, useFormat } from '../../hooks';
 import type { PeopleStackParamList } from '../../navigation/PeopleStack';
 import type { DomainScreenProps } from '../../navigation/types';
 import { PayFields } from './components/PayFields';
 import { EmploymentFields, ProfileFields } from './components/PersonFields';
-import { PEOPLE_PATHS } from './employment';
 import { getPersonDefaults, PERSON_SCHEMAS } from './personForm';
 
 export function NewPersonScreen({ navigation, route }: DomainScreenProps<PeopleStackParamList, 'NewPerson'>) {
@@ -60,7 +60,7 @@ function EditPersonForm({ employee, onSaved }: { employee: Employee; onSaved: ()
 export function EditPersonScreen({ navigation, route }: DomainScreenProps<PeopleStackParamList, 'EditPerson'>) {
   const query = useGetEmployee(route.params.employeeId);
   return (
-    <QueryScreen title="Edit profile" query={query}>
+    <QueryScreen title="Edit profile" query={query} isForm>
       {(employee) => <EditPersonForm employee={employee} onSaved={() => navigation.goBack()} />}
     </QueryScreen>
   );

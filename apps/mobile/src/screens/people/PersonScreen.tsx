@@ -12,6 +12,7 @@ import {
   SegmentedControl,
   toOptions,
 } from '../../components';
+import { PEOPLE_PATHS } from '../../constants/stalePaths';
 import { useFormat } from '../../hooks';
 import type { PeopleStackParamList } from '../../navigation/PeopleStack';
 import type { DomainScreenProps } from '../../navigation/types';
@@ -21,7 +22,7 @@ import { PaySegment } from './components/PaySegment';
 import { PersonMenu } from './components/PersonMenu';
 import { ProfileSegment } from './components/ProfileSegment';
 import { RecordsSegment } from './components/RecordsSegment';
-import { describePosition, getStatusPill, PEOPLE_PATHS } from './employment';
+import { describePosition, getStatusPill } from './employment';
 
 const SEGMENT_LABELS = { profile: 'Profile', pay: 'Pay', records: 'Records' };
 

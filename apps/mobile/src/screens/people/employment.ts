@@ -4,9 +4,6 @@ import type { PickedRecord, StatusPillProps } from '../../components';
 
 export type RecruitStage = NonNullable<ListEmployeesRecruitStage>;
 
-/** What a change to a person makes stale. Hiring and exit also reach balances and requests. */
-export const PEOPLE_PATHS = ['/employees', '/directory', '/users', '/audit-log', '/leave', '/requests', '/home', '/me'];
-
 export const STAGE_LABELS: Record<RecruitStage, string> = {
   applied: 'Applied',
   interview: 'Interview',

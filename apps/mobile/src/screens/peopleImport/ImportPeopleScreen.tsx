@@ -2,6 +2,7 @@ import { importEmployees, type EmployeeImportReport } from '@crewfold/api-client
 import { ActivityIndicator } from 'react-native-paper';
 
 import { ImportScreen, Row, RowGroup, Section, Text, type RowProps } from '../../components';
+import { PEOPLE_PATHS } from '../../constants/stalePaths';
 import { useFormat, useShareDownload, useTableImport } from '../../hooks';
 import type { PeopleImportStackParamList } from '../../navigation/PeopleImportStack';
 import type { DomainScreenProps } from '../../navigation/types';
@@ -60,7 +61,7 @@ function SampleSection({ report, isNew }: { report: EmployeeImportReport; isNew:
 export function ImportPeopleScreen({ navigation }: DomainScreenProps<PeopleImportStackParamList, 'ImportPeople'>) {
   const tableImport = useTableImport({
     send: importEmployees,
-    invalidates: ['/employees', '/directory', '/leave', '/one-time-logins', '/home', '/me'],
+    invalidates: PEOPLE_PATHS,
   });
   return (
     <ImportScreen

@@ -20,6 +20,7 @@ import {
   Screen,
   SearchField,
 } from '../../components';
+import { LOGIN_PATHS } from '../../constants/stalePaths';
 import { useApiAction, usePagedQuery, useShareDownload } from '../../hooks';
 import { formatCount, formatNumber } from '../../utils/numbers';
 import { OneTimeLoginSheet } from './OneTimeLoginSheet';
@@ -28,7 +29,7 @@ const TITLE = 'Logins to hand out';
 const POLL_INTERVAL_MS = 1000;
 
 function IssueButton({ count, variant }: { count: number; variant?: 'outline' }) {
-  const issue = useApiAction({ send: () => issueLogins(), invalidates: ['/one-time-logins'] });
+  const issue = useApiAction({ send: () => issueLogins(), invalidates: LOGIN_PATHS });
   const label = `Issue ${formatCount(count, 'login')}`;
   return (
     <Button icon="key-outline" variant={variant} label={label} isLoading={issue.isPending} onPress={issue.mutate} />

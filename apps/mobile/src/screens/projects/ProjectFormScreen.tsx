@@ -2,11 +2,11 @@ import { createProject, updateProject, useGetProjectSummary, type Project } from
 import { z } from 'zod';
 
 import { Card, FormScreen, QueryScreen, SwitchField, TextField } from '../../components';
+import { TASK_PATHS } from '../../constants/stalePaths';
 import { useApiForm } from '../../hooks';
 import type { ProjectsStackParamList } from '../../navigation/ProjectsStack';
 import type { DomainScreenProps } from '../../navigation/types';
 import { requireText } from '../../utils/fieldSchemas';
-import { TASK_PATHS } from './taskStatus';
 
 type Props = DomainScreenProps<ProjectsStackParamList, 'ProjectForm'>;
 
@@ -54,7 +54,7 @@ function ProjectForm({ project, navigation }: { project?: Project; navigation: P
 function EditProjectForm({ projectId, navigation }: { projectId: string; navigation: Props['navigation'] }) {
   const query = useGetProjectSummary(projectId);
   return (
-    <QueryScreen title="Edit project" query={query}>
+    <QueryScreen title="Edit project" query={query} isForm>
       {(project) => <ProjectForm project={project} navigation={navigation} />}
     </QueryScreen>
   );

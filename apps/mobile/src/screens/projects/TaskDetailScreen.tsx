@@ -13,13 +13,14 @@ import {
   useConfirm,
 } from '../../components';
 import { ACCESS } from '../../constants/access';
+import { TASK_PATHS } from '../../constants/stalePaths';
 import { useAccess, useApiAction, useFormat } from '../../hooks';
 import type { ProjectsStackParamList } from '../../navigation/ProjectsStack';
 import type { DomainScreenProps } from '../../navigation/types';
 import { invalidatePaths } from '../../utils/queries';
 import { TaskEstimationsSection } from '../estimations/components/TaskEstimationsSection';
 import { TaskHoursSection } from './components/TaskHoursSection';
-import { isOverdue, TASK_PATHS, TASK_STATUS, TASK_STATUS_OPTIONS } from './taskStatus';
+import { isOverdue, TASK_STATUS, TASK_STATUS_OPTIONS } from './taskStatus';
 
 function TaskOverview({ task }: { task: Task }) {
   const format = useFormat();

@@ -2,11 +2,11 @@ import { createTask, updateTask, useGetTask, type Task } from '@crewfold/api-cli
 import { z } from 'zod';
 
 import { Card, DateField, EmployeeField, FormScreen, QueryScreen, TextField } from '../../components';
+import { TASK_PATHS } from '../../constants/stalePaths';
 import { useApiForm } from '../../hooks';
 import type { ProjectsStackParamList } from '../../navigation/ProjectsStack';
 import type { DomainScreenProps } from '../../navigation/types';
 import { allowChoice, allowRecord, allowText, requireText } from '../../utils/fieldSchemas';
-import { TASK_PATHS } from './taskStatus';
 
 const schema = z.object({
   title: requireText('Enter a title'),
@@ -56,7 +56,7 @@ function TaskForm({ projectId, task, onSaved }: { projectId: string; task?: Task
 function EditTaskForm({ taskId, onSaved }: { taskId: string; onSaved: () => void }) {
   const query = useGetTask(taskId);
   return (
-    <QueryScreen title="Edit task" query={query}>
+    <QueryScreen title="Edit task" query={query} isForm>
       {(task) => <TaskForm projectId={task.projectId} task={task} onSaved={onSaved} />}
     </QueryScreen>
   );

@@ -2,8 +2,6 @@ import type { TaskStatus } from '@crewfold/api-client';
 
 import type { IconName, Option, StatusPillProps } from '../../components';
 
-export const TASK_PATHS = ['/tasks', '/projects', '/estimations', '/timesheets', '/home'];
-
 export const TASK_STATUS: Record<TaskStatus, StatusPillProps & { icon: IconName }> = {
   open: { label: 'Open', accent: 'blue', icon: 'circle-outline' },
   doing: { label: 'Doing', accent: 'warning', icon: 'progress-clock' },

@@ -2,9 +2,6 @@ import type { RequestSummary } from '@crewfold/api-client';
 
 import type { StatusPillProps } from '../../components';
 
-/** The API paths that a new request, a decision or a cancellation makes stale. */
-export const REQUEST_PATHS = ['/requests', '/leave', '/attendance', '/calendar', '/home'];
-
 export const REQUEST_STATUSES: Record<RequestSummary['status'], StatusPillProps> = {
   pending: { label: 'Pending', accent: 'warning' },
   approved: { label: 'Approved', accent: 'success' },

@@ -2,8 +2,8 @@ import type { RequestSummary } from '@crewfold/api-client';
 import { useState } from 'react';
 import { useThrottledCallback } from 'use-debounce';
 
+import { REQUEST_PATHS } from '../../constants/stalePaths';
 import { useApiAction, useDisclosure } from '../../hooks';
-import { REQUEST_PATHS } from './constants';
 import { getRequestKind } from './requestKinds';
 
 /** An approved card leaves the list, so the second tap of a double tap would land on the next request. */

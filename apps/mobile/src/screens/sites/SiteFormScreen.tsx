@@ -2,13 +2,13 @@ import { createGeofence, deleteGeofence, updateGeofence, useGetGeofence, type Ge
 import { useNavigation } from '@react-navigation/native';
 
 import { Button, Card, FormScreen, NumberField, QueryScreen, TextField, useConfirm } from '../../components';
+import { GEOFENCE_PATHS } from '../../constants/stalePaths';
 import { useApiAction, useApiForm } from '../../hooks';
 import type { AttendanceStackParamList } from '../../navigation/AttendanceStack';
 import type { DomainScreenProps } from '../../navigation/types';
 import { SiteLocation } from './components/SiteLocation';
 import { siteSchema } from './siteSchema';
 
-const STALE_PATHS = ['/geofences', '/home'];
 const DEFAULT_RADIUS_M = 200;
 
 function DeleteSiteButton({ site }: { site: Geofence }) {
@@ -16,7 +16,7 @@ function DeleteSiteButton({ site }: { site: Geofence }) {
   const confirm = useConfirm();
   const deletion = useApiAction({
     send: () => deleteGeofence(site.id),
-    invalidates: STALE_PATHS,
+    invalidates: GEOFENCE_PATHS,
     successMessage: 'Site deleted',
     onSuccess: () => navigation.goBack(),
   });
@@ -42,7 +42,7 @@ function SiteForm({ site }: { site?: Geofence }) {
       radiusM: String(site?.radiusM ?? DEFAULT_RADIUS_M),
     },
     send: (values, { id }) => (site ? updateGeofence(site.id, values) : createGeofence({ id, ...values })),
-    invalidates: STALE_PATHS,
+    invalidates: GEOFENCE_PATHS,
     successMessage: 'Site saved',
     onSuccess: () => navigation.goBack(),
   });
@@ -61,7 +61,7 @@ function SiteForm({ site }: { site?: Geofence }) {
 function EditSite({ id }: { id: string }) {
   const query = useGetGeofence(id);
   return (
-    <QueryScreen title="Edit site" query={query}>
+    <QueryScreen title="Edit site" query={query} isForm>
       {(site) => <SiteForm site={site} />}
     </QueryScreen>
   );

@@ -1,10 +1,12 @@
 import { createAttendanceCorrection } from '@crewfold/api-client';
 
 import { FormScreen } from '../../components';
+import { REQUEST_PATHS } from '../../constants/stalePaths';
 import { useApiForm, useFormat } from '../../hooks';
 import type { AttendanceStackParamList } from '../../navigation/AttendanceStack';
 import type { DomainScreenProps } from '../../navigation/types';
 import { requireChoice } from '../../utils/fieldSchemas';
+import { ApproverCard } from '../requests/components/ApproverCard';
 import { getShiftDefaults, ShiftFields, shiftSchema } from './components/ShiftFields';
 
 const schema = shiftSchema.extend({ checkOutTime: requireChoice('Choose a time') });
@@ -19,13 +21,14 @@ export function CorrectionFormScreen({
     defaultValues: getShiftDefaults(route.params, format.today()),
     send: ({ date, checkInTime, checkOutTime, reason }, { id }) =>
       createAttendanceCorrection({ id, date, checkInTime, checkOutTime, reason }),
-    invalidates: ['/requests', '/home'],
+    invalidates: REQUEST_PATHS,
     successMessage: 'Request sent',
     onSuccess: () => navigation.goBack(),
   });
   return (
     <FormScreen title="Correct attendance" form={form} submitLabel="Send request">
       <ShiftFields control={form.control} />
+      <ApproverCard />
     </FormScreen>
   );
 }

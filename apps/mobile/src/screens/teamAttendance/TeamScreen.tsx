@@ -56,21 +56,23 @@ export function TeamScreen({ navigation }: DomainScreenProps<AttendanceStackPara
       isScrollable={false}
       hero={{ label: 'Present', value: counts && describePresence(counts) }}
       actions={<IconButton icon="dots-horizontal" label="More actions" variant="onGradient" onPress={menu.open} />}
+      toolbar={
+        <>
+          <SearchField label="Search people" onSearch={setSearch} />
+          <FilterChips label="Status" options={buildStateOptions(counts)} value={state} onChange={setState} />
+        </>
+      }
     >
       <PagedList
         query={{ ...query, refetch: () => refetchCounts().then(query.refetch) }}
         isFiltered={search !== '' || state !== undefined}
         header={
-          <>
-            <Stepper
-              title={format.relativeDate(date)}
-              unit="day"
-              hasNext={date < format.today()}
-              onStep={(step) => setDate(addDaysToDate(date, step))}
-            />
-            <SearchField label="Search people" onSearch={setSearch} />
-            <FilterChips label="Status" options={buildStateOptions(counts)} value={state} onChange={setState} />
-          </>
+          <Stepper
+            title={format.relativeDate(date)}
+            unit="day"
+            hasNext={date < format.today()}
+            onStep={(step) => setDate(addDaysToDate(date, step))}
+          />
         }
         renderItem={(member) => (
           <Row

@@ -1,11 +1,11 @@
 import { deleteTimesheetEntry, updateTimesheetEntry, useGetTimesheetEntry } from '@crewfold/api-client';
 
 import { IconButton, QueryScreen, useConfirm } from '../../components';
+import { TIMESHEET_PATHS } from '../../constants/stalePaths';
 import { useApiAction } from '../../hooks';
 import type { TimesheetsStackParamList } from '../../navigation/TimesheetsStack';
 import type { DomainScreenProps } from '../../navigation/types';
 import { EntryForm } from './components/EntryForm';
-import { TIMESHEET_PATHS } from './timesheetQueue';
 import { pickWork } from './work';
 
 const TITLE = 'Edit hours';
@@ -13,8 +13,7 @@ const TITLE = 'Edit hours';
 export function EditEntryScreen({ navigation, route }: DomainScreenProps<TimesheetsStackParamList, 'EditEntry'>) {
   const { entryId } = route.params;
   const confirm = useConfirm();
-  // Never cached, so that the form does not start from the values before an earlier edit.
-  const query = useGetTimesheetEntry(entryId, { query: { gcTime: 0 } });
+  const query = useGetTimesheetEntry(entryId);
   const remove = useApiAction({
     send: () => deleteTimesheetEntry(entryId),
     invalidates: TIMESHEET_PATHS,
@@ -30,7 +29,7 @@ export function EditEntryScreen({ navigation, route }: DomainScreenProps<Timeshe
   }
 
   return (
-    <QueryScreen title={TITLE} query={query}>
+    <QueryScreen title={TITLE} query={query} isForm>
       {(entry) => (
         <EntryForm
           title={TITLE}

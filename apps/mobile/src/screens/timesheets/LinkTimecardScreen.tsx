@@ -1,9 +1,9 @@
 import { linkTimecard, type TimecardReport } from '@crewfold/api-client';
 
 import { DetailSection, ImportScreen, Notice, Row, RowGroup, Section } from '../../components';
+import { TIMESHEET_PATHS } from '../../constants/stalePaths';
 import { useFormat, useTableImport } from '../../hooks';
 import { formatCount, formatHours } from '../../utils/numbers';
-import { TIMESHEET_PATHS } from './timesheetQueue';
 import { describeWork } from './work';
 
 function TimecardPreview({ report }: { report: TimecardReport }) {

@@ -3,8 +3,6 @@ import { z } from 'zod';
 
 import { getRejectionReason, type QueueHandler, type QueueKind, type SendOutcome } from '../../services/queue';
 
-export const TIMESHEET_PATHS = ['/timesheets', '/tasks', '/projects', '/home'];
-
 /** The names are stored with the ids, so that a waiting item can be shown without a connection. */
 export const workSchema = z.object({
   projectId: z.string().nullable(),

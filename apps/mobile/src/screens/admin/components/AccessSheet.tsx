@@ -3,9 +3,10 @@ import { z } from 'zod';
 
 import { FormSheet, TextField } from '../../../components';
 import { ACCESS } from '../../../constants/access';
+import { LOGIN_PATHS } from '../../../constants/stalePaths';
 import { useAccess, useApiForm } from '../../../hooks';
 import { requireText } from '../../../utils/fieldSchemas';
-import { LOGIN_PATHS, rolesSchema } from '../logins';
+import { rolesSchema } from '../logins';
 import { RolesField } from './RolesField';
 
 const schema = z.object({ username: requireText('Enter a username', 64), roles: rolesSchema });

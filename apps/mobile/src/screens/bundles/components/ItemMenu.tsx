@@ -1,8 +1,8 @@
 import { deleteBundleItem } from '@crewfold/api-client';
 
 import { ActionSheet, IconButton, useConfirm, type SheetAction } from '../../../components';
+import { BUNDLE_ITEM_PATHS } from '../../../constants/stalePaths';
 import { useApiAction, useDisclosure } from '../../../hooks';
-import { ITEM_PATHS } from '../bundleData';
 import type { ItemPartProps } from './types';
 import { useStatusChange } from './useStatusChange';
 
@@ -13,7 +13,7 @@ export function ItemMenu(props: ItemPartProps) {
   const { changeStatus } = useStatusChange(props);
   const deletion = useApiAction({
     send: () => deleteBundleItem(item.id),
-    invalidates: ITEM_PATHS,
+    invalidates: BUNDLE_ITEM_PATHS,
     successMessage: `${kind.name} deleted`,
     onSuccess: () => navigation.goBack(),
   });

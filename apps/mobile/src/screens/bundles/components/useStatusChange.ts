@@ -1,8 +1,8 @@
 import { updateBundleItem, type BundleItem } from '@crewfold/api-client';
 
 import { useConfirm } from '../../../components';
+import { BUNDLE_ITEM_PATHS } from '../../../constants/stalePaths';
 import { useApiAction } from '../../../hooks';
-import { ITEM_PATHS } from '../bundleData';
 import type { ItemPartProps } from './types';
 
 type Status = BundleItem['status'];
@@ -12,7 +12,7 @@ export function useStatusChange({ kind, item, navigation }: ItemPartProps) {
   const confirm = useConfirm();
   const save = useApiAction({
     send: (status: Status) => updateBundleItem(item.id, { status }),
-    invalidates: ITEM_PATHS,
+    invalidates: BUNDLE_ITEM_PATHS,
     successMessage: ({ status }) => `${item.code}: ${kind.statusLabels[status].toLowerCase()}`,
   });
 

@@ -11,17 +11,17 @@ import {
   IconButton,
   NumberField,
   Panel,
-  QueryView,
+  QueryScreen,
   RowGroup,
-  Screen,
   SearchField,
   TextField,
   toOptions,
 } from '../../../components';
+import { BUNDLE_ITEM_PATHS } from '../../../constants/stalePaths';
 import { useApiForm, useDisclosure, useFormat } from '../../../hooks';
 import { useServices } from '../../../services';
 import { createItemLine } from '../../../utils/itemLines';
-import { getKind, ITEM_PATHS, useBundleKinds } from '../bundleData';
+import { getKind, useBundleKinds } from '../bundleData';
 import { BarcodeScanner } from './BarcodeScanner';
 import { BilledSheet } from './BilledSheet';
 import { CartLine } from './CartLine';
@@ -47,7 +47,7 @@ function Counter({ paymentLabels, initialTaxRate }: CounterProps) {
     schema: counterSchema,
     defaultValues: buildEmptyBill(initialTaxRate),
     send: (values, { id }) => createBundleItem({ id, bundle: 'retail', kind: 'bill', status: 'closed', ...values }),
-    invalidates: ITEM_PATHS,
+    invalidates: BUNDLE_ITEM_PATHS,
     onSuccess: startNextBill,
   });
   const { control } = form;
@@ -132,14 +132,18 @@ function Counter({ paymentLabels, initialTaxRate }: CounterProps) {
 export function CounterScreen() {
   const kindsQuery = useBundleKinds('retail');
   const billsQuery = useListBundleItems({ bundle: 'retail', kind: 'bill', status: 'closed' });
-  if (kindsQuery.data && billsQuery.data) {
-    const paymentField = getKind(kindsQuery.data, 'bill').dataFields.find((field) => field.key === 'payment');
-    const taxRate = billsQuery.data.results[0]?.data.taxRate ?? '';
-    return <Counter paymentLabels={paymentField?.choices ?? {}} initialTaxRate={String(taxRate)} />;
-  }
   return (
-    <Screen title={TITLE}>
-      <QueryView query={kindsQuery}>{() => <QueryView query={billsQuery}>{() => null}</QueryView>}</QueryView>
-    </Screen>
+    <QueryScreen title={TITLE} query={kindsQuery}>
+      {(kinds) => (
+        <QueryScreen title={TITLE} query={billsQuery} isForm>
+          {({ results: [lastBill] }) => (
+            <Counter
+              paymentLabels={getKind(kinds, 'bill').dataFields.find(({ key }) => key === 'payment')?.choices ?? {}}
+              initialTaxRate={String(lastBill?.data.taxRate ?? '')}
+            />
+          )}
+        </QueryScreen>
+      )}
+    </QueryScreen>
   );
 }

@@ -9,10 +9,11 @@ import { differenceInCalendarDays, parseISO } from 'date-fns';
 import { StyleSheet, View } from 'react-native';
 
 import { Board, Text, type BoardSource } from '../../../components';
+import { OPPORTUNITY_PATHS } from '../../../constants/stalePaths';
 import { spacing } from '../../../constants/theme';
 import { useFormat } from '../../../hooks';
 import { formatCount } from '../../../utils/numbers';
-import { OPPORTUNITY_PATHS, STAGE_KEYS, STAGES, type Stage } from '../constants';
+import { STAGE_KEYS, STAGES, type Stage } from '../constants';
 
 function OpportunityDetails({ opportunity }: { opportunity: Opportunity }) {
   const format = useFormat();

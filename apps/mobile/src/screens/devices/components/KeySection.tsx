@@ -1,16 +1,16 @@
 import { replaceDeviceKey, revokeDeviceKey, type Device } from '@crewfold/api-client';
 
 import { Button, Columns, Section, useConfirm } from '../../../components';
+import { DEVICE_PATHS } from '../../../constants/stalePaths';
 import { useApiAction } from '../../../hooks';
 import { KeyCard } from './KeyCard';
 
 export function KeySection({ device }: { device: Device }) {
   const confirm = useConfirm();
-  const invalidates = ['/devices', '/home'];
-  const replacement = useApiAction({ send: () => replaceDeviceKey(device.id), invalidates });
+  const replacement = useApiAction({ send: () => replaceDeviceKey(device.id), invalidates: DEVICE_PATHS });
   const revocation = useApiAction({
     send: () => revokeDeviceKey(device.id),
-    invalidates,
+    invalidates: DEVICE_PATHS,
     successMessage: 'Key revoked',
     onSuccess: () => replacement.reset(),
   });

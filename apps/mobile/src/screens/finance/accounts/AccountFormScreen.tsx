@@ -21,11 +21,11 @@ import {
   toOptions,
   useConfirm,
 } from '../../../components';
+import { FINANCE_PATHS } from '../../../constants/stalePaths';
 import { useApiAction, useApiForm } from '../../../hooks';
 import type { FinanceStackParamList } from '../../../navigation/FinanceStack';
 import type { DomainScreenProps } from '../../../navigation/types';
 import { requireText } from '../../../utils/fieldSchemas';
-import { FINANCE_PATHS } from '../financePaths';
 import { ACCOUNT_TYPE_LABELS } from './accountSource';
 
 type Props = DomainScreenProps<FinanceStackParamList, 'AccountForm'>;
@@ -126,7 +126,7 @@ function AccountForm({ account, navigation }: { account?: Account; navigation: P
 function EditAccountScreen({ id, navigation }: { id: string; navigation: Props['navigation'] }) {
   const query = useGetAccount(id);
   return (
-    <QueryScreen title="Edit account" query={query}>
+    <QueryScreen title="Edit account" query={query} isForm>
       {(account) => <AccountForm account={account} navigation={navigation} />}
     </QueryScreen>
   );

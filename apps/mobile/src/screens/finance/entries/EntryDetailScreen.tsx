@@ -1,11 +1,11 @@
 import { deleteLedgerEntry, postLedgerEntry, useGetLedgerEntry, type LedgerEntry } from '@crewfold/api-client';
 
 import { Button, IconButton, QueryView, Screen, useConfirm } from '../../../components';
+import { FINANCE_PATHS } from '../../../constants/stalePaths';
 import { useApiAction, useDisclosure } from '../../../hooks';
 import type { FinanceStackParamList } from '../../../navigation/FinanceStack';
 import type { DomainScreenProps } from '../../../navigation/types';
 import { isAccessRevoked } from '../../../utils/queries';
-import { FINANCE_PATHS } from '../financePaths';
 import { EntryDetails } from './EntryDetails';
 import { getEntryTypeName, isFullyReversed } from './entryLabels';
 import { PaymentSheet } from './PaymentSheet';

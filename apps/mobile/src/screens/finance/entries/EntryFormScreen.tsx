@@ -20,7 +20,7 @@ function EntryForm({ kind, ...props }: EntryFormProps) {
 function EditEntryScreen({ id, onSaved }: { id: string; onSaved: () => void }) {
   const query = useGetLedgerEntry(id);
   return (
-    <QueryScreen title="Edit entry" query={query}>
+    <QueryScreen title="Edit entry" query={query} isForm>
       {(draft) => <EntryForm kind={draft.kind} draft={draft} onSaved={onSaved} />}
     </QueryScreen>
   );

@@ -15,11 +15,11 @@ import {
   SwitchField,
   TextField,
 } from '../../../components';
+import { FINANCE_PATHS } from '../../../constants/stalePaths';
 import { useApiForm, useFormat } from '../../../hooks';
 import { allowNumber, requireRecord, requireText } from '../../../utils/fieldSchemas';
 import { parseDecimal, roundMoney } from '../../../utils/numbers';
 import { createAccountSource, toPickedAccount } from '../accounts/accountSource';
-import { FINANCE_PATHS } from '../financePaths';
 import { COMMON_FIELD_SCHEMAS, getCommonDefaults, getSubmitLabel, POST_NOW_PROPS, saveEntry } from './entrySaving';
 
 const MIN_LINE_COUNT = 2;

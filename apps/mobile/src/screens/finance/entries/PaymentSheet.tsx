@@ -2,10 +2,10 @@ import { payLedgerEntry, type LedgerEntry } from '@crewfold/api-client';
 import { z } from 'zod';
 
 import { Columns, DateField, FormSheet, MoneyField, TextField } from '../../../components';
+import { FINANCE_PATHS } from '../../../constants/stalePaths';
 import { useApiForm, useFormat } from '../../../hooks';
 import { allowText, requireChoice, requireNumber } from '../../../utils/fieldSchemas';
 import { PaymentAccountField } from '../accounts/PaymentAccountField';
-import { FINANCE_PATHS } from '../financePaths';
 
 const schema = z.object({
   amount: requireNumber('Enter the amount paid', { min: 0 }),

@@ -2,9 +2,9 @@ import { reverseLedgerEntry } from '@crewfold/api-client';
 import { z } from 'zod';
 
 import { DateField, FormSheet, TextField } from '../../../components';
+import { FINANCE_PATHS } from '../../../constants/stalePaths';
 import { useApiForm, useFormat } from '../../../hooks';
 import { requireChoice, requireText } from '../../../utils/fieldSchemas';
-import { FINANCE_PATHS } from '../financePaths';
 import type { EntrySheetProps } from './PaymentSheet';
 
 const schema = z.object({ reason: requireText('Enter a reason', 300), date: requireChoice('Choose a date') });

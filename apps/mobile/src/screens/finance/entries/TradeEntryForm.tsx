@@ -15,13 +15,13 @@ import {
   SwitchField,
   TextField,
 } from '../../../components';
+import { FINANCE_PATHS } from '../../../constants/stalePaths';
 import { useApiForm, useFormat } from '../../../hooks';
 import { allowChoice, allowNumber, allowRecord, allowText } from '../../../utils/fieldSchemas';
 import { calculateLinesTotal, listItemLines, toItemLineValues } from '../../../utils/itemLines';
 import { parseDecimal, roundMoney } from '../../../utils/numbers';
 import { createAccountSource, toPickedAccount } from '../accounts/accountSource';
 import { PaymentAccountField } from '../accounts/PaymentAccountField';
-import { FINANCE_PATHS } from '../financePaths';
 import { ENTRY_KINDS, getPartyLabel, type EntryKind } from './entryLabels';
 import { COMMON_FIELD_SCHEMAS, getCommonDefaults, getSubmitLabel, POST_NOW_PROPS, saveEntry } from './entrySaving';
 

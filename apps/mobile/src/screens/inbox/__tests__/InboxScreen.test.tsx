@@ -1,7 +1,12 @@
 import {
   createHome,
   createHomeFigures,
+  createLetterRecord,
+  createMeeting,
   createNotice,
+  createPayslipDetail,
+  createProjectTask,
+  createRequest,
   fakeServer,
   recordRequests,
   replyWith,
@@ -11,6 +16,9 @@ import {
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { renderRoute } from '../../../__tests__/renderApp';
+
+const OVERTIME = { unit: 'hours', amount: 4, compensation: 'cash', leaveDays: 0, isPaid: false } as const;
+const CORRECTION = { checkInTime: '08:00', checkOutTime: '17:00' };
 
 function renderInbox() {
   fakeServer.use(
@@ -48,4 +56,37 @@ it('asks the server for unread notices only', async () => {
   const requests = recordRequests('get', '/notices');
   await user.press(screen.getByRole('radio', { name: /^Unread/ }));
   await waitFor(() => expect(requests[0]?.query).toEqual({ isUnread: 'true' }));
+});
+
+it.each([
+  { target: 'leave', path: '/requests', record: createRequest(), expectedText: 'Family visit' },
+  {
+    target: 'overtime',
+    path: '/requests',
+    record: createRequest({ kind: 'overtime', leave: null, overtime: OVERTIME }),
+    expectedText: 'Compensation',
+  },
+  {
+    target: 'correction',
+    path: '/requests',
+    record: createRequest({ kind: 'correction', leave: null, correction: CORRECTION }),
+    expectedText: '17:00',
+  },
+  { target: 'meeting', path: '/meetings', record: createMeeting(), expectedText: 'Organiser' },
+  { target: 'letter', path: '/letters', record: createLetterRecord(), expectedText: 'LTR-2027-0001' },
+  {
+    target: 'payslip',
+    path: '/payslips',
+    record: createPayslipDetail({ status: 'posted' }),
+    expectedText: 'Monthly basic',
+  },
+  { target: 'task', path: '/tasks', record: createProjectTask(), expectedText: 'Fix brackets' },
+] as const)('opens the $target that a notice is about', async ({ target, path, record, expectedText }) => {
+  fakeServer.use(
+    replyWithPage('/notices', [createNotice({ title: 'A notice', target, targetId: record.id })]),
+    replyWith('get', `${path}/${record.id}`, record),
+  );
+  const { user } = await renderRoute('Inbox', { screen: 'InboxHome' });
+  await user.press(await screen.findByRole('button', { name: /A notice/ }));
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });

@@ -2,9 +2,9 @@ import { adjustLeaveBalance, type LeaveBalance } from '@crewfold/api-client';
 import { z } from 'zod';
 
 import { ChoiceField, FormSheet, NumberField, TextField, toOptions } from '../../../components';
+import { BALANCE_PATHS } from '../../../constants/stalePaths';
 import { useApiForm } from '../../../hooks';
 import { requireNumber, requireText } from '../../../utils/fieldSchemas';
-import { BALANCE_PATHS } from '../constants';
 
 const DIRECTION_OPTIONS = toOptions({ add: 'Add days', remove: 'Remove days' });
 

@@ -2,9 +2,9 @@ import { createHoliday, updateHoliday, type Holiday } from '@crewfold/api-client
 import { z } from 'zod';
 
 import { DateField, FormSheet, TextField } from '../../../components';
+import { HOLIDAY_PATHS } from '../../../constants/stalePaths';
 import { useApiForm } from '../../../hooks';
 import { requireChoice, requireText } from '../../../utils/fieldSchemas';
-import { HOLIDAY_PATHS } from '../constants';
 
 const schema = z.object({ name: requireText('Enter a name', 120), date: requireChoice('Choose a date') });
 

@@ -3,9 +3,9 @@ import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { ChoiceField, FormSheet, MoneyField, TextField, toOptions } from '../../../components';
+import { PAYROLL_PATHS } from '../../../constants/stalePaths';
 import { useApiForm, useFormat } from '../../../hooks';
 import { requireNumber, requireText } from '../../../utils/fieldSchemas';
-import { PAYROLL_PATHS } from '../payrollPaths';
 
 const TYPE_OPTIONS = toOptions({ deduction: 'Deduction', increase: 'Add to pay', decrease: 'Reduce pay' });
 const ITEM_TYPES = {

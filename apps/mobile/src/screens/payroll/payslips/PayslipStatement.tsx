@@ -1,9 +1,9 @@
 import { deletePayrollItem, type PayslipDetail, type StatementLine } from '@crewfold/api-client';
 
 import { DetailSection, Panel, Row, useConfirm } from '../../../components';
+import { PAYROLL_PATHS } from '../../../constants/stalePaths';
 import { useApiAction, useFormat } from '../../../hooks';
 import { formatCount } from '../../../utils/numbers';
-import { PAYROLL_PATHS } from '../payrollPaths';
 import { ReviewSection } from './ReviewSection';
 import { StatementSection } from './StatementSection';
 

@@ -2,9 +2,9 @@ import { createPayrollRun, type PayrollRun } from '@crewfold/api-client';
 import { z } from 'zod';
 
 import { FormSheet, MonthField } from '../../../components';
+import { PAYROLL_PATHS } from '../../../constants/stalePaths';
 import { useApiForm, useFormat } from '../../../hooks';
 import { requireChoice } from '../../../utils/fieldSchemas';
-import { PAYROLL_PATHS } from '../payrollPaths';
 
 const schema = z.object({ month: requireChoice('Choose a month') });
 

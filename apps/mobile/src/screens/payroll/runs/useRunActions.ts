@@ -1,8 +1,8 @@
 import { createPayrollRun, postPayrollRun, type PayrollRun } from '@crewfold/api-client';
 
 import { useConfirm, useToast } from '../../../components';
+import { PAYROLL_PATHS } from '../../../constants/stalePaths';
 import { useApiAction, useFormat } from '../../../hooks';
-import { PAYROLL_PATHS } from '../payrollPaths';
 import { formatEmployeeCount } from '../payrollText';
 
 /** Recalculating and posting a draft. A draft whose inputs changed is offered a recalculation, and never posted. */
@@ -26,7 +26,7 @@ export function useRunActions() {
 
   const posting = useApiAction({
     send: ({ id, revision }: PayrollRun) => postPayrollRun(id, { revision }),
-    invalidates: [...PAYROLL_PATHS, '/overtime', '/requests', '/ledger', '/accounts', '/reports'],
+    invalidates: PAYROLL_PATHS,
     successMessage: (run) => `${format.month(run.month)} posted`,
     onError: (error, run) => {
       if (error.code === 'inputs_changed') {

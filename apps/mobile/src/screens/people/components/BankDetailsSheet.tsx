@@ -2,9 +2,9 @@ import { updateEmployee } from '@crewfold/api-client';
 import { z } from 'zod';
 
 import { FormSheet, MoneyField, TextField } from '../../../components';
+import { PEOPLE_PATHS } from '../../../constants/stalePaths';
 import { useApiForm } from '../../../hooks';
 import { allowText } from '../../../utils/fieldSchemas';
-import { PEOPLE_PATHS } from '../employment';
 import { optionalAmountSchema, toAmountText } from '../payFields';
 import type { EmployeeSheetProps } from './PayChangeSheet';
 
@@ -15,7 +15,7 @@ export function BankDetailsSheet({ employee, ...sheetProps }: EmployeeSheetProps
     schema,
     defaultValues: { iban: employee.iban, openingGratuity: toAmountText(employee.openingGratuity) },
     send: (values) => updateEmployee(employee.id, values),
-    invalidates: [...PEOPLE_PATHS, '/payroll'],
+    invalidates: PEOPLE_PATHS,
     successMessage: 'Details saved',
     onSuccess: sheetProps.onClose,
   });

@@ -2,9 +2,9 @@ import { updateEmployee, type Employee } from '@crewfold/api-client';
 import { z } from 'zod';
 
 import { FormSheet, MonthField } from '../../../components';
+import { PEOPLE_PATHS } from '../../../constants/stalePaths';
 import { useApiForm, useFormat } from '../../../hooks';
 import { requireChoice } from '../../../utils/fieldSchemas';
-import { PEOPLE_PATHS } from '../employment';
 import { getPayDefaults, PAY_SCHEMAS } from '../payFields';
 import { PayFields } from './PayFields';
 
@@ -26,7 +26,7 @@ export function PayChangeSheet({ employee, ...sheetProps }: EmployeeSheetProps) 
       payEffectiveMonth: joinMonth > currentMonth ? joinMonth : currentMonth,
     },
     send: (values) => updateEmployee(employee.id, values),
-    invalidates: [...PEOPLE_PATHS, '/payroll'],
+    invalidates: PEOPLE_PATHS,
     successMessage: 'Pay saved',
     onSuccess: sheetProps.onClose,
   });

@@ -1,8 +1,8 @@
 import { deleteEmployee, updateEmployee, type Employee } from '@crewfold/api-client';
 
 import { ActionSheet, IconButton, useConfirm, type SheetAction } from '../../../components';
+import { PEOPLE_PATHS } from '../../../constants/stalePaths';
 import { useApiAction, useDisclosure } from '../../../hooks';
-import { PEOPLE_PATHS } from '../employment';
 import type { PersonNavigation } from '../PersonScreen';
 
 /** The actions that depend on the person's status. */

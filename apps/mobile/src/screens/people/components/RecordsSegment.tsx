@@ -2,8 +2,8 @@ import { resetFace, useListUsers, type Employee } from '@crewfold/api-client';
 
 import { Row, RowGroup, useConfirm } from '../../../components';
 import { ACCESS } from '../../../constants/access';
+import { PEOPLE_PATHS } from '../../../constants/stalePaths';
 import { useAccess, useApiAction } from '../../../hooks';
-import { PEOPLE_PATHS } from '../employment';
 import type { PersonNavigation } from '../PersonScreen';
 
 function FaceEnrolmentRow({ employee: { id, name }, isEnrolled }: { employee: Employee; isEnrolled: boolean }) {

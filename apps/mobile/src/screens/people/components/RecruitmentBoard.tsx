@@ -9,9 +9,10 @@ import {
 import { StyleSheet } from 'react-native';
 
 import { Board, Text, toOptions } from '../../../components';
+import { PEOPLE_PATHS } from '../../../constants/stalePaths';
 import { spacing } from '../../../constants/theme';
 import { useFormat } from '../../../hooks';
-import { describePosition, PEOPLE_PATHS, STAGE_LABELS, type RecruitStage } from '../employment';
+import { describePosition, STAGE_LABELS, type RecruitStage } from '../employment';
 import type { PeopleFilter } from './EmployeeList';
 
 const EMPTY_MESSAGES: Record<RecruitStage, string> = {

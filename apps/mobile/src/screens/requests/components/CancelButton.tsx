@@ -1,8 +1,8 @@
 import type { RequestSummary } from '@crewfold/api-client';
 
 import { Button, useConfirm } from '../../../components';
+import { REQUEST_PATHS } from '../../../constants/stalePaths';
 import { useApiAction } from '../../../hooks';
-import { REQUEST_PATHS } from '../constants';
 import { getRequestKind } from '../requestKinds';
 
 export function CancelButton({ request }: { request: RequestSummary }) {

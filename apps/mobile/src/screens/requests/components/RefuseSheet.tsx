@@ -1,6 +1,6 @@
 import { ReasonSheet } from '../../../components';
+import { REQUEST_PATHS } from '../../../constants/stalePaths';
 import { useFormat } from '../../../hooks';
-import { REQUEST_PATHS } from '../constants';
 import { describeRequest, getRequestKind } from '../requestKinds';
 import type { Decisions } from '../useDecisions';
 

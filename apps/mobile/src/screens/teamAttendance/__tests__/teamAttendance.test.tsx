@@ -5,8 +5,9 @@ import { screen } from '@testing-library/react-native';
 import { renderRoute } from '../../../__tests__/renderApp';
 
 describe('Team attendance', () => {
+  const counts: DayStateCounts = { present: 3, notIn: 1, onLeave: 1, missingCheckOut: 0, dayOff: 2 };
+
   it('counts the present among those who are due in or on leave', async () => {
-    const counts: DayStateCounts = { present: 3, notIn: 1, onLeave: 1, missingCheckOut: 0, dayOff: 2 };
     fakeServer.use(
       replyWith('get', '/attendance/team/counts', counts),
       replyWithPage<TeamMember>('/attendance/team', []),
@@ -15,6 +16,26 @@ describe('Team attendance', () => {
     await renderRoute('Attendance', { screen: 'Team' }, { user: { roles: ['manager'] } });
 
     expect(await screen.findByText('3 of 5')).toBeOnTheScreen();
+  });
+
+  it('keeps the typed search when nobody matches it', async () => {
+    const member: TeamMember = {
+      id: 'employee-3',
+      name: 'Priya Nair',
+      jobTitle: '',
+      department: 'Projects',
+      state: 'not_in',
+      shifts: [],
+    };
+    fakeServer.use(replyWith('get', '/attendance/team/counts', counts), replyWithPage('/attendance/team', [member]));
+    const { user } = await renderRoute('Attendance', { screen: 'Team' }, { user: { roles: ['manager'] } });
+    await screen.findByText('Priya Nair');
+    fakeServer.use(replyWithPage<TeamMember>('/attendance/team', []));
+
+    await user.paste(screen.getByLabelText('Search people'), 'Zed');
+
+    await screen.findByText('No results');
+    expect(screen.getByDisplayValue('Zed')).toBeOnTheScreen();
   });
 });
 

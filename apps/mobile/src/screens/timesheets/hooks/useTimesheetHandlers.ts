@@ -1,8 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import { TIMESHEET_PATHS } from '../../../constants/stalePaths';
 import { invalidatePaths } from '../../../utils/queries';
-import { createTimesheetHandlers, TIMESHEET_PATHS } from '../timesheetQueue';
+import { createTimesheetHandlers } from '../timesheetQueue';
 
 /** Returns the queue's handlers for quick and group entries. */
 export function useTimesheetHandlers() {
