@@ -36,6 +36,7 @@ export { Screen } from './layout/Screen';
 export { SearchBar } from './layout/SearchBar';
 export { Section } from './layout/Section';
 export { Stepper } from './layout/Stepper';
+export { TextSection } from './layout/TextSection';
 export { Tile, TileGrid } from './layout/Tile';
 export { ListFooter, ListPlaceholder } from './lists/ListStates';
 export { PagedList } from './lists/PagedList';

@@ -19,6 +19,10 @@ export const ROLE_LABELS: Record<Role, string> = {
   admin: 'Admin',
 };
 
+export function formatRoles(roles: readonly Role[]): string {
+  return roles.map((role) => ROLE_LABELS[role]).join(', ');
+}
+
 export const BUNDLE_MODULES = ['factory', 'retail', 'hospitality', 'education', 'construction'] as const;
 
 /** What the app shows to whom. The server enforces the same rules on every request. */

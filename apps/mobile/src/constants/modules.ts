@@ -33,7 +33,7 @@ function createBundleTile(bundle: BundleKey, describeFigure: (figure: number, fo
 }
 
 /** Home's tiles, in order. */
-export const MODULE_TILES: readonly ModuleTile[] = [
+const MODULE_TILES: readonly ModuleTile[] = [
   {
     title: 'Attendance',
     icon: 'calendar-clock',

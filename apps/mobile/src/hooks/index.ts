@@ -6,6 +6,7 @@ export { useDisclosure } from './useDisclosure';
 export { useFormat, type Format } from './useFormat';
 export { useIsOnline } from './useIsOnline';
 export { useNow } from './useNow';
+export { useOpenSettings } from './useOpenSettings';
 export { usePagedQuery, type PagedQuery } from './usePagedQuery';
 export { usePermission } from './usePermission';
 export { usePullToRefresh } from './usePullToRefresh';

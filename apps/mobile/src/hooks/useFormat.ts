@@ -22,6 +22,8 @@ function createFormat(currency: string, timezone: string) {
     timezone,
     /** `YYYY-MM-DD` in the organisation's timezone. */
     today: getToday,
+    /** `YYYY-MM` in the organisation's timezone. */
+    currentMonth: () => getToday().slice(0, 7),
     /** The `YYYY-MM-DD` date of a timestamp. */
     dateOf: getDate,
     toTimestamp: (date: string, time: string) => toTimestamp(date, time, timezone),

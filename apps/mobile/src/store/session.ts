@@ -22,7 +22,7 @@ export function storeUser(user: api.Me): Promise<void> {
 }
 
 /** Applies a change that the server has confirmed, without waiting for `GET /me`. */
-export async function updateCurrentUser(changes: Partial<api.Me>): Promise<void> {
+async function updateCurrentUser(changes: Partial<api.Me>): Promise<void> {
   const { user } = useSessionStore.getState();
   if (user) {
     await storeUser({ ...user, ...changes });

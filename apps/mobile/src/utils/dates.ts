@@ -2,7 +2,15 @@
  * A date is a `YYYY-MM-DD` string, a month `YYYY-MM` and a time `HH:mm`: none has a timezone.
  * A timestamp is an ISO 8601 instant, and is always shown in the organisation's timezone.
  */
-import { addDays, addMonths, differenceInCalendarDays, format, getDaysInMonth, parseISO } from 'date-fns';
+import {
+  addDays,
+  addMonths,
+  differenceInCalendarDays,
+  format,
+  getDaysInMonth,
+  parseISO,
+  startOfISOWeek,
+} from 'date-fns';
 // Unlike @date-fns/tz, this library needs no Intl polyfills on Hermes.
 import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
 
@@ -16,6 +24,22 @@ export function addDaysToDate(date: string, dayCount: number): string {
 
 export function addMonthsToMonth(month: string, monthCount: number): string {
   return format(addMonths(parseISO(month), monthCount), 'yyyy-MM');
+}
+
+/** Monday to Sunday. */
+export function getWeekRange(date: string): { from: string; to: string } {
+  const from = toIsoDate(startOfISOWeek(parseISO(date)));
+  return { from, to: addDaysToDate(from, 6) };
+}
+
+export function listWeekDates(date: string): string[] {
+  const { from } = getWeekRange(date);
+  return Array.from({ length: 7 }, (_, index) => addDaysToDate(from, index));
+}
+
+/** The minutes from midnight to `time`. */
+export function parseMinutes(time: string): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
 
 export function listMonthDates(month: string): string[] {

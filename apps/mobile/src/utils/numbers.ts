@@ -1,5 +1,6 @@
+import { NO_BREAK_SPACE } from './text';
+
 const LOCALE = 'en-GB';
-const NO_BREAK_SPACE = '\u00A0';
 
 // Constructing a formatter is slow on Hermes, and lists format a figure per row.
 const formatters = new Map<string, Intl.NumberFormat>();
@@ -12,7 +13,7 @@ function getFormatter(options: Intl.NumberFormatOptions): Intl.NumberFormat {
 }
 
 /** The number of decimals in `currency`'s minor unit: 2 for AED, 3 for KWD. */
-export function getCurrencyDecimals(currency: string): number {
+function getCurrencyDecimals(currency: string): number {
   return getFormatter({ style: 'currency', currency }).resolvedOptions().maximumFractionDigits ?? 2;
 }
 

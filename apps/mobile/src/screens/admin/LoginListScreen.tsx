@@ -2,11 +2,11 @@ import { getListUsersQueryKey, listUsers } from '@crewfold/api-client';
 import { useState } from 'react';
 
 import { FilterChips, IconButton, PagedList, Row, Screen, SearchField, toOptions } from '../../components';
-import { ROLE_LABELS, type Role } from '../../constants/access';
+import { formatRoles, ROLE_LABELS, type Role } from '../../constants/access';
 import { usePagedQuery } from '../../hooks';
 import type { AdminStackParamList } from '../../navigation/AdminStack';
 import type { DomainScreenProps } from '../../navigation/types';
-import { formatRoles, getLoginPill } from './logins';
+import { getLoginPill } from './logins';
 
 const ROLE_OPTIONS = [
   { value: undefined, label: 'All' },

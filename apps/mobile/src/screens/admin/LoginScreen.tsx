@@ -2,7 +2,7 @@ import { updateUser, useGetUser, type User } from '@crewfold/api-client';
 import { useState } from 'react';
 
 import { DetailSection, IdentityCard, Notice, QueryView, Row, RowGroup, Screen, useConfirm } from '../../components';
-import { ACCESS } from '../../constants/access';
+import { ACCESS, formatRoles } from '../../constants/access';
 import { LOGIN_PATHS } from '../../constants/stalePaths';
 import { useAccess, useApiAction, useDisclosure } from '../../hooks';
 import type { AdminStackParamList } from '../../navigation/AdminStack';
@@ -10,7 +10,7 @@ import type { DomainScreenProps } from '../../navigation/types';
 import { useCurrentUser } from '../../store/sessionStore';
 import { AccessSheet } from './components/AccessSheet';
 import { SignInDetails } from './components/SignInDetails';
-import { formatRoles, generatePassword, getLoginPill } from './logins';
+import { generatePassword, getLoginPill } from './logins';
 
 function LoginActions({ login }: { login: User }) {
   const isAdmin = useAccess(ACCESS.admin);

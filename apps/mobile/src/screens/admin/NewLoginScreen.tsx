@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { z } from 'zod';
 
 import { Button, Card, EmployeeField, FormScreen, IdentityCard, Screen, TextField } from '../../components';
-import { ACCESS } from '../../constants/access';
+import { ACCESS, formatRoles } from '../../constants/access';
 import { LOGIN_PATHS } from '../../constants/stalePaths';
 import { useAccess, useApiForm } from '../../hooks';
 import type { AdminStackParamList } from '../../navigation/AdminStack';
@@ -12,7 +12,7 @@ import { requireRecord, requireText } from '../../utils/fieldSchemas';
 import { newPasswordSchema } from '../auth/usePasswordForm';
 import { RolesField } from './components/RolesField';
 import { SignInDetails, type Credentials } from './components/SignInDetails';
-import { formatRoles, generatePassword, rolesSchema, suggestUsername } from './logins';
+import { generatePassword, rolesSchema, suggestUsername } from './logins';
 
 const schema = z.object({
   employeeId: requireRecord('Choose an employee'),

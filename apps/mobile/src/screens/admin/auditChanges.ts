@@ -2,12 +2,12 @@ import type { AuditEntry } from '@crewfold/api-client';
 import { isValid, parseISO } from 'date-fns';
 
 import type { IconName } from '../../components';
-import type { ModuleKey, Role } from '../../constants/access';
+import { formatRoles, type ModuleKey, type Role } from '../../constants/access';
 import type { Accent } from '../../constants/theme';
 import type { Format } from '../../hooks';
 import { formatNumber } from '../../utils/numbers';
+import { capitaliseText } from '../../utils/text';
 import { formatWeekdays } from '../../utils/weekdays';
-import { formatRoles } from './logins';
 import { MODULE_DETAILS } from './moduleDetails';
 
 export const AUDIT_CATEGORIES: Record<AuditEntry['category'], { label: string; icon: IconName; accent: Accent }> = {
@@ -37,7 +37,7 @@ const MAX_DECIMALS = 6;
 /** "exitReason" and "exit_reason" both give "Exit reason". */
 function toSentenceCase(identifier: string): string {
   const words = identifier.replace(/_|(?<=[a-z])(?=[A-Z])/g, ' ').toLowerCase();
-  return words.charAt(0).toUpperCase() + words.slice(1);
+  return capitaliseText(words);
 }
 
 function formatList(field: string, values: unknown[], format: Format): string {

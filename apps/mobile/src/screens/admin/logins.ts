@@ -3,7 +3,7 @@ import { getRandomBytes } from 'expo-crypto';
 import { z } from 'zod';
 
 import type { StatusPillProps } from '../../components';
-import { ROLE_LABELS, type Role } from '../../constants/access';
+import type { Role } from '../../constants/access';
 
 /** 32 characters that are not mistaken for one another on paper. 32 divides 256, so each is equally likely. */
 const PASSWORD_ALPHABET = 'abcdefghijkmnpqrstuvwxyz23456789';
@@ -25,10 +25,6 @@ export function suggestUsername(name: string): string {
     .split(/\s+/)
     .filter(Boolean);
   return words.length > 1 ? `${words[0]}.${words.at(-1)}` : words.join('');
-}
-
-export function formatRoles(roles: readonly Role[]): string {
-  return roles.map((role) => ROLE_LABELS[role]).join(', ');
 }
 
 /** Returns null for a login that is in normal use. */

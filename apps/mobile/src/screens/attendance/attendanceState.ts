@@ -1,8 +1,8 @@
 import type { AttendanceDay, AttendanceEvent, AttendanceSummary } from '@crewfold/api-client';
-import { differenceInMinutes, parseISO, startOfISOWeek } from 'date-fns';
+import { differenceInMinutes } from 'date-fns';
 
 import type { QueueItem } from '../../services/queue';
-import { addDaysToDate, getDateInTimezone, toIsoDate } from '../../utils/dates';
+import { addDaysToDate, getDateInTimezone, getWeekRange } from '../../utils/dates';
 import { mergeEntries, toEntry, type AttendanceEntry, type EventType } from './attendanceEntries';
 import type { QueuedEvent } from './attendanceQueue';
 
@@ -35,7 +35,7 @@ function addMinutes(week: AttendanceDay[], date: string, minutes: number): Atten
 }
 
 function getCurrentWeek(cachedWeek: AttendanceDay[], today: string): AttendanceDay[] {
-  const monday = toIsoDate(startOfISOWeek(parseISO(today)));
+  const monday = getWeekRange(today).from;
   return cachedWeek.map((day, index) => {
     const date = addDaysToDate(monday, index);
     return day.date === date ? day : { ...day, date, minutes: 0, isMissingCheckOut: false };

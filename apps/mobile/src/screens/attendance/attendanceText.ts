@@ -1,3 +1,4 @@
+import { capitaliseText } from '../../utils/text';
 import type { AttendanceEntry } from './attendanceEntries';
 import { formatDistance } from './geofenceStatus';
 
@@ -23,7 +24,7 @@ const ADVICE_BY_REASON: Record<string, string> = {
 };
 
 export function formatReason(reason: string | null): string {
-  return reason ? reason.charAt(0).toUpperCase() + reason.slice(1) : '';
+  return capitaliseText(reason ?? '');
 }
 
 /** False when the shift is already in the state that the event asked for. */

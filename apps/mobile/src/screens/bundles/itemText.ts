@@ -5,11 +5,11 @@ import type { PickedRecord, StatusPillProps } from '../../components';
 import type { Accent } from '../../constants/theme';
 import type { Format } from '../../hooks';
 import { formatCount, formatNumber } from '../../utils/numbers';
+import { NO_BREAK_SPACE } from '../../utils/text';
 
 type StoredLine = Pick<ItemLine, 'inventoryItemId' | 'qty' | 'unitPrice'>;
 type StatusAccents = Record<BundleItem['status'], Accent>;
 
-const NO_BREAK_SPACE = '\u00A0';
 const WORK_ACCENTS: StatusAccents = { open: 'warning', in_progress: 'blue', closed: 'success' };
 const CATALOGUE_ACCENTS: StatusAccents = { open: 'success', in_progress: 'blue', closed: 'slate' };
 

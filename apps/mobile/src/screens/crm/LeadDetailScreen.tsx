@@ -2,15 +2,13 @@ import { convertLead, updateLead, useGetLead, type Lead } from '@crewfold/api-cl
 
 import {
   Button,
-  Card,
   DetailSection,
   FilterChips,
   IconButton,
   IdentityCard,
   QueryView,
   Screen,
-  Section,
-  Text,
+  TextSection,
 } from '../../components';
 import { OPPORTUNITY_PATHS } from '../../constants/stalePaths';
 import { useApiAction, useFormat } from '../../hooks';
@@ -46,13 +44,7 @@ function LeadDetails({ lead }: { lead: Lead }) {
           { label: 'Added', value: format.dateTime(lead.createdAt) },
         ]}
       />
-      {lead.notes ? (
-        <Section title="Notes">
-          <Card>
-            <Text>{lead.notes}</Text>
-          </Card>
-        </Section>
-      ) : null}
+      <TextSection title="Notes" text={lead.notes} />
     </>
   );
 }

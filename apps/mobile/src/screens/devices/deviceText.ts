@@ -3,9 +3,10 @@ import type { Device, LatestReading } from '@crewfold/api-client';
 import type { StatusPillProps } from '../../components';
 import type { Accent } from '../../constants/theme';
 import { formatNumber } from '../../utils/numbers';
+import { capitaliseText } from '../../utils/text';
 
 export function formatMetricName(metric: string): string {
-  return metric.charAt(0).toUpperCase() + metric.slice(1).replaceAll('_', ' ');
+  return capitaliseText(metric.replaceAll('_', ' '));
 }
 
 export function formatMeasurement(value: number | null, unit: string): string {

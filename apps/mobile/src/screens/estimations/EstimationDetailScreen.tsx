@@ -2,7 +2,6 @@ import { useGetEstimation, type Estimation } from '@crewfold/api-client';
 
 import {
   Button,
-  Card,
   Columns,
   DetailRow,
   DetailSection,
@@ -13,7 +12,7 @@ import {
   Screen,
   Section,
   StatusPill,
-  Text,
+  TextSection,
 } from '../../components';
 import { useFormat } from '../../hooks';
 import type { ProjectsStackParamList } from '../../navigation/ProjectsStack';
@@ -56,13 +55,7 @@ function EstimationContent({ estimation, onOpenTask }: { estimation: Estimation;
           { label: 'Total', value: format.money(estimation.total), isTotal: true },
         ]}
       />
-      {notes ? (
-        <Section title="Notes for the customer">
-          <Card>
-            <Text>{notes}</Text>
-          </Card>
-        </Section>
-      ) : null}
+      <TextSection title="Notes for the customer" text={notes} />
     </>
   );
 }

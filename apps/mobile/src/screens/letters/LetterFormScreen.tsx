@@ -48,7 +48,7 @@ const recipientSource: RecordSource<LetterRecipient> = {
 };
 
 export function LetterFormScreen({ navigation, route }: DomainScreenProps<LettersStackParamList, 'LetterForm'>) {
-  const currentMonth = useFormat().today().slice(0, 7);
+  const currentMonth = useFormat().currentMonth();
   const previewSheet = useDisclosure();
   const form = useApiForm({
     schema,

@@ -2,7 +2,6 @@ import { cancelMeeting, useGetMeeting, type Meeting } from '@crewfold/api-client
 
 import {
   Button,
-  Card,
   DetailSection,
   EmptyState,
   IconButton,
@@ -12,7 +11,7 @@ import {
   RowGroup,
   Screen,
   Section,
-  Text,
+  TextSection,
   useConfirm,
 } from '../../components';
 import { MEETING_PATHS } from '../../constants/stalePaths';
@@ -42,13 +41,7 @@ function MeetingDetails({ meeting }: { meeting: Meeting }) {
           { label: 'Location', value: location },
         ]}
       />
-      {notes ? (
-        <Section title="Notes">
-          <Card>
-            <Text selectable>{notes}</Text>
-          </Card>
-        </Section>
-      ) : null}
+      <TextSection title="Notes" text={notes} />
       <Section title={`People · ${invitees.length + 1}`}>
         <RowGroup>
           {[organiser, ...invitees].map(({ id, name, jobTitle, department }) => (

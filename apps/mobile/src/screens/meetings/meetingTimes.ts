@@ -1,3 +1,5 @@
+import { parseMinutes } from '../../utils/dates';
+
 const LAST_MINUTE = 23 * 60 + 59;
 const SLOT_MINUTES = 30;
 const DEFAULT_START = '09:00';
@@ -6,10 +8,6 @@ const DEFAULT_DURATION_MINUTES = 60;
 export interface TimeRange {
   start: string;
   end: string;
-}
-
-function parseMinutes(time: string): number {
-  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
 
 /** Stops at 23:59, since a meeting's form has one date. */

@@ -1,8 +1,8 @@
 import type { PayrollRun, Payslip, PayslipReviewReasonsItem } from '@crewfold/api-client';
-import { format as formatWithPattern, parseISO, subMonths } from 'date-fns';
 
 import type { StatusPillProps } from '../../components';
 import type { Format } from '../../hooks';
+import { addMonthsToMonth, formatMonthName } from '../../utils/dates';
 import { formatCount, formatDays, formatHours } from '../../utils/numbers';
 
 export const RUN_STATUS: Record<PayrollRun['status'], StatusPillProps> = {
@@ -17,7 +17,7 @@ function describeNetChange({ month, net, previousNet }: Payslip): string | null 
   if (previousNet === null) {
     return null;
   }
-  const previousMonth = formatWithPattern(subMonths(parseISO(month), 1), 'MMMM');
+  const previousMonth = formatMonthName(addMonthsToMonth(month, -1));
   if (net === previousNet) {
     return `Same as ${previousMonth}`;
   }

@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import Constants from 'expo-constants';
 
 import { Button, DetailSection, IdentityCard, Row, RowGroup, Screen, Section, Text } from '../../components';
-import { ACCESS, ROLE_LABELS } from '../../constants/access';
+import { ACCESS, formatRoles } from '../../constants/access';
 import { useAccess, useFormat } from '../../hooks';
 import type { SettingsStackParamList } from '../../navigation/SettingsStack';
 import type { DomainScreenProps } from '../../navigation/types';
@@ -53,7 +53,7 @@ export function SettingsScreen({ navigation }: DomainScreenProps<SettingsStackPa
           { label: 'Joined', value: user.joinDate && format.date(user.joinDate) },
           { label: 'Email', value: user.email },
           { label: 'Phone', value: user.phone },
-          { label: 'Roles', value: user.roles.map((role) => ROLE_LABELS[role]).join(', ') },
+          { label: 'Roles', value: formatRoles(user.roles) },
         ]}
       />
       <Button variant="danger" icon="logout" label="Sign out" onPress={requestSignOut} />

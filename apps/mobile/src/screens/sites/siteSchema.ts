@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { requireNumber, requireText } from '../../utils/fieldSchemas';
 
 /** Unlike an amount, a coordinate has no thousands, so "25,080" and "25.080" both mean 25.08. */
-export function parseCoordinate(text: string): number | null {
+function parseCoordinate(text: string): number | null {
   const value = Number(text.trim().replace(',', '.'));
   return text.trim() !== '' && Number.isFinite(value) ? value : null;
 }

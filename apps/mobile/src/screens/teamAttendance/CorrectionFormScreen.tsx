@@ -7,7 +7,8 @@ import type { AttendanceStackParamList } from '../../navigation/AttendanceStack'
 import type { DomainScreenProps } from '../../navigation/types';
 import { requireChoice } from '../../utils/fieldSchemas';
 import { ApproverCard } from '../requests/components/ApproverCard';
-import { getShiftDefaults, ShiftFields, shiftSchema } from './components/ShiftFields';
+import { ShiftFields } from './components/ShiftFields';
+import { getShiftDefaults, shiftSchema } from './shiftForm';
 
 const schema = shiftSchema.extend({ checkOutTime: requireChoice('Choose a time') });
 

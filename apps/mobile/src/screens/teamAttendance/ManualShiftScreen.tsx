@@ -6,7 +6,8 @@ import type { AttendanceStackParamList } from '../../navigation/AttendanceStack'
 import type { DomainScreenProps } from '../../navigation/types';
 import { useCurrentUser } from '../../store/sessionStore';
 import { requireRecord } from '../../utils/fieldSchemas';
-import { getShiftDefaults, ShiftFields, shiftSchema } from './components/ShiftFields';
+import { ShiftFields } from './components/ShiftFields';
+import { getShiftDefaults, shiftSchema } from './shiftForm';
 
 const schema = shiftSchema.extend({ employeeId: requireRecord('Choose a person') });
 

@@ -1,5 +1,4 @@
 import { useGetAttendanceMonth, type AttendanceMonth, type MonthDay } from '@crewfold/api-client';
-import { addMonths, parseISO } from 'date-fns';
 import { useState } from 'react';
 
 import { EmptyState, IconButton, QueryView, Row, RowGroup, Screen, Stepper, Text } from '../../components';
@@ -7,7 +6,7 @@ import { useFormat } from '../../hooks';
 import type { AttendanceStackParamList } from '../../navigation/AttendanceStack';
 import type { DomainScreenProps } from '../../navigation/types';
 import { useCurrentUser } from '../../store/sessionStore';
-import { toIsoDate } from '../../utils/dates';
+import { addMonthsToMonth } from '../../utils/dates';
 import { formatDuration } from '../../utils/numbers';
 import { DAY_STATES, describeShifts } from './dayStates';
 
@@ -33,7 +32,7 @@ export function MonthScreen({ navigation, route }: DomainScreenProps<AttendanceS
   const currentUser = useCurrentUser();
   const employeeId = route.params?.employeeId ?? currentUser.employeeId;
   const isOwn = employeeId === currentUser.employeeId;
-  const currentMonth = format.today().slice(0, 7);
+  const currentMonth = format.currentMonth();
   const [month, setMonth] = useState(route.params?.month ?? currentMonth);
   const query = useGetAttendanceMonth({ employeeId, month });
   const counts = query.data?.counts;
@@ -77,7 +76,7 @@ export function MonthScreen({ navigation, route }: DomainScreenProps<AttendanceS
           title={format.month(month)}
           unit="month"
           hasNext={month < currentMonth}
-          onStep={(step) => setMonth(toIsoDate(addMonths(parseISO(month), step)).slice(0, 7))}
+          onStep={(step) => setMonth(addMonthsToMonth(month, step))}
         />
       }
       onRefresh={query.refetch}

@@ -12,14 +12,14 @@ export function LogHoursScreen({ navigation, route }: DomainScreenProps<Timeshee
   const format = useFormat();
   const { employeeId } = useCurrentUser();
   const { date = format.today(), work = NO_WORK, rejectedId } = route.params ?? {};
-  const { rejectedItem, save } = useQueuedSave(quickEntryKind, rejectedId);
+  const { rejectedItem, saveEntry } = useQueuedSave(quickEntryKind, rejectedId);
   return (
     <EntryForm
       title="Log hours"
       employeeId={employeeId}
       initialValues={rejectedItem?.payload ?? { work, date, note: '' }}
       notice={rejectedItem?.reason ? <Notice tone="error" message={rejectedItem.reason} /> : null}
-      send={save}
+      send={saveEntry}
       onSuccess={() => navigation.goBack()}
     />
   );

@@ -1,6 +1,6 @@
 import { formatHours, parseHours } from '../../utils/numbers';
 
-export const MAX_DAILY_HOURS = 24;
+const MAX_DAILY_HOURS = 24;
 export const HOURS_RULES = { min: 0.25, max: MAX_DAILY_HOURS, maxDecimals: 2, parse: parseHours };
 /** Has the colon of "7:30", which the decimal keypads lack. Android shows its ordinary keyboard. */
 export const HOURS_KEYBOARD = 'numbers-and-punctuation';

@@ -3,8 +3,8 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
-import { Icon, Notice, Section } from '../../components';
-import { MIN_TARGET_SIZE, spacing } from '../../constants/theme';
+import { Notice, Section } from '../../components';
+import { spacing } from '../../constants/theme';
 import { useIsOnline, usePullToRefresh } from '../../hooks';
 import { useServices } from '../../services';
 import { TodoRow } from './TodoRow';
@@ -17,17 +17,6 @@ interface TodoListProps {
   onReorder: (todos: Todo[]) => void;
   onClearDone: () => void;
   onRefresh: () => Promise<unknown>;
-}
-
-/** Hidden from screen readers, whose users move a task from its sheet. */
-function DragHandle() {
-  return (
-    <Sortable.Handle>
-      <View aria-hidden testID="drag-handle" style={styles.handle}>
-        <Icon name="drag-vertical" size={24} color="textSecondary" />
-      </View>
-    </Sortable.Handle>
-  );
 }
 
 export function TodoList({ openTodos, doneTodos, onReorder, onClearDone, onRefresh, ...rowProps }: TodoListProps) {
@@ -47,7 +36,7 @@ export function TodoList({ openTodos, doneTodos, onReorder, onClearDone, onRefre
         <Sortable.Grid
           data={openTodos}
           keyExtractor={(todo) => todo.id}
-          renderItem={({ item }) => <TodoRow todo={item} dragHandle={isOnline && <DragHandle />} {...rowProps} />}
+          renderItem={({ item }) => <TodoRow todo={item} isDraggable={isOnline} {...rowProps} />}
           rowGap={spacing.sm}
           customHandle
           overDrag="vertical"
@@ -78,6 +67,5 @@ export function TodoList({ openTodos, doneTodos, onReorder, onClearDone, onRefre
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
-  handle: { width: MIN_TARGET_SIZE, height: 56, alignItems: 'center', justifyContent: 'center' },
   doneRows: { gap: spacing.sm },
 });

@@ -1,10 +1,11 @@
 import type { Todo } from '@crewfold/api-client';
-import type { ReactNode } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Icon, Text, Touchable } from '../../components';
 import { radius, spacing, type ColorName } from '../../constants/theme';
 import { createStyles, useFormat, type Format } from '../../hooks';
+import { DragHandle } from './DragHandle';
 
 function describeDueDate({ due, done }: Todo, format: Format): { text: string; color: ColorName } | null {
   if (!due || done) {
@@ -21,10 +22,11 @@ interface TodoRowProps {
   todo: Todo;
   onToggle: (todo: Todo) => void;
   onOpen: (todo: Todo) => void;
-  dragHandle?: ReactNode;
+  isDraggable?: boolean;
 }
 
-export function TodoRow({ todo, onToggle, onOpen, dragHandle }: TodoRowProps) {
+/** Memoised, because a list that can be reordered keeps every row mounted. */
+export const TodoRow = memo(function TodoRow({ todo, onToggle, onOpen, isDraggable }: TodoRowProps) {
   const styles = useStyles();
   const dueDate = describeDueDate(todo, useFormat());
   return (
@@ -59,10 +61,10 @@ export function TodoRow({ todo, onToggle, onOpen, dragHandle }: TodoRowProps) {
           </View>
         )}
       </Touchable>
-      {dragHandle}
+      {isDraggable && <DragHandle />}
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   row: {

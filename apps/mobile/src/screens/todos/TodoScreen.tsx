@@ -1,5 +1,5 @@
 import { toApiError, type Todo } from '@crewfold/api-client';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { EmptyState, IconButton, QueryView, Screen, useConfirm, useToast } from '../../components';
 import { useDisclosure } from '../../hooks';
@@ -23,19 +23,31 @@ export function TodoScreen() {
   const { query, todos, saveChange } = useTodos();
   const openTodos = useMemo(() => todos.filter(({ done }) => !done), [todos]);
   const doneTodos = todos.filter(({ done }) => done);
+  const { open: showSheet } = sheet;
 
-  function showFailure(error: unknown) {
-    showToast(`Not saved. ${toApiError(error).message}`, { isError: true });
-  }
-
-  function submitChange(change: TodoChange) {
-    saveChange(change).catch(showFailure);
-  }
-
-  function openSheet(todo?: Todo) {
-    setEditedTodo(todo);
-    sheet.open();
-  }
+  // These keep their identity, so that a change re-renders only its own row.
+  const showFailure = useCallback(
+    (error: unknown) => showToast(`Not saved. ${toApiError(error).message}`, { isError: true }),
+    [showToast],
+  );
+  const submitChange = useCallback(
+    (change: TodoChange) => void saveChange(change).catch(showFailure),
+    [saveChange, showFailure],
+  );
+  const openSheet = useCallback(
+    (todo?: Todo) => {
+      setEditedTodo(todo);
+      showSheet();
+    },
+    [showSheet],
+  );
+  const toggleTodo = useCallback(
+    ({ id, done }: Todo) => {
+      haptics.playSelection();
+      submitChange({ kind: 'update', id, values: { done: !done } });
+    },
+    [haptics, submitChange],
+  );
 
   function saveSheet(values: Omit<TodoValues, 'done'>, newId: string) {
     if (editedTodo) {
@@ -44,11 +56,6 @@ export function TodoScreen() {
     // The order leaves out a first attempt that the server kept, so that a retry sends the same values.
     const order = (todos.find(({ id }) => id !== newId)?.order ?? 1) - 1;
     return saveChange({ kind: 'add', todo: { ...values, id: newId, userId, done: false, order } });
-  }
-
-  function toggleTodo({ id, done }: Todo) {
-    haptics.playSelection();
-    submitChange({ kind: 'update', id, values: { done: !done } });
   }
 
   function deleteTodo(todo: Todo) {

@@ -8,7 +8,7 @@ import {
 } from '@crewfold/fake-server';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { launchApp, renderApp, renderRoute } from '../../../__tests__/renderApp';
 import { recordClockReading } from '../clockGuard';
@@ -160,6 +160,21 @@ describe('permissions', () => {
     await act(async () => {
       device.setState({ locationPermission: 'granted' });
       addEventListener.mock.calls.forEach(([, listener]) => listener('active'));
+    });
+
+    expect(await screen.findByRole('button', { name: 'Take selfie' })).toBeOnTheScreen();
+  });
+
+  it('continues on Android when location is turned on in the notification shade', async () => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    const addEventListener = jest.mocked(AppState.addEventListener).mockClear();
+    const { device } = await openCheckIn({ device: { locationPermission: 'disabled' } });
+    await screen.findByText('Location is turned off');
+    platform.restore();
+
+    await act(async () => {
+      device.setState({ locationPermission: 'granted' });
+      addEventListener.mock.calls.filter(([type]) => type === 'focus').forEach(([, listener]) => listener('active'));
     });
 
     expect(await screen.findByRole('button', { name: 'Take selfie' })).toBeOnTheScreen();

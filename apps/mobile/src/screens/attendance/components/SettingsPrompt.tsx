@@ -1,10 +1,9 @@
 import { EmptyState } from '../../../components';
-import { useServices } from '../../../services';
+import { useOpenSettings } from '../../../hooks';
 import type { PermissionText } from '../permissionText';
 
 export function SettingsPrompt(text: PermissionText) {
-  const { system, crashReporter } = useServices();
-  const openSettings = () => void system.openSettings().catch(crashReporter.recordError);
+  const openSettings = useOpenSettings();
   return (
     <EmptyState
       {...text}

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Button, Row, Skeleton } from '../../../components';
 import { radius, spacing } from '../../../constants/theme';
-import { createStyles, type PagedQuery, usePermission } from '../../../hooks';
+import { createStyles, useOpenSettings, usePermission, type PagedQuery } from '../../../hooks';
 import { useServices, type MapCircle } from '../../../services';
 import { getGeofenceStatus } from '../geofenceStatus';
 import { useLivePosition } from '../hooks/useLivePosition';
@@ -13,7 +13,8 @@ const MAP_HEIGHT = 208;
 
 /** The map, and under it the geofence status or the way to grant location access. */
 export function SiteCard({ geofences }: { geofences: PagedQuery<MapCircle> }) {
-  const { GeofenceMap, location, system, crashReporter } = useServices();
+  const { GeofenceMap, location } = useServices();
+  const openSettings = useOpenSettings();
   const styles = useStyles();
   const { status, requestPermission } = usePermission(location);
   const { position, hasFailed } = useLivePosition(status === 'granted');
@@ -37,12 +38,7 @@ export function SiteCard({ geofences }: { geofences: PagedQuery<MapCircle> }) {
     ) : (
       <>
         <Row icon={icon} accent="warning" title={title} subtitle={message} />
-        <Button
-          variant="outline"
-          label="Open settings"
-          onPress={() => system.openSettings().catch(crashReporter.recordError)}
-          style={styles.button}
-        />
+        <Button variant="outline" label="Open settings" onPress={openSettings} style={styles.button} />
       </>
     );
   }

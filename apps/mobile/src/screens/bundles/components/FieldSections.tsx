@@ -1,6 +1,6 @@
 import type { BundleField, BundleKind } from '@crewfold/api-client';
 
-import { Card, DetailSection, Icon, Row, RowGroup, Section, Text, useToast } from '../../../components';
+import { DetailSection, Icon, Row, RowGroup, TextSection, useToast } from '../../../components';
 import { BUNDLES } from '../../../constants/bundles';
 import { useFormat } from '../../../hooks';
 import { useServices } from '../../../services';
@@ -66,11 +66,7 @@ export function FieldSections({ kinds, kind, item, navigation }: ItemPartProps &
       {fields
         .filter((field) => field.isMultiline)
         .map((field) => (
-          <Section key={field.key} title={field.label}>
-            <Card>
-              <Text selectable>{getText(field)}</Text>
-            </Card>
-          </Section>
+          <TextSection key={field.key} title={field.label} text={getText(field)} />
         ))}
     </>
   );

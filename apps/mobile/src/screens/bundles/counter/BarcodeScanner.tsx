@@ -5,11 +5,12 @@ import { StyleSheet } from 'react-native';
 
 import { Notice, useToast } from '../../../components';
 import { radius } from '../../../constants/theme';
-import { useApiAction, usePermission } from '../../../hooks';
+import { useApiAction, useOpenSettings, usePermission } from '../../../hooks';
 import { useServices } from '../../../services';
 
 export function BarcodeScanner({ onItemScanned }: { onItemScanned: (item: InventoryItem) => void }) {
-  const { camera, crashReporter, haptics, system } = useServices();
+  const { camera, haptics } = useServices();
+  const openSettings = useOpenSettings();
   const showToast = useToast();
   const isFocused = useIsFocused();
   const { status, requestPermission } = usePermission(camera);
@@ -33,10 +34,7 @@ export function BarcodeScanner({ onItemScanned }: { onItemScanned: (item: Invent
     return <Notice tone="error" message="The camera didn't start. You can still search for items." action={action} />;
   }
   if (status === 'denied') {
-    const action = {
-      label: 'Open settings',
-      onPress: () => void system.openSettings().catch(crashReporter.recordError),
-    };
+    const action = { label: 'Open settings', onPress: openSettings };
     return <Notice tone="warning" message="Allow the camera for Crewfold to scan barcodes." action={action} />;
   }
   if (status !== 'granted' || !isFocused) {

@@ -1,5 +1,5 @@
 import type { EstimationLineRequest } from '@crewfold/api-client';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
 import { Icon, INVENTORY_SOURCE, RecordPickerSheet, Row, RowGroup, Section } from '../../../components';
 import { ACCESS } from '../../../constants/access';
@@ -13,7 +13,8 @@ interface LinesEditorProps {
   onChange: (lines: EstimationLineRequest[]) => void;
 }
 
-export function LinesEditor({ lines, onChange }: LinesEditorProps) {
+/** Memoised, because the form re-renders as the overhead percentage is typed. */
+export const LinesEditor = memo(function LinesEditor({ lines, onChange }: LinesEditorProps) {
   const hasInventory = useAccess(ACCESS.inventory);
   const lineSheet = useDisclosure();
   const inventorySheet = useDisclosure();
@@ -79,4 +80,4 @@ export function LinesEditor({ lines, onChange }: LinesEditorProps) {
       />
     </>
   );
-}
+});

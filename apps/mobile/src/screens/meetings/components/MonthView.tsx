@@ -6,9 +6,9 @@ import { MIN_TARGET_SIZE, radius, spacing } from '../../../constants/theme';
 import { createStyles, useFormat, useTheme } from '../../../hooks';
 import { addMonthsToMonth, formatMonth, listMonthDates } from '../../../utils/dates';
 import { formatCount } from '../../../utils/numbers';
+import { WEEKDAY_NAMES } from '../../../utils/weekdays';
 import { AGENDA_KINDS, type DayAgenda } from '../agenda';
 
-const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 const MAX_FONT_SCALE = 1.3;
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 
@@ -59,7 +59,7 @@ function WeekdayHeader() {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.weekdays}>
-      {WEEKDAYS.map((weekday) => (
+      {WEEKDAY_NAMES.map((weekday) => (
         <Text
           key={weekday}
           variant="pill"

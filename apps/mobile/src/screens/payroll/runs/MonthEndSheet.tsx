@@ -15,7 +15,7 @@ interface MonthEndSheetProps {
 }
 
 export function MonthEndSheet({ isOpen, onClose, onCalculated }: MonthEndSheetProps) {
-  const currentMonth = useFormat().today().slice(0, 7);
+  const currentMonth = useFormat().currentMonth();
   const form = useApiForm({
     schema,
     defaultValues: { month: currentMonth },

@@ -17,7 +17,7 @@ export interface EmployeeSheetProps {
 }
 
 export function PayChangeSheet({ employee, ...sheetProps }: EmployeeSheetProps) {
-  const currentMonth = useFormat().today().slice(0, 7);
+  const currentMonth = useFormat().currentMonth();
   const joinMonth = employee.joinDate?.slice(0, 7) ?? currentMonth;
   const form = useApiForm({
     schema,

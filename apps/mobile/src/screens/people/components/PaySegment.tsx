@@ -10,7 +10,7 @@ function PayRates({ employeeId }: { employeeId: string }) {
   const query = usePagedQuery(getListPayRatesQueryKey(employeeId), (cursor, signal) =>
     listPayRates(employeeId, { cursor }, signal),
   );
-  const currentMonth = format.today().slice(0, 7);
+  const currentMonth = format.currentMonth();
   if (query.items.length === 0) {
     const empty = { icon: 'cash', title: 'No pay set', message: 'Payroll pays nothing until you set it.' } as const;
     return <ListPlaceholder query={query} empty={empty} />;

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, Columns, Notice, Text, TextField } from '../../../components';
 import { radius } from '../../../constants/theme';
-import type { ApiForm } from '../../../hooks';
+import { useOpenSettings, type ApiForm } from '../../../hooks';
 import { useServices, type Coordinate } from '../../../services';
 import { LOCATION_TEXT } from '../../attendance/permissionText';
 import { siteSchema, type Site, type SiteValues } from '../siteSchema';
@@ -14,7 +14,8 @@ const circleSchema = siteSchema.omit({ name: true });
 
 /** Sets the centre from the map, the current position or typed coordinates. It needs only one of the three. */
 export function SiteLocation({ form }: { form: ApiForm<SiteValues, Site> }) {
-  const { GeofenceMap, location, system, crashReporter } = useServices();
+  const { GeofenceMap, location } = useServices();
+  const openSettings = useOpenSettings();
   const [lat, lng, radiusM] = useWatch({ control: form.control, name: ['lat', 'lng', 'radiusM'] });
   const circle = circleSchema.safeParse({ lat, lng, radiusM }).data;
   const [isLocating, setIsLocating] = useState(false);
@@ -45,7 +46,7 @@ export function SiteLocation({ form }: { form: ApiForm<SiteValues, Site> }) {
     setIsLocating(false);
   }
 
-  const settingsAction = { label: 'Settings', onPress: () => system.openSettings().catch(crashReporter.recordError) };
+  const settingsAction = { label: 'Settings', onPress: openSettings };
   return (
     <Card>
       {GeofenceMap && (

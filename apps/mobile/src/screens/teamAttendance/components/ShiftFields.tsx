@@ -1,38 +1,12 @@
 import { useWatch, type Control } from 'react-hook-form';
-import { z } from 'zod';
 
 import { Card, Columns, DateField, Panel, TextField, TimeField } from '../../../components';
 import { useFormat } from '../../../hooks';
-import { allowChoice, allowRecord, requireChoice, requireText } from '../../../utils/fieldSchemas';
+import { parseMinutes } from '../../../utils/dates';
 import { formatDuration } from '../../../utils/numbers';
+import type { ShiftValues } from '../shiftForm';
 
 const MINUTES_PER_DAY = 24 * 60;
-
-/** What a form starts with. Times are `HH:mm`. */
-export interface ShiftDraft {
-  date?: string;
-  checkInTime?: string;
-  checkOutTime?: string;
-}
-
-export const shiftSchema = z.object({
-  employeeId: allowRecord(),
-  date: requireChoice('Choose a date'),
-  checkInTime: requireChoice('Choose a time'),
-  checkOutTime: allowChoice(),
-  reason: requireText('Say why this is needed', 500),
-});
-
-type ShiftValues = z.input<typeof shiftSchema>;
-
-export function getShiftDefaults(draft: ShiftDraft | undefined, today: string): ShiftValues {
-  const { date = today, checkInTime = '', checkOutTime = '' } = draft ?? {};
-  return { employeeId: null, date, checkInTime, checkOutTime, reason: '' };
-}
-
-function parseMinutes(time: string): number {
-  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
-}
 
 interface ShiftFieldsProps<Output> {
   control: Control<ShiftValues, unknown, Output>;

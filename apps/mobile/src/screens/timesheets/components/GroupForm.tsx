@@ -84,7 +84,7 @@ interface GroupFormProps {
 
 export function GroupForm({ roster, rejectedId, onSaved }: GroupFormProps) {
   const format = useFormat();
-  const { rejectedItem, save } = useQueuedSave(groupEntryKind, rejectedId);
+  const { rejectedItem, saveEntry } = useQueuedSave(groupEntryKind, rejectedId);
   const rejected = rejectedItem?.payload;
   // The schema depends on the date, so the date is needed before the form exists.
   const [date, setDate] = useState(rejected?.date ?? format.today());
@@ -100,7 +100,7 @@ export function GroupForm({ roster, rejectedId, onSaved }: GroupFormProps) {
       date,
       hoursById: Object.fromEntries(roster.map(({ id }) => [id, String(initialHoursById.get(id) ?? '')])),
     },
-    send: ({ hoursById: entries, ...values }, context) => save({ ...values, entries, note: '' }, context),
+    send: ({ hoursById: entries, ...values }, context) => saveEntry({ ...values, entries, note: '' }, context),
     onSuccess: onSaved,
   });
   const { control } = form;

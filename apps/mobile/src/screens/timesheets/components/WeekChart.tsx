@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { Card, Text, Touchable } from '../../../components';
 import { radius, spacing } from '../../../constants/theme';
 import { createStyles, useFormat } from '../../../hooks';
+import { getWeekRange, listWeekDates } from '../../../utils/dates';
 import { formatHours, formatNumber } from '../../../utils/numbers';
 import type { WeekEntry } from '../hooks/useWeekEntries';
 import { sumHours } from '../hours';
-import { getWeekRange, listWeekDates } from '../week';
 
 const BAR_HEIGHT = 52;
 /** A full bar, unless a day of the week was longer. */

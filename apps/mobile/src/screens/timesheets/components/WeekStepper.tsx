@@ -1,7 +1,6 @@
 import { Stepper } from '../../../components';
 import { useFormat } from '../../../hooks';
-import { addDaysToDate } from '../../../utils/dates';
-import { getWeekRange } from '../week';
+import { addDaysToDate, getWeekRange } from '../../../utils/dates';
 
 export function WeekStepper({ date, onChange }: { date: string; onChange: (date: string) => void }) {
   const format = useFormat();

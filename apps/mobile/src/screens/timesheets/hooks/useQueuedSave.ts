@@ -13,7 +13,7 @@ export function useQueuedSave<Payload>(kind: QueueKind<Payload>, rejectedId: str
   // Kept in state, because the item leaves the queue while the form is still closing.
   const [rejectedItem] = useState(() => items.find(({ id }) => id === rejectedId));
 
-  async function save(payload: Payload, { id }: { id: string }) {
+  async function saveEntry(payload: Payload, { id }: { id: string }) {
     await queue.enqueueItem(kind, id, payload);
     if (rejectedItem) {
       await queue.dismissItem(rejectedItem.id);
@@ -21,5 +21,5 @@ export function useQueuedSave<Payload>(kind: QueueKind<Payload>, rejectedId: str
     showToast(isOnline ? 'Hours saved' : 'Saved on this phone. It syncs when you are back online.');
   }
 
-  return { rejectedItem, save };
+  return { rejectedItem, saveEntry };
 }

@@ -3,8 +3,8 @@ import { getListTimesheetEntriesQueryKey, listTimesheetEntries, type TimesheetEn
 import { usePagedQuery } from '../../../hooks';
 import { useQueueItems } from '../../../services/queue';
 import { useCurrentUser } from '../../../store/sessionStore';
+import { getWeekRange } from '../../../utils/dates';
 import { quickEntryKind } from '../timesheetQueue';
-import { getWeekRange } from '../week';
 
 export type WeekEntry = Omit<TimesheetEntry, 'syncedToSheet'> & { isPending?: boolean };
 

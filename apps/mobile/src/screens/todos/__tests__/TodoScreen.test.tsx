@@ -100,3 +100,15 @@ it('shows an error rather than an empty list when loading fails', async () => {
   await renderRoute('Tabs', { screen: 'Todo' });
   expect(await screen.findByText("Couldn't load this")).toBeOnTheScreen();
 });
+
+it('does not re-render the other rows when one task is ticked off', async () => {
+  const { user } = await renderTodos();
+  const getOtherRowProps = () => screen.getByText('Call the supplier').props;
+  await screen.findByText('Call the supplier');
+  const expectedProps = getOtherRowProps();
+
+  await user.press(screen.getByRole('checkbox', { name: 'Book the crane' }));
+
+  await screen.findByText('Done · 1');
+  expect(getOtherRowProps()).toBe(expectedProps);
+});
