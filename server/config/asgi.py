@@ -1,12 +1,13 @@
 """The ASGI application that Daphne serves: the HTTP API and the live-update socket."""
 
+import gc
 import os
 from typing import Any
 
 from channels.routing import ProtocolTypeRouter, URLRouter
 from channels.security.websocket import WebsocketDenier
 from django.core.asgi import get_asgi_application
-from django.urls import path, re_path
+from django.urls import get_resolver, path, re_path
 
 from crewfold.core.body_limit import BodyLimitMiddleware
 
@@ -24,3 +25,7 @@ socket_routes: list[Any] = [
     re_path("", WebsocketDenier.as_asgi()),  # type: ignore[arg-type]
 ]
 application = ProtocolTypeRouter({"http": http_application, "websocket": URLRouter(socket_routes)})
+
+# Import every view now rather than in the first request, and keep those objects out of later garbage collections.
+get_resolver().check()
+gc.freeze()

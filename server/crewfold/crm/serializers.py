@@ -11,7 +11,7 @@ LEAD_FIELDS = ["id", "name", "contact_name", "contact_phone", "source", "notes",
 
 
 class LeadSerializer(ModelSerializer[Lead]):
-    opportunity_id = serializers.UUIDField(source="opportunity.id", allow_null=True)
+    opportunity_id = serializers.UUIDField(allow_null=True)
 
     class Meta:
         model = Lead

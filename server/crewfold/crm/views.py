@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models import F
 from django_filters import rest_framework as filters
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
@@ -20,7 +21,7 @@ class LeadFilterSet(FilterSet):
 
 
 class LeadViewSet(ListMixin[Lead], RetrieveMixin[Lead], CreateMixin[Lead], UpdateMixin[Lead]):
-    queryset = Lead.objects.select_related("opportunity").order_by("-created_at")
+    queryset = Lead.objects.annotate(opportunity_id=F("opportunity__id")).order_by("-created_at")
     serializer_class = serializers.LeadSerializer
     input_serializers = {
         "create": serializers.LeadInputSerializer,

@@ -10,6 +10,7 @@ from psycopg.types.json import Jsonb
 
 from crewfold.audit.models import AuditCategory
 from crewfold.audit.services import record_audit_entry
+from crewfold.core.bulk import copy_rows
 from crewfold.core.dates import add_months
 from crewfold.core.errors import ConflictError, RuleError
 from crewfold.core.formatting import format_month
@@ -22,7 +23,6 @@ from crewfold.payroll.calculation.review import list_review_reasons
 from crewfold.payroll.models import PayrollRun, Payslip, PayslipLine, RunStatus, build_payslip_id
 from crewfold.payroll.selectors.absences import find_absent_days
 from crewfold.payroll.selectors.inputs import load_run_inputs
-from crewfold.payroll.services.bulk_insert import copy_rows
 from crewfold.payroll.services.journals import create_run_journal, update_gratuity_journal
 from crewfold.people.locks import lock_organisation
 from crewfold.people.models import User
