@@ -11,7 +11,8 @@ EVERY_MINUTE = crontab()
 HOURLY = crontab(minute="5")
 DAILY = crontab(minute="20", hour="1")
 
-# Every periodic task is idempotent and catches up after downtime.
+# Every periodic task is idempotent and catches up after downtime. One that changes several organisations enqueues a
+# task for each, so that a failure or a lock in one does not hold up the others.
 PERIODIC_TASKS = {
     "crewfold.workflows.tasks.create_queued_logins": EVERY_MINUTE,
     "crewfold.workflows.tasks.delete_spent_one_time_logins": HOURLY,

@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from celery import shared_task
 
 from crewfold.organisations.models import Organisation
@@ -15,13 +17,17 @@ def close_due_months(organisation_id: str) -> None:
 
 @shared_task
 def schedule_month_ends() -> None:
-    """One task per organisation, so that a failure in one does not hold up the others."""
     for organisation in Organisation.objects.all():
         if find_due_month(organisation):
             close_due_months.delay(str(organisation.id))
 
 
 @shared_task
+def announce_posted_run(announcement_id: str) -> None:
+    announce_run(UUID(announcement_id))
+
+
+@shared_task
 def announce_posted_runs() -> None:
     for announcement_id in PendingAnnouncement.objects.order_by("created_at").values_list("id", flat=True):
-        announce_run(announcement_id)
+        announce_posted_run.delay(str(announcement_id))

@@ -15,4 +15,4 @@ def sync_timecard(employee_id: str) -> None:
 def sync_queued_timecards() -> None:
     """Run the syncs whose job the broker lost."""
     for employee_id in Timecard.objects.filter(sync_status=SyncStatus.QUEUED).values_list("employee_id", flat=True):
-        run_queued_sync(employee_id)
+        sync_timecard.delay(str(employee_id))

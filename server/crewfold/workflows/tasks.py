@@ -8,9 +8,14 @@ LOGINS_PER_TASK = 100
 
 
 @shared_task
+def complete_organisation_exits(organisation_id: str) -> None:
+    complete_exits(Organisation.objects.get(id=organisation_id))
+
+
+@shared_task
 def complete_due_exits() -> None:
-    for organisation in Organisation.objects.all():
-        complete_exits(organisation)
+    for organisation_id in Organisation.objects.values_list("id", flat=True):
+        complete_organisation_exits.delay(str(organisation_id))
 
 
 @shared_task

@@ -20,7 +20,7 @@ from crewfold.payroll.models import LineKind, PayrollRun, PendingAnnouncement, R
 from crewfold.payroll.selectors.inputs import load_run_inputs
 from crewfold.payroll.services.drafts import lock_draft, publish_run_change
 from crewfold.payroll.services.journals import create_salary_journal
-from crewfold.payroll.tasks import announce_posted_runs
+from crewfold.payroll.tasks import announce_posted_run
 from crewfold.people.locks import lock_all_employees
 from crewfold.people.models import User
 
@@ -75,6 +75,6 @@ def post_payroll_run(*, actor: User, run: PayrollRun, revision: int | None = Non
         before={"status": RunStatus.DRAFT},
         after={"status": run.status, "net": run.net, "gratuity": run.gratuity_total},
     )
-    PendingAnnouncement.objects.create(organisation=run.organisation, run=run)
-    enqueue_after_commit(announce_posted_runs)
+    announcement = PendingAnnouncement.objects.create(organisation=run.organisation, run=run)
+    enqueue_after_commit(announce_posted_run, str(announcement.id))
     publish_run_change(run)
