@@ -10,10 +10,11 @@ from django.core.asgi import get_asgi_application
 from django.urls import get_resolver, path, re_path
 
 from crewfold.core.body_limit import BodyLimitMiddleware
+from crewfold.core.cancellation import CancellationShieldMiddleware
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
-http_application = BodyLimitMiddleware(get_asgi_application())
+http_application = CancellationShieldMiddleware(BodyLimitMiddleware(get_asgi_application()))
 
 # These import models, which needs the set-up that get_asgi_application runs.
 from crewfold.notifications.consumers import LiveConsumer  # noqa: E402

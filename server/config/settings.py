@@ -61,7 +61,16 @@ DATABASES = {
     }
 }
 DATABASES["default"]["OPTIONS"] = {
-    "pool": {"min_size": 1, "max_size": env.int("DATABASE_POOL_SIZE", default=10), "timeout": 10},
+    "pool": {
+        "min_size": 1,
+        "max_size": env.int("DATABASE_POOL_SIZE", default=10),
+        "timeout": 10,
+        # The delay between reconnection attempts doubles until this timeout; the next request then starts over.
+        # With the default of 300 s, requests would fail for up to two minutes after PostgreSQL has returned.
+        "reconnect_timeout": 5,
+    },
+    # psycopg's default lets one attempt wait 130 s for a host that does not answer.
+    "connect_timeout": 5,
     # PostgreSQL's JIT compilation takes longer than any of these queries.
     "options": "-c jit=off",
     **DATABASES["default"].get("OPTIONS", {}),

@@ -6,6 +6,7 @@ from typing import TYPE_CHECKING, Any
 
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncJsonWebsocketConsumer
+from django.db import OperationalError
 from redis import RedisError
 
 from crewfold.core.errors import NotSignedInError
@@ -29,18 +30,29 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
         super().__init__()
         self.authenticate_token = database_sync_to_async(authenticate_token)
         self.token: str | None = None
+        self.is_accepted = False
         self.is_closing = False
         self.timer: asyncio.Task[None]
 
-    async def __call__(self, *arguments: Any) -> None:
-        self.timer = asyncio.create_task(self.close_after_authentication_timeout())
+    async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
         try:
-            await super().__call__(*arguments)
+            await super().__call__(scope, receive, send)
+        except (OperationalError, RedisError):
+            # Only an accepted socket can carry a close code, and Channels subscribes to Redis before the handshake.
+            if not self.is_accepted:
+                await send({"type": "websocket.accept"})
+            await send({"type": "websocket.close", "code": CLOSE_UNAVAILABLE})
         finally:
-            self.timer.cancel()
+            if self.is_accepted:
+                self.timer.cancel()
             # Channels leaves the groups only on a disconnect, and not when a handler raises.
             for group in self.groups:
                 await self.channel_layer.group_discard(group, self.channel_name)
+
+    async def connect(self) -> None:
+        await self.accept()
+        self.is_accepted = True
+        self.timer = asyncio.create_task(self.close_after_authentication_timeout())
 
     async def close(self, code: int | bool | None = None, reason: str | None = None) -> None:
         self.is_closing = True

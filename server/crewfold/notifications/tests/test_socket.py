@@ -1,10 +1,12 @@
 import asyncio
 from datetime import timedelta
+from unittest.mock import AsyncMock
 
 import pytest
 from channels.db import database_sync_to_async
 from channels.layers import get_channel_layer
 from channels.testing import WebsocketCommunicator
+from django.db import OperationalError
 
 from config.asgi import application
 from crewfold.approvals.services import REQUEST_PATHS
@@ -159,6 +161,24 @@ async def test_heartbeat_closes_the_socket_while_redis_is_down(short_heartbeat_i
     redis_server.stop()
 
     assert (await worker_socket.receive_output(TIMEOUT_SECONDS))["code"] == consumers.CLOSE_UNAVAILABLE
+
+
+async def test_socket_opened_while_redis_is_down_is_closed_as_unavailable(redis_server):
+    redis_server.stop()
+    socket = WebsocketCommunicator(application, "/api/v1/live")
+
+    await socket.connect(TIMEOUT_SECONDS)
+
+    assert (await socket.receive_output(TIMEOUT_SECONDS))["code"] == consumers.CLOSE_UNAVAILABLE
+    await get_channel_layer().flush()
+
+
+async def test_socket_is_closed_as_unavailable_while_the_database_is_down(socket, tokens, monkeypatch):
+    monkeypatch.setattr(consumers.LiveConsumer, "find_user", AsyncMock(side_effect=OperationalError))
+
+    await socket.send_to(tokens.access)
+
+    assert (await socket.receive_output(TIMEOUT_SECONDS))["code"] == consumers.CLOSE_UNAVAILABLE
 
 
 async def test_open_socket_receives_again_after_redis_restarts(worker_socket, worker, redis_server):

@@ -62,8 +62,9 @@ def apply_exit(*, actor: User | None, leaver: Employee) -> None:
     cancel_pending_requests(actor=actor, leaver=leaver)
     cancel_upcoming_meetings(leaver)
     if hasattr(leaver, "user"):
-        end_all_sessions(leaver.user)
+        # The user's row is locked before its sessions, as in a password change.
         reset_face(actor=actor, user=leaver.user)
+        end_all_sessions(leaver.user)
     publish_people_change(leaver)
     publish_stale_paths(REQUEST_PATHS, organisation_id=leaver.organisation_id, roles=[Role.HR, Role.MANAGER])
 

@@ -2,6 +2,8 @@ from datetime import UTC, date, datetime
 
 import pytest
 from django.core.files.base import ContentFile
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
 
 from crewfold.approvals.models import EmployeeRequest
 from crewfold.audit.models import AuditEntry
@@ -94,6 +96,17 @@ def test_access_ends_at_local_midnight_without_the_periodic_task(hr, worker, clo
     clock.move_to(MIDNIGHT_IN_DUBAI)
 
     assert client.get("/me").status_code == 401
+
+
+def test_exit_locks_the_user_before_its_sessions_as_a_password_change_does(hr, worker):
+    worker.face_encoding = b"encoding"
+    worker.save()
+
+    with CaptureQueriesContext(connection) as queries:
+        record_exit(hr, worker.employee)
+
+    statements = " ".join(query["sql"] for query in queries)
+    assert statements.index('UPDATE "people_user"') < statements.index('DELETE FROM "people_loginsession"')
 
 
 def test_periodic_task_leaves_an_employee_on_their_last_day(hr, worker):
