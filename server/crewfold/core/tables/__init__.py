@@ -1,6 +1,6 @@
 """Reads the .csv and .xlsx files that users bring, and writes the ones that they download."""
 
-from crewfold.core.tables.cells import CellType, ChoiceCell, DateCell, DecimalCell, HoursCell, TextCell
+from crewfold.core.tables.cells import CellType, ChoiceCell, DateCell, DecimalCell, HoursCell, MoneyCell, TextCell
 from crewfold.core.tables.download import TABLE_DOWNLOAD_SCHEMA, build_table_response, get_requested_format
 from crewfold.core.tables.formats import TableFormat
 from crewfold.core.tables.reader import read_table
@@ -20,6 +20,7 @@ __all__ = [
     "ImportReport",
     "ImportReportSerializer",
     "ImportUploadSerializer",
+    "MoneyCell",
     "Row",
     "Table",
     "TableFormat",

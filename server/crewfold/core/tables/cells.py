@@ -8,10 +8,13 @@ from decimal import ROUND_HALF_UP, Decimal
 from textwrap import shorten
 from typing import Protocol
 
+from babel.numbers import get_currency_precision
+
 from crewfold.core.fields import MAX_AMOUNT, MAX_YEAR, MIN_YEAR
 from crewfold.core.formatting import format_date, format_number
 from crewfold.core.tables.notation import Notation, list_date_readings, list_number_readings
 
+CURRENCY_CODE = re.compile("[A-Z]{3}")
 SHORTENED_NUMBER = re.compile(r"\d[.,]\d+E\+\d+")
 CLOCK_DURATION = re.compile(r"(\d{1,3}):([0-5]\d)(?::([0-5]\d))?")
 WORDED_DURATION = re.compile(r"(?:(\d{1,3}) ?h(?:ou)?r?s? ?)?([0-5]?\d) ?m(?:in(?:ute)?s?)?", re.IGNORECASE)
@@ -87,7 +90,7 @@ class DateCell:
 
 @dataclass(frozen=True)
 class DecimalCell:
-    """A number within limits, rounded half up to `decimal_places`. Pass the currency's precision for money."""
+    """A number within limits, rounded half up to `decimal_places`."""
 
     decimal_places: int = 2
     min_value: Decimal = Decimal(0)
@@ -125,6 +128,19 @@ class DecimalCell:
         raise InvalidCellError(
             f"{text} could be a decimal or a number of thousands. Write {fraction:.4f} or {thousands}."
         )
+
+
+@dataclass(frozen=True)
+class MoneyCell:
+    """An amount in `currency`, rounded to its minor unit. A cell that names another currency is refused."""
+
+    currency: str
+
+    def parse(self, cell: object, notation: Notation) -> Decimal:
+        amount = DecimalCell(decimal_places=get_currency_precision(self.currency)).parse(cell, notation)
+        if set(CURRENCY_CODE.findall(str(cell))) - {self.currency}:
+            raise InvalidCellError(f"{quote_cell(cell)} is in another currency. Write the amount in {self.currency}.")
+        return amount
 
 
 @dataclass(frozen=True)

@@ -5,12 +5,11 @@ from dataclasses import dataclass, field
 from decimal import Decimal
 from uuid import UUID
 
-from babel.numbers import get_currency_precision
 from django.db import transaction
 
 from crewfold.audit.models import AuditCategory
 from crewfold.audit.services import record_audit_entry
-from crewfold.core.tables import Column, DecimalCell, ImportReport, Row, Table, TextCell, read_table
+from crewfold.core.tables import Column, DecimalCell, ImportReport, MoneyCell, Row, Table, TextCell, read_table
 from crewfold.core.tables.reader import Readable
 from crewfold.inventory.models import MAX_QTY, InventoryItem, MovementKind
 from crewfold.inventory.services.items import translate_duplicate_codes
@@ -24,7 +23,7 @@ DETAIL_FIELDS = ["name", "unit", "unit_price", "reorder_level", "barcode"]
 def list_item_columns(currency: str) -> list[Column]:
     """Each key is a field of `InventoryItem`."""
     quantity_cell = DecimalCell(decimal_places=3, max_value=MAX_QTY)
-    price_cell = DecimalCell(decimal_places=get_currency_precision(currency))
+    price_cell = MoneyCell(currency)
     return [
         Column("sku", "SKU", TextCell(40), ("Item code", "Product code", "Code", "Part number"), is_required=True),
         Column("name", "Name", TextCell(120), ("Item name", "Product name", "Item", "Description"), is_required=True),

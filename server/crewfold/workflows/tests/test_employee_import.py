@@ -313,3 +313,8 @@ def test_repeated_import_of_a_new_join_date_with_opening_leave_changes_nothing(c
     upload_file(client, redated_file)
 
     assert get_counts(upload_file(client, redated_file)) == (0, 0, 1)
+
+
+@pytest.mark.parametrize(("pay", "expected_cells"), [("AED 3100", []), ("USD 3100", [(2, "Monthly basic")])])
+def test_import_takes_pay_only_in_the_organisations_currency(client, pay, expected_cells):
+    assert list_error_cells(client, f"{HEADER}\nA1,Omar Saleh,Projects,2025-03-18,{pay}") == expected_cells

@@ -3,13 +3,12 @@
 from dataclasses import dataclass
 from decimal import Decimal
 
-from babel.numbers import get_currency_precision
 from django.core.exceptions import ValidationError
 from django.core.validators import validate_email
 from schwifty import IBAN
 from schwifty.exceptions import SchwiftyException
 
-from crewfold.core.tables import CellType, Column, DateCell, DecimalCell, TextCell
+from crewfold.core.tables import CellType, Column, DateCell, DecimalCell, MoneyCell, TextCell
 from crewfold.core.tables.cells import InvalidCellError, quote_cell
 from crewfold.core.tables.notation import Notation
 from crewfold.leave.models import ANNUAL_CODE, LeaveType
@@ -68,7 +67,7 @@ def get_leave_title(leave_type: LeaveType) -> str:
 
 
 def list_columns(*, currency: str, leave_types: list[LeaveType]) -> list[Column]:
-    money = DecimalCell(decimal_places=get_currency_precision(currency))
+    money = MoneyCell(currency)
     required: list[tuple[str, str, CellType]] = [
         ("employee_number", "Employee number", TextCell(get_max_length("employee_number"))),
         ("name", "Name", TextCell(get_max_length("name"))),
