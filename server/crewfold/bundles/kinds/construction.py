@@ -60,7 +60,10 @@ def check_claim_limit(change: ItemChange) -> None:
     project, trade, percent = change.values["project"], change.values["trade"], change.values["percent"]
     Project.objects.select_for_update(no_key=True).values_list("id").get(id=project.id)
     claims = BundleItem.objects.filter(kind=change.item.kind, references__project=project, data__trade=trade)
-    other_percents = claims.exclude(id=change.item.id).values_list("data__percent", flat=True)
+    # A claim whose sale Finance has reversed no longer counts, so its share can be claimed again.
+    other_percents = (
+        claims.filter(entry__reversals=None).exclude(id=change.item.id).values_list("data__percent", flat=True)
+    )
     remaining_percent = 100 - sum((Decimal(str(other)) for other in other_percents), Decimal(0))
     if percent > remaining_percent:
         raise build_field_error(

@@ -3,6 +3,7 @@ import pytest
 from crewfold.bundles.tests.workspace import build_lines, get_refusal
 from crewfold.finance.models import LedgerEntry
 from crewfold.inventory.tests.factories import get_qty
+from tests.api import create_client
 
 
 @pytest.fixture
@@ -70,3 +71,11 @@ def test_each_trade_has_its_own_100_percent(workspace, project):
     post_claim(workspace, project, 100)
 
     assert post_claim(workspace, project, 100, trade="civil").status_code == 201
+
+
+def test_share_of_a_reversed_claim_can_be_claimed_again(workspace, project, accountant):
+    workspace.close(post_claim(workspace, project, 100).json())
+    for action in ("post", "reverse"):
+        create_client(accountant).post(f"/ledger/{LedgerEntry.objects.get().id}/{action}")
+
+    assert post_claim(workspace, project, 10).status_code == 201
