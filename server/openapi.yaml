@@ -8942,6 +8942,9 @@ components:
     LeaveBalance:
       type: object
       properties:
+        employeeId:
+          type: string
+          format: uuid
         type:
           type: string
         name:
@@ -8961,6 +8964,7 @@ components:
           type: number
           format: double
       required:
+      - employeeId
       - type
       - name
       - isPaid
@@ -10068,6 +10072,12 @@ components:
         notes:
           type: string
           maxLength: 2000
+        status:
+          enum:
+          - draft
+          - sent
+          type: string
+          x-spec-enum-id: 5a1d11c443619c18
       required:
       - lines
       - taskId
@@ -11800,6 +11810,12 @@ components:
         notes:
           type: string
           maxLength: 2000
+        status:
+          enum:
+          - draft
+          - sent
+          type: string
+          x-spec-enum-id: 5a1d11c443619c18
     PatchedGeofenceRequest:
       type: object
       properties:

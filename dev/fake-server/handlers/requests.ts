@@ -45,7 +45,7 @@ export function createRequest(overrides: Partial<RequestDetail> = {}): RequestDe
 
 export function createLeaveBalance(overrides: Partial<LeaveBalance> = {}): LeaveBalance {
   const days = { yearlyDays: 30, days: 12, pendingDays: 0, takenDays: 18 };
-  return { type: 'annual', name: 'Annual', isPaid: true, ...days, ...overrides };
+  return { employeeId: 'employee-1', type: 'annual', name: 'Annual', isPaid: true, ...days, ...overrides };
 }
 
 export const NATIONAL_DAY: Holiday = { id: 'holiday-1', date: '2027-12-02', name: 'National Day' };

@@ -71,7 +71,7 @@ class EstimationChangeSerializer(ModelSerializer[Estimation]):
 
     class Meta:
         model = Estimation
-        fields = ["lines", "overhead_pct", "notes"]
+        fields = ["lines", "overhead_pct", "notes", "status"]
         extra_kwargs = {"overhead_pct": {"min_value": Decimal(0), "max_value": MAX_OVERHEAD_PCT}}
 
 

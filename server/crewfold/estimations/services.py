@@ -56,7 +56,9 @@ def lock_draft(estimation: Estimation) -> None:
 
 
 @transaction.atomic
-def create_estimation(*, actor: User, lines: LineValues, **values: Any) -> Estimation:
+def create_estimation(
+    *, actor: User, lines: LineValues, status: str = EstimationStatus.DRAFT, **values: Any
+) -> Estimation:
     lock_organisation(actor.organisation)
     highest = Estimation.objects.filter(organisation=actor.organisation).aggregate(number=Max("number", default=0))
     estimation = Estimation(
@@ -66,11 +68,15 @@ def create_estimation(*, actor: User, lines: LineValues, **values: Any) -> Estim
     set_totals(estimation, new_lines)
     estimation.save(force_insert=True)
     EstimationLine.objects.bulk_create(new_lines)
+    if status == EstimationStatus.SENT:
+        mark_estimation_sent(estimation)
     return estimation
 
 
 @transaction.atomic
-def update_estimation(*, estimation: Estimation, lines: LineValues | None = None, **values: Any) -> None:
+def update_estimation(
+    *, estimation: Estimation, lines: LineValues | None = None, status: str = EstimationStatus.DRAFT, **values: Any
+) -> None:
     lock_draft(estimation)
     for name, value in values.items():
         setattr(estimation, name, value)
@@ -80,6 +86,8 @@ def update_estimation(*, estimation: Estimation, lines: LineValues | None = None
     if lines is not None:
         estimation.lines.all().delete()
         EstimationLine.objects.bulk_create(current_lines)
+    if status == EstimationStatus.SENT:
+        mark_estimation_sent(estimation)
 
 
 @transaction.atomic

@@ -43,6 +43,7 @@ class NewLeaveSerializer(OwnRecordSerializer):
 
 
 class LeaveBalanceSerializer(Serializer):
+    employee_id = serializers.UUIDField()
     type = serializers.CharField(source="code")
     name = serializers.CharField()
     is_paid = serializers.BooleanField()

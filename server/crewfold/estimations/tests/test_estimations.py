@@ -173,3 +173,16 @@ def test_list_takes_a_fixed_number_of_queries(api, post_estimation, django_asser
 
     with django_assert_num_queries(3):
         api.get("/estimations")
+
+
+def test_changing_the_status_to_sent_keeps_the_document_as_edited(api, draft_path):
+    estimation = api.patch(draft_path, {"status": "sent", "lines": [LABOUR]}).json()
+
+    html = api.get(f"{draft_path}/document").json()["html"]
+    assert (estimation["status"], "Glazier" in html, "Glass panel" in html) == ("sent", True, False)
+
+
+def test_estimation_created_as_sent_is_read_only(api, post_estimation):
+    estimation_id = post_estimation(status="sent").json()["id"]
+
+    assert api.patch(f"/estimations/{estimation_id}", {"overheadPct": 5}).status_code == 409

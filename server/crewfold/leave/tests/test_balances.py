@@ -138,3 +138,7 @@ def test_repeated_allocation_request_gives_once(worker, hr):
         allocate_days(hr, id=allocation_id)
 
     assert fetch_balance(worker)["days"] == 2
+
+
+def test_balance_names_its_employee(worker):
+    assert fetch_balance(worker)["employeeId"] == str(worker.employee_id)

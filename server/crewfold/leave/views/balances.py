@@ -1,4 +1,4 @@
-from django.db.models import QuerySet
+from django.db.models import QuerySet, Value
 from django_filters import rest_framework as filters
 from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework.request import Request
@@ -32,7 +32,8 @@ class LeaveBalanceViewSet(ScopedViewSet[LeaveType]):
         """The caller's balance for each leave type. HR may name another employee."""
         employee = get_balance_holder(actor=self.actor, **self.validate_query(BalanceHolderSerializer))
         year = self.organisation.get_today().year
-        return self.build_page_response(annotate_taken_days(get_balances(employee), employee=employee, year=year))
+        balances = annotate_taken_days(get_balances(employee), employee=employee, year=year)
+        return self.build_page_response(balances.annotate(employee_id=Value(employee.id)))
 
 
 class LeaveMovementFilterSet(FilterSet):
