@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import type { Page } from '@playwright/test';
+import type { Page, Request } from '@playwright/test';
 
 import logins from '../../dev/server/logins.json';
 import { API_URL, REPOSITORY_ROOT } from './environment';
@@ -7,8 +7,13 @@ import { expect, test } from './fixtures';
 import { openPreview, setDevice, signInAs } from './preview';
 
 const SCREENSHOT_DIRECTORY = `${REPOSITORY_ROOT}/.local/screenshots`;
-/** Longer than the stack and sheet transitions, which run in JavaScript where Playwright cannot finish them. */
-const TRANSITION_MS = 700;
+/** The stack and sheet transitions run in JavaScript, where Playwright cannot finish them. */
+const TRANSITION_MS = 500;
+const LAYOUT_MS = 100;
+const LARGE_FONT_SCALE = 2;
+const NARROW_VIEWPORT = { width: 320, height: 640 };
+/** Both rules are about a desktop browser's Tab key. A phone detaches inactive screens, and scrolls by touch. */
+const DESKTOP_KEYBOARD_RULES = ['aria-hidden-focus', 'scrollable-region-focusable'];
 
 interface ScreenDefinition {
   /** A username from dev/server/logins.json; `admin` is the empty organisation's. Omit it to stay signed out. */
@@ -24,30 +29,54 @@ async function startApp(page: Page, username?: string): Promise<void> {
   await (login ? signInAs(page, login) : openPreview(page));
 }
 
+/** Returns a function that resolves once no request is in flight and the last transition has ended. */
+function trackRequests(page: Page): () => Promise<void> {
+  const pendingRequests = new Set<Request>();
+  page.on('request', (request) => pendingRequests.add(request));
+  page.on('requestfinished', (request) => pendingRequests.delete(request));
+  page.on('requestfailed', (request) => pendingRequests.delete(request));
+  return async function waitUntilIdle() {
+    do {
+      await expect.poll(() => pendingRequests.size).toBe(0);
+      await page.waitForTimeout(TRANSITION_MS);
+    } while (pendingRequests.size > 0);
+  };
+}
+
 async function captureScreen(page: Page, fileName: string): Promise<void> {
-  await page.waitForTimeout(TRANSITION_MS);
+  await page.waitForTimeout(LAYOUT_MS);
   await page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/${fileName}.png` });
 }
 
 async function checkAccessibility(page: Page): Promise<void> {
-  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
+  const { violations } = await new AxeBuilder({ page })
+    // The default mode opens a second page, which only cross-origin frames need.
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .withTags(['wcag2a', 'wcag2aa'])
+    .disableRules(DESKTOP_KEYBOARD_RULES)
+    .analyze();
   const descriptions = violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
   expect.soft(descriptions).toEqual([]);
 }
 
-/** Captures `<name>.png` with its `.dark` and `.narrow` variants, and checks the screen with axe. */
+/** Captures `<name>.png` with its `.dark`, `.narrow` and `.large` variants, and checks the screen with axe. */
 export function defineScreen(name: string, { username, open, apiPath }: ScreenDefinition): void {
-  test(`${name} screen`, async ({ page }) => {
+  test(`${name} screen`, async ({ page, viewport }) => {
+    const waitUntilIdle = trackRequests(page);
     await startApp(page, username);
     await open(page);
-    await page.waitForTimeout(TRANSITION_MS);
+    await waitUntilIdle();
     await captureScreen(page, name);
     await checkAccessibility(page);
     await page.emulateMedia({ colorScheme: 'dark' });
     await captureScreen(page, `${name}.dark`);
     await page.emulateMedia({ colorScheme: 'light' });
-    await page.setViewportSize({ width: 320, height: 640 });
+    await page.setViewportSize(NARROW_VIEWPORT);
     await captureScreen(page, `${name}.narrow`);
+    await page.setViewportSize(viewport ?? NARROW_VIEWPORT);
+    await page.evaluate((scale) => window.crewfoldPreview.emulateFontScale(scale), LARGE_FONT_SCALE);
+    await captureScreen(page, `${name}.large`);
   });
 
   if (apiPath) {
@@ -60,6 +89,7 @@ export function defineScreen(name: string, { username, open, apiPath }: ScreenDe
       );
       await startApp(page, username);
       await open(page);
+      await page.waitForTimeout(TRANSITION_MS);
       await captureScreen(page, `${name}.loading`);
       releaseResponses();
       await expect(page.getByRole('button', { name: 'Retry' }).first()).toBeVisible();

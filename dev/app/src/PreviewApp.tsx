@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import logins from '../../server/logins.json';
 import { blockRequestsWhileOffline } from './browser/blockRequestsWhileOffline';
 import { createBrowserServices } from './browser/createBrowserServices';
+import { emulateFontScale } from './browser/emulateFontScale';
 import { emulateSafeArea } from './browser/emulateSafeArea';
 import { createPersistentDeviceStore, resolveApiUrl } from './browser/previewStorage';
 import { DevPanel, openPanel } from './panel/DevPanel';
@@ -49,6 +50,7 @@ window.crewfoldPreview = {
       document.dispatchEvent(new Event('visibilitychange'));
     }
   },
+  emulateFontScale,
   signIn: switchUser,
   getOpenedUrls: () => [...openedUrls],
 };

@@ -4,6 +4,7 @@ export { useApiForm, type ApiForm } from './useApiForm';
 export { useDialler } from './useDialler';
 export { useDisclosure } from './useDisclosure';
 export { useFormat, type Format } from './useFormat';
+export { useIsLargeText } from './useIsLargeText';
 export { useIsOnline } from './useIsOnline';
 export { useNow } from './useNow';
 export { useOpenSettings } from './useOpenSettings';

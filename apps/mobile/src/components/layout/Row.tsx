@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, type Accent, type ColorName } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Avatar } from '../primitives/Avatar';
 import { Icon, type IconName } from '../primitives/Icon';
 import { IconBadge } from '../primitives/IconBadge';
@@ -13,7 +14,7 @@ export interface RowProps {
   title: string;
   subtitle?: string | null;
   titleColor?: ColorName;
-  /** The start of the row is one of `icon` (with `accent`), `avatarName` and `leading`. */
+  /** The start of the row is one of `icon` (with `accent`), `avatarName` and `leading`. Large text hides the first two. */
   icon?: IconName;
   accent?: Accent;
   avatarName?: string;
@@ -34,27 +35,30 @@ export function Row(props: RowProps) {
   const { title, subtitle, icon, avatarName, value, status, trailing, action, onPress, isFlush } = props;
   const hasChevron = onPress && !value && !status && !action && trailing === undefined;
   const style = [styles.content, !isFlush && styles.padded];
+  const isLargeText = useIsLargeText();
+  const figures = Boolean(value || status) && (
+    <View style={isLargeText ? styles.stackedFigures : styles.figures}>
+      {value ? (
+        <Text variant="title" isTabular>
+          {value}
+        </Text>
+      ) : null}
+      {status && <StatusPill {...status} />}
+    </View>
+  );
   const content = (
     <>
       {props.leading}
-      {icon && <IconBadge icon={icon} accent={props.accent} />}
-      {avatarName !== undefined && <Avatar name={avatarName} />}
+      {icon && !isLargeText && <IconBadge icon={icon} accent={props.accent} />}
+      {avatarName !== undefined && !isLargeText && <Avatar name={avatarName} />}
       <View style={styles.text}>
         <Text variant="title" color={props.titleColor} numberOfLines={3}>
           {title}
         </Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        {isLargeText && figures}
       </View>
-      {value || status ? (
-        <View style={styles.figures}>
-          {value ? (
-            <Text variant="title" isTabular>
-              {value}
-            </Text>
-          ) : null}
-          {status && <StatusPill {...status} />}
-        </View>
-      ) : null}
+      {!isLargeText && figures}
       {trailing}
       {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
     </>
@@ -83,5 +87,6 @@ const styles = StyleSheet.create({
   padded: { minHeight: 56, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   text: { flex: 1, gap: 1 },
   figures: { maxWidth: '48%', alignItems: 'flex-end', gap: spacing.xs },
+  stackedFigures: { marginTop: spacing.xs, gap: spacing.xs },
   action: { paddingEnd: spacing.sm },
 });

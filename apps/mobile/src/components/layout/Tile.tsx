@@ -1,14 +1,13 @@
 import { Children, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { radius, spacing, type Accent } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createStyles, useTheme } from '../../hooks/useTheme';
 import type { IconName } from '../primitives/Icon';
 import { IconBadge } from '../primitives/IconBadge';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
-
-const SINGLE_COLUMN_FONT_SCALE = 1.5;
 
 interface TileProps {
   title: string;
@@ -36,7 +35,7 @@ export function Tile({ title, caption, icon, accent, onPress }: TileProps) {
 /** Two columns, or one when the system text size is large. */
 export function TileGrid({ children }: { children: ReactNode }) {
   const styles = useStyles();
-  const width = useWindowDimensions().fontScale >= SINGLE_COLUMN_FONT_SCALE ? '100%' : '50%';
+  const width = useIsLargeText() ? '100%' : '50%';
   return (
     <View style={styles.grid}>
       {Children.map(children, (child) => child && <View style={[styles.cell, { width }]}>{child}</View>)}

@@ -1,0 +1,8 @@
+import { useWindowDimensions } from 'react-native';
+
+const LARGE_FONT_SCALE = 1.5;
+
+/** True when the system text size is large enough that side-by-side content must stack. */
+export function useIsLargeText(): boolean {
+  return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+}
