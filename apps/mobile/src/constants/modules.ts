@@ -32,8 +32,8 @@ function createBundleTile(bundle: BundleKey, describeFigure: (figure: number, fo
   };
 }
 
-/** Home's tiles, in order. */
-const MODULE_TILES: readonly ModuleTile[] = [
+/** Home's tiles, most used first: the daily clock, then each role's own work, then the monthly modules. */
+export const MODULE_TILES: readonly ModuleTile[] = [
   {
     title: 'Attendance',
     icon: 'calendar-clock',
@@ -56,27 +56,24 @@ const MODULE_TILES: readonly ModuleTile[] = [
     open: (navigation) => navigation.navigate('Timesheets', { screen: 'TimesheetHome' }),
   },
   {
-    title: 'Projects',
-    icon: 'clipboard-list-outline',
-    accent: 'indigo',
-    access: ACCESS.projects,
-    description: 'Tasks and hours',
-    getCaption: ({ figures: { ownOpenTaskCount, activeProjectCount } }) => {
-      if (ownOpenTaskCount) {
-        return formatCount(ownOpenTaskCount, 'open task');
-      }
-      return activeProjectCount ? formatCount(activeProjectCount, 'active project') : null;
-    },
-    open: (navigation) => navigation.navigate('Projects', { screen: 'ProjectsHome' }),
+    title: 'Team',
+    icon: 'account-clock-outline',
+    accent: 'cyan',
+    access: ACCESS.teamAttendance,
+    description: 'Who is in today',
+    getCaption: ({ figures }) =>
+      figures.teamSize ? `${figures.teamCheckedInCount} of ${figures.teamSize} checked in` : null,
+    open: (navigation) => navigation.navigate('Attendance', { screen: 'Team' }),
   },
   {
-    title: 'Leave',
-    icon: 'beach',
+    title: 'People',
+    icon: 'account-group-outline',
     accent: 'primary',
-    access: ACCESS.leave,
-    description: 'Balances and holidays',
-    getCaption: ({ figures: { annualLeaveDays } }) => (annualLeaveDays ? `${formatDays(annualLeaveDays)} left` : null),
-    open: (navigation) => navigation.navigate('Leave', { screen: 'LeaveHome' }),
+    access: ACCESS.people,
+    description: 'Employees and hiring',
+    getCaption: ({ figures: { activeEmployeeCount } }) =>
+      activeEmployeeCount === null ? null : formatCount(activeEmployeeCount, 'employee'),
+    open: (navigation) => navigation.navigate('People', { screen: 'PeopleHome' }),
   },
   {
     title: 'CRM',
@@ -87,27 +84,6 @@ const MODULE_TILES: readonly ModuleTile[] = [
     getCaption: ({ figures }) =>
       figures.openOpportunityCount ? formatCount(figures.openOpportunityCount, 'open deal') : null,
     open: (navigation) => navigation.navigate('Crm', { screen: 'CrmHome' }),
-  },
-  {
-    title: 'Payslips',
-    icon: 'cash-multiple',
-    accent: 'success',
-    access: ACCESS.payslips,
-    description: 'Pay and gratuity',
-    getCaption: ({ figures }, format) => figures.latestPayslipMonth && format.month(figures.latestPayslipMonth),
-    open: (navigation) => navigation.navigate('Payroll', { screen: 'PayslipList' }),
-  },
-  {
-    title: 'Payroll',
-    icon: 'bank-transfer',
-    accent: 'indigo',
-    access: ACCESS.payroll,
-    description: 'Run month end',
-    getCaption: ({ figures: { draftPayrollMonth, postedPayrollMonth } }) => {
-      const month = draftPayrollMonth ?? postedPayrollMonth;
-      return month && `${formatMonthName(month)} ${draftPayrollMonth ? 'is a draft' : 'is posted'}`;
-    },
-    open: (navigation) => navigation.navigate('Payroll', { screen: 'RunList' }),
   },
   {
     title: 'Finance',
@@ -125,15 +101,6 @@ const MODULE_TILES: readonly ModuleTile[] = [
   createBundleTile('education', (count) => formatCount(count, 'student')),
   createBundleTile('construction', (count) => formatCount(count, 'open snag')),
   {
-    title: 'Devices',
-    icon: 'access-point',
-    accent: 'blue',
-    access: ACCESS.devices,
-    description: 'Sensors and machines',
-    getCaption: ({ figures }) => (figures.deviceCount ? formatCount(figures.deviceCount, 'device') : null),
-    open: (navigation) => navigation.navigate('Devices', { screen: 'DeviceList' }),
-  },
-  {
     title: 'Inventory',
     icon: 'package-variant-closed',
     accent: 'orange',
@@ -143,22 +110,57 @@ const MODULE_TILES: readonly ModuleTile[] = [
     open: (navigation) => navigation.navigate('Inventory', { screen: 'InventoryHome' }),
   },
   {
-    title: 'Team',
-    icon: 'account-clock-outline',
+    title: 'Devices',
+    icon: 'access-point',
     accent: 'cyan',
-    access: ACCESS.teamAttendance,
-    description: 'Who is in today',
-    getCaption: ({ figures }) =>
-      figures.teamSize ? `${figures.teamCheckedInCount} of ${figures.teamSize} checked in` : null,
-    open: (navigation) => navigation.navigate('Attendance', { screen: 'Team' }),
+    access: ACCESS.devices,
+    description: 'Sensors and machines',
+    getCaption: ({ figures }) => (figures.deviceCount ? formatCount(figures.deviceCount, 'device') : null),
+    open: (navigation) => navigation.navigate('Devices', { screen: 'DeviceList' }),
   },
   {
-    title: 'Sites',
-    icon: 'map-marker-radius-outline',
+    title: 'Projects',
+    icon: 'clipboard-list-outline',
+    accent: 'indigo',
+    access: ACCESS.projects,
+    description: 'Tasks and hours',
+    getCaption: ({ figures: { ownOpenTaskCount, activeProjectCount } }) => {
+      if (ownOpenTaskCount) {
+        return formatCount(ownOpenTaskCount, 'open task');
+      }
+      return activeProjectCount ? formatCount(activeProjectCount, 'active project') : null;
+    },
+    open: (navigation) => navigation.navigate('Projects', { screen: 'ProjectsHome' }),
+  },
+  {
+    title: 'Payroll',
+    icon: 'bank-transfer',
     accent: 'teal',
-    access: ACCESS.geofences,
-    description: 'Where people check in',
-    open: (navigation) => navigation.navigate('Attendance', { screen: 'Sites' }),
+    access: ACCESS.payroll,
+    description: 'Run month end',
+    getCaption: ({ figures: { draftPayrollMonth, postedPayrollMonth } }) => {
+      const month = draftPayrollMonth ?? postedPayrollMonth;
+      return month && `${formatMonthName(month)} ${draftPayrollMonth ? 'is a draft' : 'is posted'}`;
+    },
+    open: (navigation) => navigation.navigate('Payroll', { screen: 'RunList' }),
+  },
+  {
+    title: 'Leave',
+    icon: 'beach',
+    accent: 'primary',
+    access: ACCESS.leave,
+    description: 'Balances and holidays',
+    getCaption: ({ figures: { annualLeaveDays } }) => (annualLeaveDays ? `${formatDays(annualLeaveDays)} left` : null),
+    open: (navigation) => navigation.navigate('Leave', { screen: 'LeaveHome' }),
+  },
+  {
+    title: 'Payslips',
+    icon: 'cash-multiple',
+    accent: 'success',
+    access: ACCESS.payslips,
+    description: 'Pay and gratuity',
+    getCaption: ({ figures }, format) => figures.latestPayslipMonth && format.month(figures.latestPayslipMonth),
+    open: (navigation) => navigation.navigate('Payroll', { screen: 'PayslipList' }),
   },
   {
     title: 'Letters',
@@ -169,15 +171,17 @@ const MODULE_TILES: readonly ModuleTile[] = [
     getCaption: ({ figures }) => (figures.letterCount ? formatCount(figures.letterCount, 'letter') : null),
     open: (navigation) => navigation.navigate('Letters', { screen: 'LetterList' }),
   },
+];
+
+/** Rarely opened, so Home lists them as rows under the tiles. */
+export const SETUP_TILES: readonly ModuleTile[] = [
   {
-    title: 'People',
-    icon: 'account-group-outline',
-    accent: 'primary',
-    access: ACCESS.people,
-    description: 'Employees and hiring',
-    getCaption: ({ figures: { activeEmployeeCount } }) =>
-      activeEmployeeCount === null ? null : formatCount(activeEmployeeCount, 'employee'),
-    open: (navigation) => navigation.navigate('People', { screen: 'PeopleHome' }),
+    title: 'Sites',
+    icon: 'map-marker-radius-outline',
+    accent: 'teal',
+    access: ACCESS.geofences,
+    description: 'Where people check in',
+    open: (navigation) => navigation.navigate('Attendance', { screen: 'Sites' }),
   },
   {
     title: 'Admin',
@@ -198,6 +202,6 @@ const MODULE_TILES: readonly ModuleTile[] = [
   },
 ];
 
-export function getVisibleTiles(user: Me): ModuleTile[] {
-  return MODULE_TILES.filter((tile) => isAllowed(user, tile.access));
+export function getVisibleTiles(tiles: readonly ModuleTile[], user: Me): ModuleTile[] {
+  return tiles.filter((tile) => isAllowed(user, tile.access));
 }

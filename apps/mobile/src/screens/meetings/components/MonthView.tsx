@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 
 import { Card, Stepper, Text, Touchable } from '../../../components';
@@ -10,6 +10,8 @@ import { WEEKDAY_NAMES } from '../../../utils/weekdays';
 import { AGENDA_KINDS, type DayAgenda } from '../agenda';
 
 const MAX_FONT_SCALE = 1.3;
+/** On a narrower screen, seven touch targets fit only without the gutters. */
+const MIN_INSET_WIDTH = WEEKDAYS.length * MIN_TARGET_SIZE + 3 * spacing.gutter;
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 
 interface DayMarking {
@@ -111,6 +113,7 @@ export function MonthView({ selectedDate, agendas, onSelectDate }: MonthViewProp
   const styles = useStyles();
   const { colors } = useTheme();
   const format = useFormat();
+  const isFullWidth = useWindowDimensions().width < MIN_INSET_WIDTH;
   const today = format.today();
   const month = selectedDate.slice(0, 7);
 
@@ -131,7 +134,7 @@ export function MonthView({ selectedDate, agendas, onSelectDate }: MonthViewProp
   }
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isFullWidth && styles.fullWidth]}>
       <View style={styles.stepper}>
         <Stepper title={formatMonth(month)} unit="month" onStep={stepMonth} />
       </View>
@@ -155,6 +158,7 @@ export function MonthView({ selectedDate, agendas, onSelectDate }: MonthViewProp
 
 const useStyles = createStyles(({ colors }) => ({
   card: { gap: spacing.sm, paddingHorizontal: 0, paddingVertical: spacing.md },
+  fullWidth: { marginHorizontal: -spacing.gutter, borderRadius: 0 },
   stepper: { paddingHorizontal: spacing.md },
   weekdays: { flexDirection: 'row', paddingVertical: spacing.xs },
   weekday: { flex: 1 },
