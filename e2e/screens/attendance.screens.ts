@@ -1,5 +1,5 @@
 import { defineScreen } from '../support/defineScreen';
-import { pressButtons } from '../support/preview';
+import { findText, pressButtons, setDevice } from '../support/preview';
 
 defineScreen('attendance', { username: 'omar', open: (page) => pressButtons(page, /^Attendance/) });
 defineScreen('attendance-history', {
@@ -39,3 +39,21 @@ defineScreen('selfie-review-sheet', {
 defineScreen('sites', { username: 'noor', apiPath: '/geofences', open: (page) => pressButtons(page, /^Sites/) });
 defineScreen('sites-empty', { username: 'admin', open: (page) => pressButtons(page, /^Sites/) });
 defineScreen('site-form', { username: 'noor', open: (page) => pressButtons(page, /^Sites/, /^Marina site/) });
+defineScreen('attendance-history-empty', {
+  username: 'admin',
+  open: (page) => pressButtons(page, /^Attendance/, 'History'),
+});
+defineScreen('selfie-review-empty', {
+  username: 'admin',
+  open: (page) => pressButtons(page, /^Team/, 'More actions', /^Review selfies/),
+});
+defineScreen('check-in-pending', {
+  username: 'omar',
+  async open(page) {
+    await pressButtons(page, 'Check in');
+    await page.getByRole('button', { name: 'Take selfie' }).waitFor();
+    await setDevice(page, { isOnline: false });
+    await pressButtons(page, 'Take selfie');
+    await findText(page, 'Pending sync').waitFor();
+  },
+});

@@ -67,3 +67,13 @@ defineScreen('allocation-form', {
 });
 defineScreen('leave-adjustment', { username: 'noor', open: (page) => openEmployeeBalances(page, 'Adjust balance') });
 defineScreen('employee-requests', { username: 'noor', open: (page) => openEmployeeBalances(page, /^Requests,/) });
+defineScreen('employee-balances', { username: 'noor', open: (page) => openEmployeeBalances(page) });
+defineScreen('holidays-empty', { username: 'admin', open: (page) => openLeave(page, /^Holidays/) });
+defineScreen('allocations-empty', { username: 'admin', open: (page) => openLeave(page, /^Allocations/) });
+defineScreen('approvals-empty', {
+  username: 'admin',
+  async open(page) {
+    await openRequests(page);
+    await page.getByRole('tab', { name: /^Approvals/ }).click();
+  },
+});

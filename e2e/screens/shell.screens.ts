@@ -1,5 +1,5 @@
 import { defineScreen } from '../support/defineScreen';
-import { pressButton } from '../support/preview';
+import { pressButton, pressButtons } from '../support/preview';
 
 defineScreen('sign-in', {
   async open(page) {
@@ -18,3 +18,13 @@ defineScreen('sign-in-credentials', {
 defineScreen('home', { username: 'layla', apiPath: '/home', open: async () => {} });
 
 defineScreen('settings', { username: 'omar', open: (page) => pressButton(page, /settings/i) });
+
+defineScreen('home-many-roles', {
+  username: 'noor',
+  open: (page) => page.getByRole('button', { name: /^Settings,/ }).scrollIntoViewIfNeeded(),
+});
+
+defineScreen('change-password', {
+  username: 'omar',
+  open: (page) => pressButtons(page, /settings/i, 'Change password'),
+});

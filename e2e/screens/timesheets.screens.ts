@@ -57,3 +57,15 @@ defineScreen('timecard-preview', {
     await (await chooser).setFiles({ name: 'Timecard.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
   },
 });
+
+defineScreen('timesheet-empty', { username: 'admin', open: openTimesheet });
+
+defineScreen('edit-hours', {
+  username: 'omar',
+  async open(page) {
+    await openTimesheet(page);
+    await pressButton(page, 'Previous week');
+    await page.getByRole('radio', { name: /^Mon/ }).click();
+    await pressButton(page, /, [\d.]+ h$/);
+  },
+});
