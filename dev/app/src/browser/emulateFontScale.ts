@@ -1,8 +1,8 @@
 import { Dimensions, type TextProps } from 'react-native';
 
 const TEXT_SELECTOR = '[dir="auto"], [dir="auto"] span, input, textarea';
-/** The element's own fiber, and the fiber of the `Text` or `TextInput` that rendered it. */
-const FIBER_SEARCH_DEPTH = 4;
+/** From the element, through three context wrappers, to the `Text` that rendered it. */
+const FIBER_SEARCH_DEPTH = 5;
 
 interface Fiber {
   memoizedProps: TextProps | null;
