@@ -44,7 +44,9 @@ function trackRequests(page: Page): () => Promise<void> {
 }
 
 async function captureScreen(page: Page, fileName: string): Promise<void> {
-  await page.waitForTimeout(LAYOUT_MS);
+  // An open sheet animates to its new height after a change of viewport or text size.
+  const hasSheet = (await page.locator('[role=dialog]').count()) > 0;
+  await page.waitForTimeout(hasSheet ? TRANSITION_MS : LAYOUT_MS);
   await page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/${fileName}.png` });
 }
 

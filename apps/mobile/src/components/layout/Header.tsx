@@ -6,6 +6,9 @@ import { spacing } from '../../constants/theme';
 import { IconButton } from '../primitives/IconButton';
 import { Text } from '../primitives/Text';
 
+/** The header is pinned and shares its line with buttons, so its text grows less than the content's. */
+const MAX_FONT_SCALE = 1.3;
+
 interface HeaderProps {
   title: string;
   subtitle?: string;
@@ -23,11 +26,17 @@ export function Header({ title, subtitle, actions, variant = 'stack' }: HeaderPr
         <IconButton icon="arrow-left" label="Back" variant={color ?? 'outline'} onPress={() => navigation.goBack()} />
       )}
       <View style={styles.titles}>
-        <Text variant={variant === 'tab' ? 'display' : 'header'} color={color} role="heading" numberOfLines={2}>
+        <Text
+          variant={variant === 'tab' ? 'display' : 'header'}
+          color={color}
+          role="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color={color} numberOfLines={1}>
+          <Text variant="caption" color={color} numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {subtitle}
           </Text>
         ) : null}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing, type Accent, type ColorName } from '../../constants/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { Avatar } from '../primitives/Avatar';
 import { Icon, type IconName } from '../primitives/Icon';
 import { IconBadge } from '../primitives/IconBadge';
@@ -36,8 +37,12 @@ export function Row(props: RowProps) {
   const hasChevron = onPress && !value && !status && !action && trailing === undefined;
   const style = [styles.content, !isFlush && styles.padded];
   const isLargeText = useIsLargeText();
+  const isNarrowScreen = useIsNarrowScreen();
+  const hasLeading = Boolean(icon || avatarName || props.leading);
+  // Figures at the end would otherwise leave the title only a word a line.
+  const isStacked = isLargeText || (isNarrowScreen && hasLeading && Boolean(status));
   const figures = Boolean(value || status) && (
-    <View style={isLargeText ? styles.stackedFigures : styles.figures}>
+    <View style={isStacked ? styles.stackedFigures : styles.figures}>
       {value ? (
         <Text variant="title" isTabular>
           {value}
@@ -56,9 +61,9 @@ export function Row(props: RowProps) {
           {title}
         </Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
-        {isLargeText && figures}
+        {isStacked && figures}
       </View>
-      {!isLargeText && figures}
+      {!isStacked && figures}
       {trailing}
       {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
     </>
@@ -87,6 +92,12 @@ const styles = StyleSheet.create({
   padded: { minHeight: 56, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   text: { flex: 1, gap: 1 },
   figures: { maxWidth: '48%', alignItems: 'flex-end', gap: spacing.xs },
-  stackedFigures: { marginTop: spacing.xs, gap: spacing.xs },
+  stackedFigures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    marginTop: spacing.xs,
+    columnGap: spacing.sm,
+  },
   action: { paddingEnd: spacing.sm },
 });

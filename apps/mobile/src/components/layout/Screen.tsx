@@ -11,6 +11,7 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { createStyles } from '../../hooks/useTheme';
 import { OfflineBanner } from '../feedback/OfflineBanner';
 import { Gradient } from '../primitives/Gradient';
+import { BottomInsetContext } from './BottomInsetContext';
 import { Header } from './Header';
 import { Hero, type HeroProps } from './Hero';
 
@@ -78,7 +79,9 @@ export function Screen(props: ScreenProps) {
           {children}
         </KeyboardAwareScrollView>
       ) : (
-        <View style={[styles.body, { paddingBottom: contentInset }]}>{children}</View>
+        <View style={[styles.body, { paddingBottom: contentInset }]}>
+          <BottomInsetContext value={contentInset}>{children}</BottomInsetContext>
+        </View>
       )}
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottomInset }}>

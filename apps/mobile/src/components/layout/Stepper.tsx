@@ -18,7 +18,7 @@ export function Stepper({ title, unit, onStep, hasPrevious = true, hasNext = tru
   return (
     <View style={styles.stepper}>
       <IconButton icon="chevron-left" label={`Previous ${unit}`} isDisabled={!hasPrevious} onPress={() => onStep(-1)} />
-      <Text variant="section" isCentered aria-live="polite" style={styles.title}>
+      <Text variant="section" isCentered aria-live="polite" maxFontSizeMultiplier={1.5} style={styles.title}>
         {title}
       </Text>
       <IconButton icon="chevron-right" label={`Next ${unit}`} isDisabled={!hasNext} onPress={() => onStep(1)} />

@@ -20,8 +20,13 @@ interface TileProps {
 export function Tile({ title, caption, icon, accent, onPress }: TileProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   return (
-    <Touchable label={`${title}, ${caption}`} onPress={() => onPress()} style={styles.tile}>
+    <Touchable
+      label={`${title}, ${caption}`}
+      onPress={() => onPress()}
+      style={[styles.tile, isLargeText && styles.wideTile]}
+    >
       <View style={[styles.strip, { backgroundColor: colors[accent] }]} />
       <IconBadge icon={icon} accent={accent} />
       <View style={styles.text}>
@@ -56,6 +61,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  wideTile: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   strip: { position: 'absolute', top: 0, start: 0, end: 0, height: 3 },
-  text: { gap: 1 },
+  text: { flexShrink: 1, gap: 1 },
 }));

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, View } from 'react-native';
 
 import { radius, spacing } from '../../constants/theme';
@@ -7,6 +7,7 @@ import type { PagedQuery } from '../../hooks/usePagedQuery';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { createStyles } from '../../hooks/useTheme';
 import type { EmptyStateProps } from '../feedback/EmptyState';
+import { BottomInsetContext } from '../layout/BottomInsetContext';
 import { Divider } from '../layout/Card';
 import { Section } from '../layout/Section';
 import { ListFooter, ListPlaceholder } from './ListStates';
@@ -37,6 +38,7 @@ export function PagedList<Item extends object>(props: PagedListProps<Item>) {
   const styles = useStyles();
   const refreshControl = <RefreshControl {...usePullToRefresh(query.refetch)} />;
   const headerView = header ? <View style={styles.header}>{header}</View> : null;
+  const bottomInset = use(BottomInsetContext);
   const { items } = query;
 
   function isGroupBoundary(before: Item | undefined, after: Item | undefined): boolean {
@@ -89,7 +91,9 @@ export function PagedList<Item extends object>(props: PagedListProps<Item>) {
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.content}
+      // Rows scroll under the home indicator instead of being cut off above it.
+      style={{ marginBottom: -bottomInset }}
+      contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.md }]}
     />
   );
 }

@@ -61,7 +61,7 @@ function ItemList({ kind, route, navigation }: ScreenProps & { kind: BundleKind 
           accent: BUNDLES[bundle].accent,
           title: `No ${pluralName} yet`,
           message: `Add the first one, and follow it from “${kind.statusLabels.open}” to “${kind.statusLabels.closed}”.`,
-          action: { label: getAddLabel(kind), onPress: openForm },
+          action: { label: getAddLabel(kind), icon: 'plus', onPress: openForm },
         }}
       />
     </Screen>

@@ -3,11 +3,12 @@ import { View } from 'react-native';
 
 import { IconBadge, Text, Touchable } from '../../components';
 import { spacing } from '../../constants/theme';
-import { createStyles, useFormat } from '../../hooks';
+import { createStyles, useFormat, useIsLargeText } from '../../hooks';
 import { NOTICE_TARGETS } from './noticeTargets';
 
 export function NoticeRow({ notice, onPress }: { notice: Notice; onPress: () => void }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const time = useFormat().time(notice.createdAt);
   const { icon, accent } = NOTICE_TARGETS[notice.target];
   const isUnread = notice.readAt === null;
@@ -17,7 +18,7 @@ export function NoticeRow({ notice, onPress }: { notice: Notice; onPress: () => 
       onPress={() => onPress()}
       style={styles.row}
     >
-      <IconBadge icon={icon} accent={accent} />
+      {!isLargeText && <IconBadge icon={icon} accent={accent} />}
       <View style={styles.text}>
         <Text variant={isUnread ? 'title' : 'body'} numberOfLines={4}>
           {notice.title}

@@ -30,7 +30,7 @@ export function PeopleScreen({ navigation }: DomainScreenProps<PeopleStackParamL
       actions={
         <>
           <IconButton
-            icon="tray-arrow-down"
+            icon="file-table-outline"
             label="Import or export"
             onPress={() => navigation.navigate('PeopleImport', { screen: 'ImportPeople' })}
           />

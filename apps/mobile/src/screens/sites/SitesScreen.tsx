@@ -37,7 +37,7 @@ export function SitesScreen({ navigation }: DomainScreenProps<AttendanceStackPar
           icon: 'map-marker-plus-outline',
           title: 'No sites yet',
           message: 'People can check in only inside a site. Add the first one.',
-          action: { label: 'Add a site', onPress: openNewSite },
+          action: { label: 'Add a site', icon: 'plus', onPress: openNewSite },
         }}
       />
     </Screen>

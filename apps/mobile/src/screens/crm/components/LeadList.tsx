@@ -48,7 +48,7 @@ export function LeadList({ onAdd, onOpen }: { onAdd: () => void; onOpen: (id: st
           icon: 'account-plus-outline',
           title: 'No leads yet',
           message: 'Add anyone who might buy, and convert them when there is a deal to work on.',
-          action: { label: 'Add a lead', onPress: onAdd },
+          action: { label: 'Add a lead', icon: 'plus', onPress: onAdd },
         }}
       />
     </>

@@ -1,5 +1,5 @@
 import type { ReportRow } from '@crewfold/api-client';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G } from 'react-native-svg';
 
 import { Card, Text } from '../../../components';
@@ -13,10 +13,12 @@ const THICKNESS = 20;
 const RADIUS = (SIZE - THICKNESS) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const SLICE_GAP = 2;
+const MIN_LEGEND_WIDTH = 160;
 const ACCENTS: readonly Accent[] = ['primary', 'cyan', 'orange', 'pink', 'slate'];
 
 export function CostChart({ rows }: { rows: readonly ReportRow[] }) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const slices = listCostSlices(rows).map((slice, index, allSlices) => ({
     ...slice,
     accent: ACCENTS[index] ?? 'slate',
@@ -48,7 +50,7 @@ export function CostChart({ rows }: { rows: readonly ReportRow[] }) {
             ))}
           </G>
         </Svg>
-        <View style={styles.legend}>
+        <View style={[styles.legend, { flexBasis: MIN_LEGEND_WIDTH * fontScale }]}>
           {slices.map(({ accent, name, share }) => (
             <LegendItem key={accent} accent={accent} name={name} value={`${Math.round(share * 100)}%`} />
           ))}
@@ -60,5 +62,5 @@ export function CostChart({ rows }: { rows: readonly ReportRow[] }) {
 
 const styles = StyleSheet.create({
   content: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', gap: spacing.lg },
-  legend: { flexGrow: 1, flexBasis: 160, gap: spacing.sm },
+  legend: { flexGrow: 1, flexShrink: 1, gap: spacing.sm },
 });

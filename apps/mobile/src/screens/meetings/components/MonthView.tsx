@@ -1,17 +1,15 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 
 import { Card, Stepper, Text, Touchable } from '../../../components';
 import { MIN_TARGET_SIZE, radius, spacing } from '../../../constants/theme';
-import { createStyles, useFormat, useTheme } from '../../../hooks';
+import { createStyles, useFormat, useIsNarrowScreen, useTheme } from '../../../hooks';
 import { addMonthsToMonth, formatMonth, listMonthDates } from '../../../utils/dates';
 import { formatCount } from '../../../utils/numbers';
 import { WEEKDAY_NAMES } from '../../../utils/weekdays';
 import { AGENDA_KINDS, type DayAgenda } from '../agenda';
 
 const MAX_FONT_SCALE = 1.3;
-/** On a narrower screen, seven touch targets fit only without the gutters. */
-const MIN_INSET_WIDTH = WEEKDAYS.length * MIN_TARGET_SIZE + 3 * spacing.gutter;
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 
 interface DayMarking {
@@ -113,7 +111,8 @@ export function MonthView({ selectedDate, agendas, onSelectDate }: MonthViewProp
   const styles = useStyles();
   const { colors } = useTheme();
   const format = useFormat();
-  const isFullWidth = useWindowDimensions().width < MIN_INSET_WIDTH;
+  // On a narrow screen, seven touch targets fit only without the gutters.
+  const isFullWidth = useIsNarrowScreen();
   const today = format.today();
   const month = selectedDate.slice(0, 7);
 

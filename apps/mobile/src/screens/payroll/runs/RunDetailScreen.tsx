@@ -63,7 +63,7 @@ export function RunDetailScreen({ navigation, route }: DomainScreenProps<Payroll
       actions={
         <>
           <StatusPill {...RUN_STATUS[run.status]} />
-          <IconButton icon="dots-vertical" label="More actions" variant="onGradient" onPress={actionSheet.open} />
+          <IconButton icon="dots-horizontal" label="More actions" variant="onGradient" onPress={actionSheet.open} />
         </>
       }
       toolbar={
