@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, type Accent } from '../../constants/theme';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Avatar } from '../primitives/Avatar';
 import type { IconName } from '../primitives/Icon';
 import { IconBadge } from '../primitives/IconBadge';
@@ -22,12 +21,11 @@ interface IdentityCardProps {
 
 /** The top of a detail screen: what the record is, and its status. */
 export function IdentityCard({ title, subtitle, icon, accent, status, children }: IdentityCardProps) {
-  const isLargeText = useIsLargeText();
   return (
     <Card>
-      <View style={isLargeText ? styles.stackedIdentity : styles.identity}>
+      <View style={styles.identity}>
         {icon ? <IconBadge icon={icon} accent={accent} size={56} /> : <Avatar name={title} accent={accent} size={56} />}
-        <View style={[styles.text, !isLargeText && styles.fill]}>
+        <View style={styles.text}>
           <Text variant="section">{title}</Text>
           {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
           {status && (
@@ -44,8 +42,6 @@ export function IdentityCard({ title, subtitle, icon, accent, status, children }
 
 const styles = StyleSheet.create({
   identity: { flexDirection: 'row', alignItems: 'center', gap: 14 },
-  stackedIdentity: { gap: spacing.sm },
-  text: { gap: 2 },
-  fill: { flex: 1 },
+  text: { flex: 1, gap: 2 },
   status: { marginTop: spacing.xs },
 });

@@ -1,5 +1,5 @@
 import { createContext, use, useCallback, useState, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { radius, spacing } from '../../constants/theme';
@@ -37,9 +37,9 @@ function ConfirmDialog({
           <Text variant="header" role="heading">
             {title}
           </Text>
-          <Text color="textSecondary" style={styles.message}>
-            {message}
-          </Text>
+          <ScrollView style={styles.message}>
+            <Text color="textSecondary">{message}</Text>
+          </ScrollView>
           <Columns>
             <Button variant="outline" label={cancelLabel} onPress={() => onAnswer(false)} />
             <Button variant={isDestructive ? 'danger' : 'solid'} label={confirmLabel} onPress={() => onAnswer(true)} />
@@ -86,8 +86,8 @@ export function useConfirm(): Confirm {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  dialog: { borderRadius: radius.sheet, backgroundColor: colors.card },
+  dialog: { maxHeight: '90%', borderRadius: radius.sheet, backgroundColor: colors.card },
   // Paper gives a dialog's first child its top margin.
-  content: { gap: spacing.sm, paddingHorizontal: 20, paddingBottom: 20 },
+  content: { flexShrink: 1, gap: spacing.sm, paddingHorizontal: 20, paddingBottom: 20 },
   message: { marginBottom: spacing.md },
 }));
