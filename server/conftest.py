@@ -1,13 +1,11 @@
 """Fixtures for every test. The clock stands at Monday 1 March 2027, 09:00 in Dubai, unless a test moves it."""
 
-from datetime import UTC, datetime
-
 import pytest
 import time_machine
 from hypothesis import settings as hypothesis_settings
 
 from crewfold.organisations.models import Role
-from tests.factories import OrganisationFactory, UserFactory
+from tests.factories import START_TIME, OrganisationFactory, UserFactory
 from tests.servers import HOST, RedisServer, SmtpServer
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
@@ -16,7 +14,7 @@ hypothesis_settings.load_profile("seeded")
 
 @pytest.fixture(autouse=True)
 def clock():
-    with time_machine.travel(datetime(2027, 3, 1, 5, tzinfo=UTC), tick=False) as traveller:
+    with time_machine.travel(START_TIME, tick=False) as traveller:
         yield traveller
 
 

@@ -1,6 +1,6 @@
 """Factories for the records that every domain needs. A domain's own are in its tests/factories.py."""
 
-from datetime import date
+from datetime import UTC, date, datetime
 
 import factory
 from factory.django import DjangoModelFactory, Password
@@ -10,6 +10,7 @@ from crewfold.people.models import Employee, PayRate, User
 from crewfold.workflows.services.organisations import create_default_records
 
 PASSWORD = "correct-horse-42"
+START_TIME = datetime(2027, 3, 1, 5, tzinfo=UTC)
 
 
 class OrganisationFactory(DjangoModelFactory):

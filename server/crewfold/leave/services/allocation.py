@@ -11,7 +11,7 @@ from django.db.models import Exists, OuterRef, Q, QuerySet
 from crewfold.audit.models import AuditCategory
 from crewfold.audit.services import record_audit_entry
 from crewfold.core.bulk import copy_records
-from crewfold.core.errors import RuleError
+from crewfold.core.errors import NotFoundError, RuleError
 from crewfold.core.formatting import format_count
 from crewfold.leave.models import ANNUAL_CODE, LeaveAllocation, LeaveGrant, LeaveMovement, LeaveType, MovementKind
 from crewfold.leave.selectors import annotate_balance, get_granted_days, get_leave_type
@@ -206,7 +206,7 @@ def allocate_extra_days(
     if missing_ids := set(employee_ids or ()) - set(days_by_employee):
         detail = f"employee_ids {sorted(map(str, missing_ids))} are not current employees"
         message = "Some of these people are no longer current employees."
-        raise RuleError("unknown_employee", detail=detail, message=message, field="employee_ids")
+        raise NotFoundError("unknown_employee", detail=detail, message=message, field="employee_ids")
     if not days_by_employee:
         detail = f"no current employee is in department {department!r}"
         raise RuleError("no_employees", detail=detail, message="No one works in this department.", field="department")
