@@ -4,12 +4,16 @@ from datetime import timedelta
 
 import django_stubs_ext
 import environ
+from django.core.exceptions import ImproperlyConfigured
 
 django_stubs_ext.monkeypatch()
 
 env = environ.Env()
 
 SECRET_KEY = env.str("SECRET_KEY")
+if not SECRET_KEY:
+    # Django notices an empty key only on first use, so a worker would start with one.
+    raise ImproperlyConfigured("SECRET_KEY must not be empty")
 DEBUG = False
 ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
 MEDIA_ROOT = env.str("MEDIA_ROOT")
@@ -112,10 +116,11 @@ REST_FRAMEWORK = {
     "DEFAULT_PERMISSION_CLASSES": ["crewfold.organisations.access.AccessPolicy"],
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
     "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
+    "DEFAULT_CONTENT_NEGOTIATION_CLASS": "crewfold.core.negotiation.ContentNegotiation",
     "DEFAULT_PAGINATION_CLASS": "crewfold.core.pagination.KeysetPagination",
     "DEFAULT_FILTER_BACKENDS": [
         "django_filters.rest_framework.DjangoFilterBackend",
-        "rest_framework.filters.SearchFilter",
+        "crewfold.core.search.SearchFilter",
     ],
     "DEFAULT_SCHEMA_CLASS": "crewfold.core.schema.ApiSchema",
     "DEFAULT_METADATA_CLASS": None,

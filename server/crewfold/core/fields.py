@@ -2,7 +2,7 @@
 
 import math
 from datetime import date, datetime
-from decimal import Decimal
+from decimal import Decimal, InvalidOperation
 from typing import Any
 
 from drf_spectacular.utils import extend_schema_field
@@ -52,6 +52,13 @@ class FloatField(serializers.FloatField):
 
 
 class DecimalField(serializers.DecimalField):
+    def to_internal_value(self, data: Any) -> Decimal:
+        try:
+            return super().to_internal_value(data)
+        except InvalidOperation as error:
+            # DRF quantises before it checks `max_value`, which fails beyond the decimal context's precision.
+            raise serializers.ValidationError("This number is too large.", code="max_value") from error
+
     def to_representation(self, value: Any) -> Any:
         """Emit the JSON number directly: quantising each stored value again is the main cost of a list."""
         return float(value)

@@ -58,7 +58,7 @@ class DeviceViewSet(ListMixin[Device], RetrieveMixin[Device], CreateMixin[Device
 
     def build_key_response(self, device: Device, key: str | None, *, status_code: int) -> Response:
         body = {**describe_devices([device])[0], "key": key}
-        return Response(body, status=status_code, headers={"Cache-Control": "no-store"})
+        return Response(body, status=status_code)
 
     def create_record(self, values: Values) -> Device:
         device, self.new_key = register_device(actor=self.actor, **values)

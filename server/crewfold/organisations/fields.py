@@ -5,6 +5,9 @@ from typing import Any, cast
 from django.db.models import QuerySet, TextChoices
 from rest_framework import serializers
 
+# Repeats included.
+MAX_SET_LENGTH = 100
+
 
 class ScopedRelatedField(serializers.PrimaryKeyRelatedField[Any]):
     """The id of a record of the caller's organisation. Another organisation's id behaves as a missing one."""
@@ -23,7 +26,7 @@ class ChoiceSetField(serializers.ListField):
     """Values of `choices`, in its order and without repeats."""
 
     def __init__(self, choices: type[TextChoices], **kwargs: Any) -> None:
-        super().__init__(child=serializers.ChoiceField(choices.choices), **kwargs)
+        super().__init__(child=serializers.ChoiceField(choices.choices), max_length=MAX_SET_LENGTH, **kwargs)
         self.ordered_values = choices.values
 
     def to_internal_value(self, data: Any) -> list[str]:
@@ -37,7 +40,8 @@ class WorkingDaysField(serializers.ListField):
     child = serializers.IntegerField(min_value=1, max_value=7)
 
     def __init__(self, **kwargs: Any) -> None:
-        super().__init__(min_length=1, error_messages={"min_length": "Choose at least one working day."}, **kwargs)
+        error_messages = {"min_length": "Choose at least one working day."}
+        super().__init__(min_length=1, max_length=MAX_SET_LENGTH, error_messages=error_messages, **kwargs)
 
     def to_internal_value(self, data: Any) -> list[int]:
         return sorted(set(super().to_internal_value(data)))

@@ -33,6 +33,11 @@ class ScopedViewSet(GenericViewSet[ModelT]):
     lookup_value_converter = "uuid"
 
     @property
+    def default_response_headers(self) -> dict[str, str]:
+        """Replies hold pay, faces and tokens, so neither a proxy nor the phone's HTTP cache may store them."""
+        return {**super().default_response_headers, "Cache-Control": "no-store"}
+
+    @property
     def actor(self) -> "User":
         return cast("User", self.request.user)
 

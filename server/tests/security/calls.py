@@ -52,7 +52,8 @@ def roll_back_changes():
     """Undo the block's writes, after running the constraints that a commit would run."""
     with transaction.atomic():
         yield
-        connection.check_constraints()
+        if not transaction.get_rollback():
+            connection.check_constraints()
         transaction.set_rollback(True)
 
 

@@ -1,25 +1,21 @@
 """The demo company with the few kinds of record that it lacks, and a second organisation."""
 
 from dataclasses import dataclass
+from datetime import timedelta
 from io import StringIO
 
+from django.core.files.uploadedfile import SimpleUploadedFile
 from django.core.management import call_command
+from django.utils.timezone import now
 
 from crewfold.attendance.tests.factories import create_verification
 from crewfold.organisations.models import Role
-from crewfold.people.models import User
-from crewfold.people.tokens import start_session
+from crewfold.people.models import PasswordResetCode, User
+from crewfold.people.services.password_reset import compute_digest
 from dev.server.demo.company import DEMO_CODE
 from tests.api import ApiClient, create_client
 from tests.factories import EmployeeFactory, PayRateFactory, UserFactory
-from tests.security.calls import Call
-from tests.security.routes import ROUTES, Route
 from tests.security.samples import RESET_CODE, TODAY, build_bodies
-from datetime import timedelta
-from django.utils.timezone import now
-from django.core.files.uploadedfile import SimpleUploadedFile
-from crewfold.people.models import PasswordResetCode
-from crewfold.people.services.password_reset import compute_digest
 
 
 @dataclass(frozen=True)

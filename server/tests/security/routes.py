@@ -72,6 +72,7 @@ def get_field_name(field_path):
 
 ROUTES = [Route(method.upper(), path) for path, operations in OPENAPI["paths"].items() for method in operations]
 GET_ROUTES = [route for route in ROUTES if route.method == "GET"]
+INPUT_ROUTES = [route for route in ROUTES if route.query_fields or route.body_fields]
 RECORD_ROUTES = [route for route in ROUTES if route.model]
 ID_FILTERS = [(route, name) for route in ROUTES for name, schema in route.query_fields.items() if is_id(schema)]
 # A body's own `id` names the record to create, and refers to none.

@@ -7,12 +7,12 @@ from django.db.models import Q
 
 from crewfold.attendance.models import NEEDS_REVIEW
 from crewfold.attendance.tests.factories import encode_image
+from crewfold.people.models import User
 from crewfold.people.tokens import start_session
 from dev.server.demo.company import DEMO_CODE, DEMO_PASSWORD, UNENROLLED_USERNAME
 from dev.server.demo.devices import LIVE_DEVICES
-from crewfold.people.models import User
-from tests.security.routes import ROUTES
 from tests.security.calls import Call
+from tests.security.routes import ROUTES
 
 TODAY = "2027-03-01"
 ACCOUNT = {"organisationCode": DEMO_CODE, "username": "omar"}

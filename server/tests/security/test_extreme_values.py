@@ -3,12 +3,11 @@
 import pytest
 
 from tests.security.calls import try_call
-from tests.security.routes import ROUTES
+from tests.security.routes import INPUT_ROUTES
 
 VALUES_BY_FORMAT = {
     "date": ["0001-01-01", "1900-01-01", "2200-12-31", "9999-12-31"],
     "date-time": ["0001-01-01T00:00:00+14:00", "2200-12-31T23:59:59Z", "9999-12-31T23:59:59-12:00"],
-    "time": ["23:59:59.999999+04:00"],
     "uuid": [2**130],
     "binary": [b"\0"],
 }
@@ -54,7 +53,8 @@ def find_server_errors(client, calls):
     return errors
 
 
-@pytest.mark.parametrize("route", [route for route in ROUTES if route.query_fields or route.body_fields], ids=str)
+@pytest.mark.exhaustive
+@pytest.mark.parametrize("route", INPUT_ROUTES, ids=str)
 def test_extreme_value_is_no_server_error(route, demo, samples):
     calls = [*iterate_extreme_calls(samples[route]), raise_numbers_to_maximum(samples[route])]
 

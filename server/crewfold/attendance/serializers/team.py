@@ -1,5 +1,6 @@
 from typing import Any
 
+from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from crewfold.approvals.serializers import REQUEST_FIELDS, EmployeeRequestSerializer
@@ -12,6 +13,7 @@ from crewfold.organisations.serializers import RecordIdSerializer
 from crewfold.people.models import Employee
 
 
+@extend_schema_field({"type": "string", "pattern": r"^\d{2}:\d{2}$"})
 class ClockTimeField(serializers.TimeField):
     """`HH:mm` in the organisation's timezone."""
 

@@ -49,14 +49,12 @@ class ReviewViewSet(ListMixin[AttendanceEvent]):
     @action(["get"], detail=True, url_path="selfie", serializer_class=ReviewSelfieSerializer)
     def get_review_selfie(self, request: Request, pk: UUID) -> Response:
         verification = self.get_object().face_verification
-        response = self.build_response(
+        return self.build_response(
             {
                 "selfie": verification and build_data_url(verification.selfie),
                 "reference": verification and build_data_url(verification.user.face_ref_path),
             }
         )
-        response["Cache-Control"] = "no-store"
-        return response
 
 
 class FaceResetViewSet(ScopedViewSet[User]):

@@ -10,10 +10,17 @@ from crewfold.bundles.models import BUNDLE_CHOICES, BundleItem, ItemStatus
 from crewfold.core.fields import MoneyField
 from crewfold.core.serializers import ModelSerializer, Serializer
 
+MAX_DATA_KEY_COUNT = 50
+
 
 @extend_schema_field({"type": "object", "additionalProperties": {}})
 class DataField(serializers.DictField):
     """Values by field key, which `validate_data` checks once the kind is known."""
+
+    def to_internal_value(self, data: Any) -> Any:
+        if isinstance(data, dict) and len(data) > MAX_DATA_KEY_COUNT:
+            raise serializers.ValidationError(f"Send at most {MAX_DATA_KEY_COUNT} fields.", code="max_length")
+        return super().to_internal_value(data)
 
     def to_representation(self, value: Any) -> Any:
         return value

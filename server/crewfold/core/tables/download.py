@@ -40,5 +40,5 @@ def build_table_response(
     return HttpResponse(
         write_table(titles, rows, table_format),
         content_type=CONTENT_TYPES[table_format],
-        headers={"Content-Disposition": disposition, "Cache-Control": "no-store"},
+        headers={"Content-Disposition": disposition},
     )

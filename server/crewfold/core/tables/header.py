@@ -6,7 +6,8 @@ from dataclasses import dataclass
 from itertools import islice
 
 from crewfold.core.tables.cells import normalise_label
-from crewfold.core.tables.sheets import MAX_HEADER_ROW_NUMBER, Sheet, create_file_error
+from crewfold.core.tables.sheets import Sheet, create_file_error
+from crewfold.core.tables.size_limits import MAX_HEADER_ROW_NUMBER
 from crewfold.core.tables.table import Column
 
 TITLE_NOTE = re.compile(r"\s*[(\[].*[)\]]\W*$")

@@ -9,7 +9,8 @@ from crewfold.core.tables.cells import DateCell, DecimalCell, InvalidCellError, 
 from crewfold.core.tables.formats import TableFormat
 from crewfold.core.tables.header import Header, find_header
 from crewfold.core.tables.notation import Notation, infer_notation
-from crewfold.core.tables.sheets import MAX_FILE_BYTES, MAX_ROW_COUNT, create_row_limit_error, list_sheets
+from crewfold.core.tables.sheets import MAX_FILE_BYTES, list_sheets
+from crewfold.core.tables.size_limits import MAX_ROW_COUNT, create_row_limit_error
 from crewfold.core.tables.table import CellError, Column, Row, Table, TableLayout
 
 TOTAL_LABELS = {"total", "totals", "subtotal", "grandtotal", "totalhours"}

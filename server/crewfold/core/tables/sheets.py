@@ -1,7 +1,6 @@
 """Turns a file's bytes into rows of cells, within the size limits."""
 
 import csv
-import fnmatch
 import io
 import re
 import zlib
@@ -16,11 +15,9 @@ from openpyxl import load_workbook
 
 from crewfold.core.errors import RuleError, TooLargeError
 from crewfold.core.tables.formats import TableFormat, unescape_csv_text
+from crewfold.core.tables.size_limits import check_workbook_size
 
 MAX_FILE_BYTES = 10 * 1024 * 1024
-MAX_UNCOMPRESSED_BYTES = 50 * 1024 * 1024
-MAX_ROW_COUNT = 20_000
-MAX_HEADER_ROW_NUMBER = 50
 MAX_SHEET_ROWS = 2**20
 MAX_SHEET_COLUMNS = 200
 ZIP_SIGNATURE = b"PK\x03\x04"
@@ -58,11 +55,6 @@ def create_unreadable_error(detail: str) -> RuleError:
     return create_file_error("unreadable_file", detail=detail, message=message)
 
 
-def create_row_limit_error() -> TooLargeError:
-    message = f"This file has over {MAX_ROW_COUNT:,} rows. Split it and import each part."
-    return TooLargeError("too_many_rows", detail=f"file exceeds {MAX_ROW_COUNT} rows", message=message)
-
-
 def clean_text(text: str) -> str | None:
     return " ".join(INVISIBLE_CHARACTERS.sub("", text).split()) or None
 
@@ -84,21 +76,6 @@ def iterate_worksheet_rows(worksheet: Any) -> Iterator[list[object]]:
             yield [read_workbook_cell(cell) for cell in cells[:MAX_SHEET_COLUMNS]]
     except WORKBOOK_ERRORS as error:
         raise create_unreadable_error(f"worksheet cannot be parsed: {error!r}") from error
-
-
-def check_workbook_size(archive: ZipFile) -> None:
-    """Refuse an oversized workbook from its raw XML, in a fraction of the time that parsing it takes."""
-    uncompressed_bytes = sum(member.file_size for member in archive.infolist())
-    if uncompressed_bytes > MAX_UNCOMPRESSED_BYTES:
-        raise TooLargeError(
-            "workbook_too_large",
-            detail=f"workbook expands to {uncompressed_bytes} bytes, limit is {MAX_UNCOMPRESSED_BYTES}",
-            message="This workbook holds too much data. Copy the rows to import into a new one.",
-        )
-    for name in fnmatch.filter(archive.namelist(), "xl/worksheets/*.xml"):
-        filled_row_count = sum(b"</v>" in row or b"</is>" in row for row in archive.read(name).split(b"</row>"))
-        if filled_row_count > MAX_HEADER_ROW_NUMBER + MAX_ROW_COUNT:
-            raise create_row_limit_error()
 
 
 def list_workbook_sheets(content: bytes) -> list[Sheet]:

@@ -3,10 +3,9 @@ from crewfold.payroll.access import PAYROLL_ACCESS
 from crewfold.payroll.models import PayrollItem
 from crewfold.payroll.serializers import NewPayrollItemSerializer, PayrollItemSerializer
 from crewfold.payroll.services.items import add_payroll_item, delete_payroll_item
-from crewfold.payroll.views.base import PayViewSet
 
 
-class PayrollItemViewSet(PayViewSet[PayrollItem], CreateMixin[PayrollItem], DestroyMixin[PayrollItem]):
+class PayrollItemViewSet(CreateMixin[PayrollItem], DestroyMixin[PayrollItem]):
     queryset = PayrollItem.objects.all()
     serializer_class = PayrollItemSerializer
     input_serializers = {"create": NewPayrollItemSerializer}

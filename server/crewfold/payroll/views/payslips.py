@@ -12,10 +12,9 @@ from crewfold.payroll.documents import render_payslip
 from crewfold.payroll.models import Payslip
 from crewfold.payroll.selectors.payslips import get_gratuity_balance, get_own_payslips
 from crewfold.payroll.serializers import GratuityBalanceSerializer, PayslipDetailSerializer, PayslipSerializer
-from crewfold.payroll.views.base import PayViewSet
 
 
-class PayslipViewSet(PayViewSet[Payslip], ListMixin[Payslip], RetrieveMixin[Payslip]):
+class PayslipViewSet(ListMixin[Payslip], RetrieveMixin[Payslip]):
     """The list holds the caller's own posted payslips. HR may also open any other by its id."""
 
     queryset = Payslip.objects.select_related("run").order_by("-run__month")

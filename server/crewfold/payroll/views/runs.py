@@ -5,10 +5,10 @@ from django.http import HttpResponse
 from drf_spectacular.utils import OpenApiParameter, extend_schema
 from rest_framework import serializers, status
 from rest_framework.decorators import action
-from rest_framework.filters import SearchFilter
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from crewfold.core.search import SearchFilter
 from crewfold.core.serializers import Serializer
 from crewfold.core.tables import TABLE_DOWNLOAD_SCHEMA, build_table_response
 from crewfold.organisations.viewsets import ListMixin, RetrieveMixin
@@ -25,7 +25,6 @@ from crewfold.payroll.serializers import (
 )
 from crewfold.payroll.services.drafts import calculate_payroll_run
 from crewfold.payroll.services.posting import post_payroll_run
-from crewfold.payroll.views.base import PayViewSet
 
 SEARCH_PARAMETER = OpenApiParameter("search", str, description="A name, employee number or department.")
 
@@ -34,7 +33,7 @@ class PayslipQuerySerializer(Serializer):
     needs_review = serializers.BooleanField(default=False, help_text="Only the payslips to review.")
 
 
-class PayrollRunViewSet(PayViewSet[PayrollRun], ListMixin[PayrollRun], RetrieveMixin[PayrollRun]):
+class PayrollRunViewSet(ListMixin[PayrollRun], RetrieveMixin[PayrollRun]):
     queryset = PayrollRun.objects.select_related("organisation", "posted_by").order_by("-month")
     serializer_class = PayrollRunSerializer
     input_serializers = {"create": NewPayrollRunSerializer, "post_payroll_run": RunPostingSerializer}

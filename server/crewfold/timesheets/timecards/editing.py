@@ -72,23 +72,26 @@ def edit_csv(content: bytes, layout: TableLayout, changes: RowChanges) -> bytes:
     return output.getvalue().encode("utf-8-sig")
 
 
-def find_first_free_column_index(worksheet: Any, layout: TableLayout) -> int:
+def find_first_free_column_index(content: bytes, layout: TableLayout, *, column_count: int) -> int:
     """Skip the columns that hold values without having a title."""
     header_width = len(layout.header_titles)
-    untitled_columns = worksheet.iter_cols(
-        min_col=header_width + 1,
-        max_col=min(worksheet.max_column, MAX_SHEET_COLUMNS),
-        min_row=layout.header_row_number,
-        max_row=layout.last_row_number,
+    if column_count <= header_width:
+        return header_width
+    # Iterating over an editable worksheet would create every empty cell of the range.
+    worksheet: Any = load_workbook(io.BytesIO(content), read_only=True)[str(layout.sheet_name)]
+    worksheet.reset_dimensions()
+    rows = worksheet.iter_rows(min_row=layout.header_row_number, max_row=layout.last_row_number, values_only=True)
+    used_numbers = (
+        number for row in rows for number, value in enumerate(row[:MAX_SHEET_COLUMNS], start=1) if value is not None
     )
-    used_numbers = (cells[0].column for cells in untitled_columns if any(cell.value is not None for cell in cells))
-    return int(max(used_numbers, default=header_width))
+    return max(header_width, max(used_numbers, default=0))
 
 
 def edit_workbook(content: bytes, layout: TableLayout, changes: RowChanges) -> bytes:
     workbook = load_workbook(io.BytesIO(content))
     worksheet: Any = workbook[str(layout.sheet_name)]
-    added_indexes = assign_missing_columns(layout, first_free_index=find_first_free_column_index(worksheet, layout))
+    first_free_index = find_first_free_column_index(content, layout, column_count=worksheet.max_column)
+    added_indexes = assign_missing_columns(layout, first_free_index=first_free_index)
     column_indexes = layout.column_indexes | added_indexes
     first_hours_cell = worksheet.cell(layout.header_row_number + 1, column_indexes["hours"] + 1)
     uses_durations = is_date_format(first_hours_cell.number_format)

@@ -54,7 +54,6 @@ class TimecardViewSet(ScopedViewSet[Timecard]):
             as_attachment=True,
             filename=timecard.name,
             content_type=CONTENT_TYPES[timecard.layout["table_format"]],
-            headers={"Cache-Control": "no-store"},
         )
 
     @extend_schema(responses={202: TimecardStateSerializer})

@@ -1,7 +1,5 @@
 from django.db.models import F, QuerySet
 from django.http import HttpResponse
-from django.utils.decorators import method_decorator
-from django.views.decorators.cache import never_cache
 from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
 from rest_framework.request import Request
@@ -27,7 +25,6 @@ def build_export_row(login: OneTimeLogin, organisation_code: str) -> list[str]:
     return [employee.name, employee.department, organisation_code, employee.user.username, login.password]
 
 
-@method_decorator(never_cache, name="dispatch")
 class OneTimeLoginViewSet(ListMixin[OneTimeLogin]):
     queryset = OneTimeLogin.objects.select_related("employee__user").annotate(name=F("employee__name")).order_by("name")
     serializer_class = OneTimeLoginSerializer
