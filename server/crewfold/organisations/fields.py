@@ -38,10 +38,10 @@ class WorkingDaysField(serializers.ListField):
     """ISO weekdays, sorted and without repeats."""
 
     child = serializers.IntegerField(min_value=1, max_value=7)
+    default_error_messages = {"min_length": "Choose at least one working day."}
 
     def __init__(self, **kwargs: Any) -> None:
-        error_messages = {"min_length": "Choose at least one working day."}
-        super().__init__(min_length=1, max_length=MAX_SET_LENGTH, error_messages=error_messages, **kwargs)
+        super().__init__(min_length=1, max_length=MAX_SET_LENGTH, **kwargs)
 
     def to_internal_value(self, data: Any) -> list[int]:
         return sorted(set(super().to_internal_value(data)))
