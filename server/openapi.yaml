@@ -6746,10 +6746,10 @@ components:
           format: date
         checkInTime:
           type: string
-          format: time
+          pattern: ^\d{2}:\d{2}$
         checkOutTime:
           type: string
-          format: time
+          pattern: ^\d{2}:\d{2}$
       required:
       - id
       - employeeId
@@ -7480,10 +7480,10 @@ components:
       properties:
         checkInTime:
           type: string
-          format: time
+          pattern: ^\d{2}:\d{2}$
         checkOutTime:
           type: string
-          format: time
+          pattern: ^\d{2}:\d{2}$
       required:
       - checkInTime
       - checkOutTime
@@ -7875,6 +7875,7 @@ components:
             maximum: 7
             minimum: 1
           nullable: true
+          maxItems: 100
           minItems: 1
         monthlyBasic:
           type: number
@@ -9593,10 +9594,10 @@ components:
           format: date
         checkInTime:
           type: string
-          format: time
+          pattern: ^\d{2}:\d{2}$
         checkOutTime:
           type: string
-          format: time
+          pattern: ^\d{2}:\d{2}$
           nullable: true
         reason:
           type: string
@@ -9972,10 +9973,10 @@ components:
           format: date
         checkInTime:
           type: string
-          format: time
+          pattern: ^\d{2}:\d{2}$
         checkOutTime:
           type: string
-          format: time
+          pattern: ^\d{2}:\d{2}$
         reason:
           type: string
           minLength: 1
@@ -10499,6 +10500,7 @@ components:
             x-spec-enum-id: e1f3f088ea928764
           default:
           - employee
+          maxItems: 100
           minItems: 1
       required:
       - employeeId
@@ -10722,12 +10724,14 @@ components:
             - construction
             type: string
             x-spec-enum-id: c4af1c8353a9e9fa
+          maxItems: 100
         workingDays:
           type: array
           items:
             type: integer
             maximum: 7
             minimum: 1
+          maxItems: 100
           minItems: 1
         maxShiftHours:
           type: integer
@@ -11722,6 +11726,7 @@ components:
             maximum: 7
             minimum: 1
           nullable: true
+          maxItems: 100
           minItems: 1
         monthlyBasic:
           type: number
@@ -12054,12 +12059,14 @@ components:
             - construction
             type: string
             x-spec-enum-id: c4af1c8353a9e9fa
+          maxItems: 100
         workingDays:
           type: array
           items:
             type: integer
             maximum: 7
             minimum: 1
+          maxItems: 100
           minItems: 1
         maxShiftHours:
           type: integer
@@ -12184,6 +12191,7 @@ components:
             - admin
             type: string
             x-spec-enum-id: e1f3f088ea928764
+          maxItems: 100
           minItems: 1
         isActive:
           type: boolean

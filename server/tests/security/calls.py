@@ -6,6 +6,7 @@ from contextlib import contextmanager
 from copy import deepcopy
 from dataclasses import dataclass, field, replace
 from io import BytesIO
+from itertools import pairwise
 from urllib.parse import urlencode
 from zipfile import ZipFile, is_zipfile
 
@@ -39,7 +40,7 @@ class Call:
 
     def replace_field(self, field_path, value):
         body = container = deepcopy(self.body)
-        for key, next_key in zip(field_path, field_path[1:], strict=False):
+        for key, next_key in pairwise(field_path):
             if isinstance(container, dict) and key not in container:
                 container[key] = [{}] if next_key == 0 else {}
             container = container[key]
