@@ -3,45 +3,23 @@ from decimal import Decimal
 from functools import partial
 
 import pytest
-from django.core.files.uploadedfile import SimpleUploadedFile
 
 from crewfold.audit.models import AuditEntry
-from crewfold.leave.models import LeaveMovement, LeaveType
+from crewfold.leave.models import LeaveType
 from crewfold.leave.selectors import get_balance
-from crewfold.leave.tasks import allocate_due_leave
-from crewfold.leave.tests.factories import create_approved_leave, fetch_balance
 from crewfold.people.models import Employee, PayRate
+from crewfold.workflows.tests.employee_files import (
+    FULL_FILE,
+    HEADER,
+    OMAR,
+    count_written_rows,
+    get_counts,
+    get_employee,
+    list_error_cells,
+    upload_file,
+)
 from tests.api import create_client, get_status_codes, run_concurrently
 from tests.factories import EmployeeFactory, PayRateFactory
-
-HEADER = "Employee number,Name,Department,Join date,Monthly basic"
-OMAR = "A1,Omar Saleh,Projects,2025-03-18,3100"
-FULL_FILE = (
-    f"{HEADER},Monthly allowances,Job title,Manager,Email,Phone,IBAN,Opening leave,Opening gratuity\n"
-    "0042,=Omar,Projects,2025-03-18,3100.50,400,Mason,A2,omar@example.com,+971 50 1,AE070331234567890123456,12.5,900\n"
-    "A2,ليلى حداد,Projects,2027-06-01,9000,,,,,,,,"
-)
-
-
-def upload_file(client, content, **options):
-    file = SimpleUploadedFile("people.csv", content.encode() if isinstance(content, str) else content)
-    return client.post("/imports/employees", {"file": file, **options}, format="multipart")
-
-
-def list_error_cells(client, content):
-    return [(error["row"], error["column"]) for error in upload_file(client, content, dryRun=True).json()["cellErrors"]]
-
-
-def get_counts(response):
-    return tuple(response.json()[name] for name in ("createdCount", "updatedCount", "unchangedCount"))
-
-
-def get_employee(number):
-    return Employee.objects.get(employee_number=number)
-
-
-def count_written_rows():
-    return [model.objects.count() for model in (Employee, PayRate, LeaveMovement, AuditEntry)]
 
 
 @pytest.fixture
@@ -226,36 +204,6 @@ def test_repeated_import_changes_nothing(client):
     assert (get_counts(response), count_written_rows()) == ((0, 0, 2), row_counts)
 
 
-@pytest.mark.usefixtures("yearly_leave")
-@pytest.mark.parametrize("table_format", ["xlsx", "csv"])
-def test_export_imports_again_unchanged(client, table_format):
-    upload_file(client, FULL_FILE)
-
-    response = upload_file(client, client.get("/exports/employees", {"format": table_format}).content)
-
-    assert get_counts(response) == (0, 0, 3)
-
-
-def test_export_with_irregular_spacing_imports_again_unchanged(client, organisation):
-    EmployeeFactory(organisation=organisation, employee_number="B  7", name="Omar\u00a0 Saleh")
-
-    assert get_counts(upload_file(client, client.get("/exports/employees").content)) == (0, 0, 2)
-
-
-def test_export_holds_only_the_current_employees_of_the_organisation(client, hr, outsider):
-    EmployeeFactory(organisation=hr.organisation, status="candidate")
-
-    lines = client.get("/exports/employees", {"format": "csv"}).content.decode().splitlines()
-
-    assert [line.split(",")[1] for line in lines[1:]] == [hr.employee.name]
-
-
-def test_template_has_only_columns_that_the_import_reads(client):
-    report = upload_file(client, client.get("/imports/employees/template").content).json()
-
-    assert (report["rowCount"], report["ignoredColumns"]) == (0, [])
-
-
 def test_query_count_does_not_grow_with_the_file(client, django_assert_max_num_queries):
     rows = "\n".join(f"N{index},Name,MEP,2025-01-01,100,N0,5" for index in range(1, 200))
 
@@ -294,16 +242,6 @@ def test_bringing_a_future_join_date_forward_keeps_the_allowances(client, organi
 
     rates = employee.pay_rates.values_list("effective_month", "monthly_basic", "monthly_allowances")
     assert list(rates) == [(date(2027, 4, 1), 3100, 500)]
-
-
-@pytest.mark.usefixtures("yearly_leave")
-def test_export_imports_again_unchanged_after_leave_was_taken(client, hr, worker):
-    allocate_due_leave()
-    create_approved_leave(worker, hr, "2027-02-08", "2027-02-09")
-
-    response = upload_file(client, client.get("/exports/employees", {"format": "csv"}).getvalue())
-
-    assert (get_counts(response), fetch_balance(worker)["days"]) == ((0, 0, 3), 28)
 
 
 @pytest.mark.usefixtures("yearly_leave")
