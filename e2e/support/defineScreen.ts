@@ -9,7 +9,7 @@ import { openPreview, setDevice, signInAs } from './preview';
 const SCREENSHOT_DIRECTORY = `${REPOSITORY_ROOT}/.local/screenshots`;
 /** The stack and sheet transitions run in JavaScript, where Playwright cannot finish them. */
 const TRANSITION_MS = 500;
-const LAYOUT_MS = 100;
+const LAYOUT_MS = 150;
 const LARGE_FONT_SCALE = 2;
 const NARROW_VIEWPORT = { width: 320, height: 640 };
 /** Both rules are about a desktop browser's Tab key. A phone detaches inactive screens, and scrolls by touch. */

@@ -24,7 +24,7 @@ export { ImportScreen } from './imports/ImportScreen';
 export { INVENTORY_SOURCE } from './inventory/inventorySource';
 export { ItemLinesField } from './inventory/ItemLinesField';
 export { ItemLinesSection } from './inventory/ItemLinesSection';
-export { Card, Divider, RowGroup } from './layout/Card';
+export { Card, Divider, RowGroup, WideCard } from './layout/Card';
 export { Columns } from './layout/Columns';
 export { DetailRow, DetailSection, type DetailItem } from './layout/DetailSection';
 export { Header } from './layout/Header';

@@ -112,7 +112,7 @@ export const MODULE_TILES: readonly ModuleTile[] = [
   {
     title: 'Devices',
     icon: 'access-point',
-    accent: 'cyan',
+    accent: 'teal',
     access: ACCESS.devices,
     description: 'Sensors and machines',
     getCaption: ({ figures }) => (figures.deviceCount ? formatCount(figures.deviceCount, 'device') : null),
@@ -135,7 +135,7 @@ export const MODULE_TILES: readonly ModuleTile[] = [
   {
     title: 'Payroll',
     icon: 'bank-transfer',
-    accent: 'teal',
+    accent: 'orange',
     access: ACCESS.payroll,
     description: 'Run month end',
     getCaption: ({ figures: { draftPayrollMonth, postedPayrollMonth } }) => {

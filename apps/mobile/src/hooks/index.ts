@@ -5,7 +5,6 @@ export { useDialler } from './useDialler';
 export { useDisclosure } from './useDisclosure';
 export { useFormat, type Format } from './useFormat';
 export { useIsLargeText } from './useIsLargeText';
-export { useIsNarrowScreen } from './useIsNarrowScreen';
 export { useIsOnline } from './useIsOnline';
 export { useNow } from './useNow';
 export { useOpenSettings } from './useOpenSettings';

@@ -27,7 +27,13 @@ export function Section({ title, action, children }: SectionProps) {
 
 const styles = StyleSheet.create({
   section: { gap: spacing.md, marginTop: spacing.xs },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flex: 1 },
-  action: { marginVertical: -10, marginEnd: -spacing.sm },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
+  title: { flexShrink: 1 },
+  action: { marginVertical: -10, marginHorizontal: -spacing.sm },
 });

@@ -12,7 +12,7 @@ export interface TextProps extends NativeTextProps {
   isTabular?: boolean;
 }
 
-const MAX_FONT_SCALE: Partial<Record<TextVariant, number>> = { display: 1.4, header: 1.6 };
+const MAX_FONT_SCALE: Partial<Record<TextVariant, number>> = { display: 1.4, header: 1.6, overline: 1.5 };
 
 export function Text({ variant = 'body', color, isCentered, isTabular, style, ...props }: TextProps) {
   const { colors } = useTheme();

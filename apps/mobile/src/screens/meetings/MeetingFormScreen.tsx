@@ -116,8 +116,14 @@ function MeetingForm({ meetingId, defaultValues, onSaved }: MeetingFormProps) {
           excludedIds={[employeeId]}
           isClearable
         />
-        <TextField control={control} name="location" label="Location (optional)" icon="map-marker-outline" />
-        <TextField control={control} name="notes" label="Notes (optional)" multiline />
+        <TextField
+          control={control}
+          name="location"
+          label="Location"
+          placeholder="Optional"
+          icon="map-marker-outline"
+        />
+        <TextField control={control} name="notes" label="Notes" placeholder="Optional" multiline />
       </Card>
     </FormScreen>
   );

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Gradient, Skeleton, Text } from '../../../components';
 import { spacing } from '../../../constants/theme';
-import { useFormat, type Format } from '../../../hooks';
+import { useFormat, useIsLargeText, type Format } from '../../../hooks';
 import { formatDuration } from '../../../utils/numbers';
 import type { AttendanceState } from '../attendanceState';
 import { EVENT_TEXT } from '../attendanceText';
@@ -33,6 +33,7 @@ function describeShift(state: AttendanceState, format: Format): { caption: strin
 export function AttendanceCard({ summary }: { summary: AttendanceSummary | null | undefined }) {
   const navigation = useNavigation();
   const format = useFormat();
+  const isLargeText = useIsLargeText();
   const state = useAttendanceState(summary);
   useClockRecorder();
 
@@ -42,8 +43,8 @@ export function AttendanceCard({ summary }: { summary: AttendanceSummary | null 
   const { caption, headline } = describeShift(state, format);
   return (
     <>
-      <Gradient style={styles.card}>
-        <View accessible style={styles.text}>
+      <Gradient style={[styles.card, !isLargeText && styles.row]}>
+        <View accessible style={[styles.text, !isLargeText && styles.fill]}>
           <Text variant="caption" color="onGradient">
             {caption}
           </Text>
@@ -69,11 +70,11 @@ export function AttendanceCard({ summary }: { summary: AttendanceSummary | null 
 const styles = StyleSheet.create({
   card: {
     minHeight: CARD_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.md,
     padding: spacing.lg,
     borderRadius: CARD_RADIUS,
   },
-  text: { flex: 1, gap: 2 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  text: { gap: 2 },
+  fill: { flex: 1 },
 });

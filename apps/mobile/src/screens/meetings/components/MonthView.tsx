@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 
-import { Card, Stepper, Text, Touchable } from '../../../components';
+import { Stepper, Text, Touchable, WideCard } from '../../../components';
 import { MIN_TARGET_SIZE, radius, spacing } from '../../../constants/theme';
-import { createStyles, useFormat, useIsNarrowScreen, useTheme } from '../../../hooks';
+import { createStyles, useFormat, useTheme } from '../../../hooks';
 import { addMonthsToMonth, formatMonth, listMonthDates } from '../../../utils/dates';
 import { formatCount } from '../../../utils/numbers';
 import { WEEKDAY_NAMES } from '../../../utils/weekdays';
@@ -111,8 +111,6 @@ export function MonthView({ selectedDate, agendas, onSelectDate }: MonthViewProp
   const styles = useStyles();
   const { colors } = useTheme();
   const format = useFormat();
-  // On a narrow screen, seven touch targets fit only without the gutters.
-  const isFullWidth = useIsNarrowScreen();
   const today = format.today();
   const month = selectedDate.slice(0, 7);
 
@@ -133,7 +131,7 @@ export function MonthView({ selectedDate, agendas, onSelectDate }: MonthViewProp
   }
 
   return (
-    <Card style={[styles.card, isFullWidth && styles.fullWidth]}>
+    <WideCard style={styles.card}>
       <View style={styles.stepper}>
         <Stepper title={formatMonth(month)} unit="month" onStep={stepMonth} />
       </View>
@@ -151,13 +149,12 @@ export function MonthView({ selectedDate, agendas, onSelectDate }: MonthViewProp
         />
       </View>
       <Legend />
-    </Card>
+    </WideCard>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   card: { gap: spacing.sm, paddingHorizontal: 0, paddingVertical: spacing.md },
-  fullWidth: { marginHorizontal: -spacing.gutter, borderRadius: 0 },
   stepper: { paddingHorizontal: spacing.md },
   weekdays: { flexDirection: 'row', paddingVertical: spacing.xs },
   weekday: { flex: 1 },

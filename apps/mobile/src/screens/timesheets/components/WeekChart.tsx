@@ -1,7 +1,7 @@
 import { format as formatPattern, parseISO } from 'date-fns';
 import { View } from 'react-native';
 
-import { Card, Text, Touchable } from '../../../components';
+import { Text, Touchable, WideCard } from '../../../components';
 import { radius, spacing } from '../../../constants/theme';
 import { createStyles, useFormat } from '../../../hooks';
 import { getWeekRange, listWeekDates } from '../../../utils/dates';
@@ -33,7 +33,7 @@ export function WeekChart({ entries, isLoaded, selectedDate, onSelect }: WeekCha
   const isCurrentWeek = getWeekRange(selectedDate).from === getWeekRange(format.today()).from;
 
   return (
-    <Card style={styles.card}>
+    <WideCard style={styles.card}>
       <View accessible style={styles.heading}>
         <Text variant="section">{isCurrentWeek ? 'This week' : 'Week total'}</Text>
         <Text variant="section" color="primary" isTabular>
@@ -67,13 +67,13 @@ export function WeekChart({ entries, isLoaded, selectedDate, onSelect }: WeekCha
           </Touchable>
         ))}
       </View>
-    </Card>
+    </WideCard>
   );
 }
 
 const useStyles = createStyles(({ colors, getTint }) => ({
-  card: { gap: spacing.sm, paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
-  heading: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', paddingHorizontal: spacing.sm },
+  card: { gap: spacing.sm, paddingHorizontal: spacing.xs, paddingBottom: spacing.sm },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', paddingHorizontal: spacing.md },
   days: { flexDirection: 'row' },
   day: {
     flex: 1,
