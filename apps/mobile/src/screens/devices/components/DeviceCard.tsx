@@ -1,7 +1,7 @@
 import type { Device } from '@crewfold/api-client';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Row, Text, Touchable } from '../../../components';
+import { Card, Columns, Row, Text, Touchable } from '../../../components';
 import { spacing } from '../../../constants/theme';
 import { useFormat } from '../../../hooks';
 import { formatMeasurement, formatMetricName, getDeviceStatus, getReadingAccent } from '../deviceText';
@@ -18,8 +18,8 @@ export function DeviceCard({ device, onPress }: { device: Device; onPress: () =>
       <Card style={styles.card}>
         <Row isFlush icon="access-point" accent="blue" title={device.name} subtitle={device.location} status={status} />
         {device.metrics.map((reading) => (
-          <View key={reading.metric} style={styles.reading}>
-            <View style={styles.column}>
+          <Columns key={reading.metric}>
+            <View>
               <Text variant="caption">{formatMetricName(reading.metric)}</Text>
               <Text variant="section" color={reading.isAlerting ? 'error' : undefined} isTabular>
                 {formatMeasurement(reading.value, reading.unit)}
@@ -30,10 +30,8 @@ export function DeviceCard({ device, onPress }: { device: Device; onPress: () =>
                 </Text>
               )}
             </View>
-            <View style={styles.column}>
-              <Sparkline values={reading.sparkline} accent={getReadingAccent(reading)} height={34} />
-            </View>
-          </View>
+            <Sparkline values={reading.sparkline} accent={getReadingAccent(reading)} height={40} />
+          </Columns>
         ))}
       </Card>
     </Touchable>
@@ -42,6 +40,4 @@ export function DeviceCard({ device, onPress }: { device: Device; onPress: () =>
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  reading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  column: { flex: 1 },
 });
