@@ -1,6 +1,6 @@
 import * as api from '@crewfold/api-client';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { onlineManager } from '@tanstack/react-query';
+import { onlineManager, replaceEqualDeep } from '@tanstack/react-query';
 
 import type { Services } from '../services';
 import { deletePersistedQueries } from './queryCache';
@@ -17,7 +17,8 @@ function storeTokens({ secureStore }: SessionServices, { access, refresh }: api.
 
 /** Publishes `user` to the screens, and keeps a copy so that the app opens offline. */
 export function storeUser(user: api.Me): Promise<void> {
-  useSessionStore.setState({ user });
+  // An unchanged user keeps its identity, or every screen would re-render after each `GET /me`.
+  useSessionStore.setState((state) => ({ user: replaceEqualDeep(state.user, user) }));
   return AsyncStorage.setItem(USER_KEY, JSON.stringify(user));
 }
 
