@@ -44,6 +44,7 @@ def create_tenant(user):
         "projectId": project_id,
         "taskId": create_record(client, "/tasks", {"projectId": project_id, "title": "Unused"}),
         "inventoryItemId": create_record(client, "/inventory", {"sku": "BOLT-1", "name": "Bolt", "unitPrice": 5}),
+        "leadId": create_record(client, "/leads", {"name": "Creek Tower"}),
         "runId": create_record(client, "/payroll/runs", {"month": "2027-03"}),
         "ids": create_record(client, "/todos", {"title": "Call the supplier"}),
         "faceVerificationId": str(create_verification(user).id),

@@ -87,6 +87,7 @@ def build_bodies(user, ids):
         "POST /letters/preview": letter,
         "POST /meetings": {**meeting, "inviteeIds": [ids["inviteeIds"]]},
         "PATCH /meetings/{id}": {"inviteeIds": [ids["inviteeIds"]]},
+        "POST /opportunities": {"leadId": ids["leadId"], **item_lines},
         "PATCH /opportunities/{id}": item_lines,
         "POST /overtime": REQUIRED_QUERIES["/overtime/preview"],
         "POST /overtime/{id}/refuse": REASON,

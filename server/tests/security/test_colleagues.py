@@ -25,8 +25,10 @@ PERSONAL_MODELS = (
 PERSONAL_ROUTES = [route for route in RECORD_ROUTES if issubclass(route.model, PERSONAL_MODELS)]
 EMPLOYEE_FILTER_ROUTES = [route for route, name in ID_FILTERS if name == "employeeId"]
 # An admin gives any employee a login.
-EMPLOYEE_BODY_ROUTES = [
-    route for route, field_path in ID_FIELDS if get_field_name(field_path) == "employeeId" and route.path != "/users"
+EMPLOYEE_FIELDS = [
+    (route, field_path)
+    for route, field_path in ID_FIELDS
+    if get_field_name(field_path) == "employeeId" and route.path != "/users"
 ]
 ROLE_SETS = {
     "employee": [Role.EMPLOYEE],
@@ -46,8 +48,10 @@ def test_personal_record_in_a_path_is_refused(colleague_client, samples):
     assert {route: status for route, status in statuses.items() if status not in (403, 404)} == {}
 
 
-def test_employee_in_a_body_is_refused(colleague_client, samples):
-    responses = {str(route): try_call(colleague_client, samples[route]) for route in EMPLOYEE_BODY_ROUTES}
+def test_employee_in_a_body_is_refused(colleague_client, demo, samples):
+    calls = [samples[route].replace_field(field_path, demo.ids["employeeId"]) for route, field_path in EMPLOYEE_FIELDS]
+
+    responses = {str(call.route): try_call(colleague_client, call) for call in calls}
 
     assert [route for route, response in responses.items() if response.status_code < 400] == []
 

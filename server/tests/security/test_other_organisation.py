@@ -18,6 +18,8 @@ from tests.security.routes import GET_ROUTES, ID_FIELDS, ID_FILTERS, RECORD_ROUT
 TENANT_MODELS = [model for model in apps.get_models() if issubclass(model, OrganisationRecord)]
 # Reordering skips an unknown id, since another phone may have deleted that to-do.
 REFUSED_ID_FIELDS = [(route, field_path) for route, field_path in ID_FIELDS if route.path != "/todos/reorder"]
+# These take only the caller's own `employeeId`, and answer 403 to any other without looking it up.
+OWN_RECORD_PATHS = ["/leave", "/overtime", "/timesheets", "/timesheets/{id}"]
 FILTER_COLUMNS = {
     "accountId": ("finance.JournalLine", "account"),
     "actorEmployeeId": ("audit.AuditEntry", "actor__employee"),
@@ -76,11 +78,12 @@ def test_id_in_a_path_is_not_found(route, other, samples):
 
 
 @pytest.mark.parametrize(("route", "field_path"), REFUSED_ID_FIELDS, ids=str)
-def test_id_in_a_body_is_not_found_like_an_unknown_id(route, field_path, demo, other, samples):
+def test_id_in_a_body_is_refused_like_an_unknown_id(route, field_path, demo, other, samples):
+    expected_status = 403 if route.path in OWN_RECORD_PATHS and field_path == ("employeeId",) else 404
     foreign_call = samples[route].replace_field(field_path, other.ids[get_field_name(field_path)])
     _, unknown_reply = get_outcome(try_call(demo.client, samples[route].replace_field(field_path, uuid4())))
 
-    assert get_outcome(try_call(demo.client, foreign_call)) == (404, unknown_reply)
+    assert get_outcome(try_call(demo.client, foreign_call)) == (expected_status, unknown_reply)
 
 
 @pytest.mark.parametrize(("bundle_key", "kind", "field"), BUNDLE_LINKS)
