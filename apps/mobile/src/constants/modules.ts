@@ -3,6 +3,7 @@ import type { Home, Me } from '@crewfold/api-client';
 import type { IconName } from '../components';
 import type { Format } from '../hooks';
 import type { RootNavigation } from '../navigation/types';
+import type { AttendanceState } from '../screens/attendance/attendanceState';
 import { formatMonthName } from '../utils/dates';
 import { formatCount, formatDays, formatDuration, formatHours } from '../utils/numbers';
 import { ACCESS, isAllowed, type AccessRule } from './access';
@@ -16,7 +17,7 @@ export interface ModuleTile {
   access: AccessRule;
   /** The caption while `getCaption` has no figure to show. */
   description: string;
-  getCaption?: (home: Home, format: Format) => string | null;
+  getCaption?: (home: Home, format: Format, attendance: AttendanceState | null) => string | null;
   open: (navigation: RootNavigation) => void;
 }
 
@@ -40,7 +41,7 @@ export const MODULE_TILES: readonly ModuleTile[] = [
     accent: 'warning',
     access: ACCESS.attendance,
     description: 'Sites and history',
-    getCaption: ({ attendance }) => {
+    getCaption: (_home, _format, attendance) => {
       const weekMinutes = attendance?.week.reduce((sum, day) => sum + day.minutes, 0);
       return weekMinutes ? `${formatDuration(weekMinutes)} this week` : null;
     },
