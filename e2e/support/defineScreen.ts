@@ -4,7 +4,7 @@ import type { Page, Request } from '@playwright/test';
 import logins from '../../dev/server/logins.json';
 import { API_URL, REPOSITORY_ROOT } from './environment';
 import { expect, test } from './fixtures';
-import { openPreview, setDevice, signInAs } from './preview';
+import { openPreview, pressButton, setDevice, signInAs } from './preview';
 
 const SCREENSHOT_DIRECTORY = `${REPOSITORY_ROOT}/.local/screenshots`;
 /** The stack and sheet transitions run in JavaScript, where Playwright cannot finish them. */
@@ -97,6 +97,7 @@ export function defineScreen(name: string, { username, open, apiPath }: ScreenDe
       await expect(page.getByRole('button', { name: 'Retry' }).first()).toBeVisible();
       await captureScreen(page, `${name}.error`);
       await setDevice(page, { isOnline: false });
+      await pressButton(page, 'Retry');
       await captureScreen(page, `${name}.offline`);
     });
   }

@@ -20,7 +20,7 @@ export function Skeleton({ width = '100%', height = 14, borderRadius = 7 }: Skel
   useEffect(() => {
     const fadeTo = (toValue: number) =>
       Animated.timing(opacity, { toValue, duration: PULSE_DURATION_MS, useNativeDriver: true, isInteraction: false });
-    const pulse = Animated.loop(Animated.sequence([fadeTo(0.45), fadeTo(1)]));
+    const pulse = Animated.loop(Animated.sequence([fadeTo(0.6), fadeTo(1)]));
     pulse.start();
     return () => pulse.stop();
   }, [opacity]);

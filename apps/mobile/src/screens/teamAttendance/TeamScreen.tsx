@@ -32,7 +32,8 @@ function buildStateOptions(counts: DayStateCounts | undefined) {
 }
 
 function describePresence(counts: DayStateCounts): string {
-  return `${counts.present} of ${counts.present + counts.notIn + counts.missingCheckOut + counts.onLeave}`;
+  const expectedCount = counts.present + counts.notIn + counts.missingCheckOut + counts.onLeave;
+  return expectedCount === 0 ? 'Nobody expected' : `${counts.present} of ${expectedCount}`;
 }
 
 export function TeamScreen({ navigation }: DomainScreenProps<AttendanceStackParamList, 'Team'>) {

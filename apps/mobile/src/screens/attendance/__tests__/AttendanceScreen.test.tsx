@@ -11,7 +11,7 @@ import {
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { launchApp, renderRoute } from '../../../__tests__/renderApp';
+import { launchApp, renderApp, renderRoute } from '../../../__tests__/renderApp';
 
 const rejectedEvent = createCheckInEvent({
   id: 'event-2',
@@ -38,6 +38,12 @@ describe('Attendance', () => {
     const attendance = createAttendanceSummary({ openCheckIn, todayEvents: [openCheckIn, rejectedEvent] });
     fakeServer.use(replyWith('get', '/home', createHome({ attendance })));
   }
+
+  it("counts the open shift in the caption of Home's tile", async () => {
+    replyWithOpenShift();
+    await renderApp();
+    expect(await screen.findByText('3 h 18 min this week')).toBeOnTheScreen();
+  });
 
   it.each([
     ['inside', 'Inside Marina site'],

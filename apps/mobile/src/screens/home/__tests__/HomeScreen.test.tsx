@@ -41,7 +41,7 @@ it('opens offline from the stored cache', async () => {
   expect(screen.getByText("You're offline.")).toBeOnTheScreen();
 });
 
-it('opens a module from its tile', async () => {
+it('opens Settings from its row', async () => {
   const { user } = await renderApp();
   await user.press(await screen.findByRole('button', { name: /^Settings/ }));
   expect(await screen.findByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
