@@ -63,7 +63,7 @@ test('denied location shows the settings prompt and sends nothing', async ({ pag
   await setDevice(page, { locationPermission: 'denied' });
   await page.reload();
 
-  await pressButton(page, 'Check in');
+  await pressButton(page, /^Check in$/);
 
   await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
   expect(await fetchEvents(worker)).toEqual([]);
@@ -116,7 +116,7 @@ test.describe('with the real face matcher', () => {
     await setDevice(page, { selfieDataUrl: `data:image/png;base64,${icon}` });
     await signInAs(page, company.admin);
 
-    await pressButton(page, 'Check in');
+    await pressButton(page, /^Check in$/);
     await pressButton(page, 'Open camera');
     await pressButton(page, 'Take selfie');
 

@@ -13060,6 +13060,7 @@ components:
           items:
             type: string
           nullable: true
+          readOnly: true
         leave:
           allOf:
           - $ref: '#/components/schemas/LeaveSummary'
@@ -13190,6 +13191,7 @@ components:
           items:
             type: string
           nullable: true
+          readOnly: true
         leave:
           allOf:
           - $ref: '#/components/schemas/LeaveSummary'

@@ -10,7 +10,7 @@ export async function addMarinaSite(company: Company): Promise<void> {
 
 /** From Home, as a user without an enrolled face: enrols it, and stops at the check-in camera. */
 export async function enrolFace(page: Page): Promise<void> {
-  await pressButton(page, 'Check in');
+  await pressButton(page, /^Check in$/);
   await pressButton(page, 'Open camera');
   await pressButton(page, 'Take selfie');
   await pressButton(page, /^Check in/);

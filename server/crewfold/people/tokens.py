@@ -9,6 +9,7 @@ from rest_framework_simplejwt.tokens import AccessToken, RefreshToken
 from crewfold.core.errors import NotSignedInError
 from crewfold.notifications.live import publish_access_change
 from crewfold.people.models import LoginSession, User
+from crewfold.people.session_query import find_session
 
 TokenT = TypeVar("TokenT", AccessToken, RefreshToken)
 
@@ -39,11 +40,9 @@ def decode_token(token_class: type[TokenT], encoded_token: str) -> TokenT:
 
 
 def load_session(token: AccessToken | RefreshToken) -> LoginSession:
-    sessions = LoginSession.objects.select_related("user__organisation", "user__employee")
-    try:
-        session = sessions.get(id=token["sessionId"])
-    except LoginSession.DoesNotExist as error:
-        raise build_token_error("the token's session has ended") from error
+    session = find_session(token["sessionId"])
+    if session is None:
+        raise build_token_error("the token's session has ended")
     if not session.user.can_sign_in():
         raise build_token_error("the token's user no longer has access")
     return session

@@ -1,9 +1,9 @@
 """Requests of every kind as one list, with what an approver needs to decide them."""
 
+from collections.abc import Collection
 from datetime import date
 from uuid import UUID
 
-from django.contrib.postgres.expressions import ArraySubquery
 from django.db.models import Case, F, OuterRef, Q, QuerySet, When
 
 from crewfold.approvals.models import ACTIVE_STATUSES, EmployeeRequest, RequestKind, RequestStatus
@@ -21,35 +21,55 @@ KIND_RELATIONS = [
 MAX_LISTED_ABSENCES = 20
 
 
-def filter_team_leave(
-    *, employee_id: UUID | OuterRef, manager_id: UUID | OuterRef, start_date: date | OuterRef, end_date: date | OuterRef
-) -> QuerySet[EmployeeRequest]:
-    """Return the leave requests in the dates from the manager's other direct reports."""
-    is_teammate = Q(employee__manager_id=manager_id) & ~Q(employee_id=employee_id)
+def filter_team_leave(*, manager_ids: Collection[UUID], start_date: date, end_date: date) -> QuerySet[EmployeeRequest]:
+    """Return the leave requests in the dates from the managers' direct reports."""
     return EmployeeRequest.objects.filter(
-        is_teammate, kind=RequestKind.LEAVE, start_date__lte=end_date, end_date__gte=start_date
+        employee__manager_id__in=manager_ids, kind=RequestKind.LEAVE, start_date__lte=end_date, end_date__gte=start_date
     )
 
 
 def get_request_summaries(actor: User) -> QuerySet[EmployeeRequest]:
-    """Return the visible requests. Pending leave has `balance_after` and, for its approvers, `away_names`."""
+    """Return the visible requests. Pending leave has `balance_after`."""
     is_pending_leave = Q(kind=RequestKind.LEAVE, status=RequestStatus.PENDING)
     movements = LeaveMovement.objects.filter(
         employee=OuterRef("employee_id"), leave_type=OuterRef("leaverequest__leave_type_id")
     )
     balance_after = build_sum_subquery(movements, "days") - F("leaverequest__days")
-    team_leave = filter_team_leave(
-        employee_id=OuterRef("employee_id"),
-        manager_id=OuterRef("employee__manager_id"),
-        start_date=OuterRef("start_date"),
-        end_date=OuterRef("end_date"),
-    )
-    away_names = team_leave.filter(status=RequestStatus.APPROVED).distinct("employee_id").values("employee__name")
     requests = get_visible_requests(actor).select_related("employee", "decided_by", *KIND_RELATIONS)
     return requests.annotate(
         balance_after=Case(When(is_pending_leave, leaverequest__leave_type__is_paid=True, then=balance_after)),
-        away_names=Case(When(is_pending_leave & ~Q(employee_id=actor.employee_id), then=ArraySubquery(away_names))),
     )
+
+
+def find_away_names(*, actor: User, requests: Collection[EmployeeRequest]) -> dict[UUID, list[str]]:
+    """Return, by the id of each leave request that `actor` can decide, the teammates on approved leave in its dates."""
+    undecided = [
+        request
+        for request in requests
+        if request.kind == RequestKind.LEAVE and can_decide_request(actor=actor, request=request)
+    ]
+    if not undecided:
+        return {}
+    team_leave = filter_team_leave(
+        manager_ids={request.employee.manager_id for request in undecided if request.employee.manager_id},
+        start_date=min(request.start_date for request in undecided),
+        end_date=max(request.end_date for request in undecided),
+    )
+    columns = ["employee_id", "employee__name", "employee__manager_id", "start_date", "end_date"]
+    absences = list(team_leave.filter(status=RequestStatus.APPROVED).values_list(*columns))
+
+    def list_names(request: EmployeeRequest) -> list[str]:
+        names_by_id = {
+            employee_id: name
+            for employee_id, name, manager_id, start_date, end_date in absences
+            if manager_id == request.employee.manager_id
+            and employee_id != request.employee_id
+            and start_date <= request.end_date
+            and end_date >= request.start_date
+        }
+        return sorted(names_by_id.values())
+
+    return {request.id: list_names(request) for request in undecided}
 
 
 def list_team_absences(*, actor: User, request: EmployeeRequest) -> list[EmployeeRequest] | None:
@@ -59,10 +79,9 @@ def list_team_absences(*, actor: User, request: EmployeeRequest) -> list[Employe
     if request.employee.manager_id is None:
         return []
     team_leave = filter_team_leave(
-        employee_id=request.employee_id,
-        manager_id=request.employee.manager_id,
+        manager_ids=[request.employee.manager_id],
         start_date=request.start_date,
         end_date=request.end_date,
     )
-    absences = team_leave.filter(status__in=ACTIVE_STATUSES).select_related("employee")
-    return list(absences.order_by("status", "start_date")[:MAX_LISTED_ABSENCES])
+    absences = team_leave.filter(status__in=ACTIVE_STATUSES).exclude(employee=request.employee)
+    return list(absences.select_related("employee").order_by("status", "start_date")[:MAX_LISTED_ABSENCES])

@@ -1,4 +1,6 @@
+from functools import cached_property
 from typing import Any
+from uuid import UUID
 
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
@@ -8,7 +10,7 @@ from crewfold.approvals.selectors import get_approvers
 from crewfold.approvals.serializers import REQUEST_FIELDS, EmployeeRequestSerializer
 from crewfold.attendance.serializers.team import ClockTimeField
 from crewfold.core.serializers import ModelSerializer, Serializer
-from crewfold.dashboards.requests.selectors import list_team_absences
+from crewfold.dashboards.requests.selectors import find_away_names, list_team_absences
 from crewfold.leave.models import LeaveRequest
 from crewfold.overtime.models import OvertimeRequest
 
@@ -41,7 +43,7 @@ class RequestSummarySerializer(EmployeeRequestSerializer[EmployeeRequest]):
 
     job_title = serializers.CharField(source="employee.job_title")
     balance_after = serializers.FloatField(allow_null=True)
-    away_names = serializers.ListField(child=serializers.CharField(), allow_null=True)
+    away_names = serializers.SerializerMethodField()
     leave = LeaveSummarySerializer(source="leaverequest", allow_null=True)
     overtime = OvertimeSummarySerializer(source="overtimerequest", allow_null=True)
     correction = CorrectionSummarySerializer(source="attendancecorrection", allow_null=True)
@@ -60,6 +62,16 @@ class RequestSummarySerializer(EmployeeRequestSerializer[EmployeeRequest]):
             "overtime",
             "correction",
         ]
+
+    @cached_property
+    def away_names_by_request(self) -> dict[UUID, list[str]]:
+        """Looked up once for the whole page."""
+        serialised: Any = self.root.instance
+        requests = serialised if isinstance(serialised, list) else [serialised]
+        return find_away_names(actor=self.context["request"].user, requests=requests)
+
+    def get_away_names(self, request: EmployeeRequest) -> list[str] | None:
+        return self.away_names_by_request.get(request.id)
 
     def get_can_cancel(self, request: EmployeeRequest) -> bool:
         is_paid = hasattr(request, "overtimerequest") and request.overtimerequest.is_paid
