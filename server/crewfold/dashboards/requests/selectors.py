@@ -62,10 +62,10 @@ def find_away_names(*, actor: User, requests: Collection[EmployeeRequest]) -> di
         names_by_id = {
             employee_id: name
             for employee_id, name, manager_id, start_date, end_date in absences
-            if manager_id == request.employee.manager_id
-            and employee_id != request.employee_id
-            and start_date <= request.end_date
+            if start_date <= request.end_date
             and end_date >= request.start_date
+            and manager_id == request.employee.manager_id
+            and employee_id != request.employee_id
         }
         return sorted(names_by_id.values())
 
