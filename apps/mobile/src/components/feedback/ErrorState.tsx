@@ -1,5 +1,6 @@
 import { toApiError } from '@crewfold/api-client';
 
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { EmptyState } from './EmptyState';
 
 export function NotAllowedState() {
@@ -21,10 +22,11 @@ interface ErrorStateProps {
 
 /** Chooses between the offline, not allowed, not found and general error states. */
 export function ErrorState({ error, onRetry }: ErrorStateProps) {
+  const isOnline = useIsOnline();
   const apiError = error === null ? null : toApiError(error);
   const action = { label: 'Retry', icon: 'refresh', onPress: onRetry } as const;
 
-  if (!apiError || apiError.isConnectionError) {
+  if (!isOnline || !apiError || apiError.isConnectionError) {
     return (
       <EmptyState
         icon="cloud-off-outline"

@@ -1,6 +1,6 @@
 import { useGetFinanceSummary } from '@crewfold/api-client';
 
-import { IconButton, QueryView, Row, RowGroup, Screen, Tile, TileGrid } from '../../components';
+import { IconButton, QueryView, Row, RowGroup, Screen, SkeletonRows, Tile, TileGrid } from '../../components';
 import { useDisclosure, useFormat } from '../../hooks';
 import type { FinanceStackParamList } from '../../navigation/FinanceStack';
 import type { DomainScreenProps } from '../../navigation/types';
@@ -30,46 +30,42 @@ export function FinanceScreen({ navigation }: DomainScreenProps<FinanceStackPara
         ],
       }}
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<SkeletonRows rowCount={1} />}>
         {({ draftCount }) => (
-          <>
-            <RowGroup>
-              {draftCount > 0 && (
-                <Row
-                  icon="file-clock-outline"
-                  accent="warning"
-                  title={`${formatCount(draftCount, 'draft')} to post`}
-                  subtitle="Reports count posted entries only"
-                  onPress={() => navigation.navigate('Entries', { filter: 'draft' })}
-                />
-              )}
-            </RowGroup>
-            <TileGrid>
-              {ENTRY_KIND_ORDER.map((kind) => {
-                const { plural, caption, icon, accent } = ENTRY_KINDS[kind];
-                const openList = () => navigation.navigate('Entries', { kind });
-                return (
-                  <Tile key={kind} title={plural} caption={caption} icon={icon} accent={accent} onPress={openList} />
-                );
-              })}
-              <Tile
-                title="Reports"
-                caption="Profit and trial balance"
-                icon="chart-bar"
-                accent="primary"
-                onPress={() => navigation.navigate('Reports')}
+          <RowGroup>
+            {draftCount > 0 && (
+              <Row
+                icon="file-clock-outline"
+                accent="warning"
+                title={`${formatCount(draftCount, 'draft')} to post`}
+                subtitle="Reports count posted entries only"
+                onPress={() => navigation.navigate('Entries', { filter: 'draft' })}
               />
-              <Tile
-                title="Accounts"
-                caption="Chart and balances"
-                icon="file-tree-outline"
-                accent="teal"
-                onPress={() => navigation.navigate('Accounts')}
-              />
-            </TileGrid>
-          </>
+            )}
+          </RowGroup>
         )}
       </QueryView>
+      <TileGrid>
+        {ENTRY_KIND_ORDER.map((kind) => {
+          const { plural, caption, icon, accent } = ENTRY_KINDS[kind];
+          const openList = () => navigation.navigate('Entries', { kind });
+          return <Tile key={kind} title={plural} caption={caption} icon={icon} accent={accent} onPress={openList} />;
+        })}
+        <Tile
+          title="Reports"
+          caption="Profit and trial balance"
+          icon="chart-bar"
+          accent="primary"
+          onPress={() => navigation.navigate('Reports')}
+        />
+        <Tile
+          title="Accounts"
+          caption="Chart and balances"
+          icon="file-tree-outline"
+          accent="teal"
+          onPress={() => navigation.navigate('Accounts')}
+        />
+      </TileGrid>
       <NewEntrySheet
         isOpen={newEntrySheet.isOpen}
         onClose={newEntrySheet.close}
