@@ -6,13 +6,15 @@ compiles it once.
 
 from functools import cache
 from itertools import islice
-from typing import Any
+from typing import TypeVar
 from uuid import uuid4
 
 from django.db import DEFAULT_DB_ALIAS, connection, models
 
 from crewfold.organisations.models import Organisation
 from crewfold.people.models import Employee, LoginSession, User
+
+ModelT = TypeVar("ModelT", bound=models.Model)
 
 PREFIX_BY_MODEL: dict[type[models.Model], str] = {
     LoginSession: "",
@@ -42,12 +44,13 @@ def find_session(session_id: str) -> LoginSession | None:
         return None
     values = iter(row)
 
-    def build_record(model: type[models.Model]) -> Any:
+    def build_record(model: type[ModelT]) -> ModelT:
         names = list_field_names(model)
         return model.from_db(DEFAULT_DB_ALIAS, names, list(islice(values, len(names))))
 
-    session: LoginSession
-    session, user, organisation, employee = map(build_record, PREFIX_BY_MODEL)
-    user.organisation, user.employee = organisation, employee
-    session.user = user
+    # In the order of PREFIX_BY_MODEL.
+    session = build_record(LoginSession)
+    session.user = build_record(User)
+    session.user.organisation = build_record(Organisation)
+    session.user.employee = build_record(Employee)
     return session
