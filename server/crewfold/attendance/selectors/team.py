@@ -31,7 +31,7 @@ def get_day_check_ins(organisation: Organisation, day: date) -> QuerySet[Attenda
 
 
 def annotate_day_state(employees: QuerySet[Employee], *, organisation: Organisation, day: date) -> QuerySet[Any]:
-    check_ins = get_day_check_ins(organisation, day)
+    check_ins = get_day_check_ins(organisation, day).filter(employee__in=employees)
     valid_check_ins = check_ins.filter(Q(check_out__isnull=False) | Q(at__gte=now() - organisation.max_shift_duration))
     leave = get_approved_leave(organisation_id=organisation.id, start_date=day, end_date=day)
     is_working_day = Q(working_days__contains=[day.isoweekday()])

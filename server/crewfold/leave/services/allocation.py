@@ -6,7 +6,7 @@ from decimal import ROUND_HALF_UP, Decimal
 from uuid import UUID, uuid4
 
 from django.db import transaction
-from django.db.models import Exists, OuterRef, Q, QuerySet
+from django.db.models import F, OuterRef, Q, QuerySet
 
 from crewfold.audit.models import AuditCategory
 from crewfold.audit.services import record_audit_entry
@@ -75,16 +75,17 @@ def save_grants(grants: list[LeaveGrant], *, previous_days: Mapping[UUID, Decima
 
 def get_employees_due(leave_type: LeaveType, *, year: int) -> QuerySet[Employee]:
     """Return the employees whose grant is missing, or was calculated from other yearly days or another join date."""
-    grants = LeaveGrant.objects.filter(employee=OuterRef("pk"), leave_type=leave_type, year=year)
-    is_current = Q(yearly_days=None) | Q(yearly_days=leave_type.yearly_days, join_date=OuterRef("join_date"))
+    # Uncorrelated subqueries are hashed once. An anti-join is quadratic until PostgreSQL has analysed new grants.
+    granted_ids = LeaveGrant.objects.filter(leave_type=leave_type, year=year).values("employee_id")
+    is_current = Q(yearly_days=None) | Q(yearly_days=leave_type.yearly_days, join_date=F("employee__join_date"))
     employees = Employee.objects.filter(
-        ~Exists(grants.filter(is_current)),
+        ~Q(id__in=granted_ids.filter(is_current)),
         # A join date that moves into next year withdraws this year's grant.
-        Q(join_date__year__lte=year) | Exists(grants),
+        Q(join_date__year__lte=year) | Q(id__in=granted_ids),
         organisation_id=leave_type.organisation_id,
         status=EmployeeStatus.ACTIVE,
     ).exclude(exit_date__year__lt=year)
-    return employees if leave_type.yearly_days else employees.filter(Exists(grants))
+    return employees if leave_type.yearly_days else employees.filter(id__in=granted_ids)
 
 
 def get_allocated_types(organisation: Organisation) -> list[LeaveType]:

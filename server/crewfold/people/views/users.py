@@ -26,6 +26,10 @@ class UserViewSet(ListMixin[User], RetrieveMixin[User], CreateMixin[User], Updat
     search_fields = ["username", "employee__name"]
     access = dict.fromkeys(["list", "retrieve", "create", "partial_update"], Access(roles=[Role.HR, Role.ADMIN]))
 
+    def restrict_queryset(self, queryset: QuerySet[User]) -> QuerySet[User]:
+        # Redundant as a scope, but it lets PostgreSQL read the page from the index of employees by name.
+        return queryset.filter(employee__organisation=self.organisation)
+
     def create_record(self, values: Values) -> User:
         return create_user(actor=self.actor, **values)
 
