@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
 import { findText, pressButton, signInAs } from './support/preview';
-import { dragByTouch } from './support/touchDrag';
+import { startTouchDrag } from './support/touchDrag';
 
 function openTodos(page: Page): Promise<void> {
   return page.getByRole('tab', { name: 'To-do' }).click();
@@ -22,7 +22,17 @@ function listTitlesFromTop(page: Page): Promise<(string | null)[]> {
 async function dragFirstTodoToEnd(page: Page): Promise<void> {
   await expect.poll(() => listTitlesFromTop(page)).toEqual(['Book the crane', 'Call the supplier', 'Order sealant']);
   const handles = page.getByTestId('drag-handle');
-  await dragByTouch(page, handles.first(), handles.last());
+  // The list ignores a touch until it has measured its rows, and reorders them a few frames after the finger moves.
+  await expect(async () => {
+    const finger = await startTouchDrag(page, handles.first());
+    try {
+      await finger.moveTo(handles.last());
+      const expectedTitles = ['Call the supplier', 'Order sealant', 'Book the crane'];
+      await expect.poll(() => listTitlesFromTop(page), { timeout: 4000 }).toEqual(expectedTitles);
+    } finally {
+      await finger.lift();
+    }
+  }).toPass({ timeout: 30_000 });
 }
 
 test('acceptance 1: Empty start', async ({ page, company }) => {
