@@ -19,16 +19,20 @@ class InventoryItemSerializer(ModelSerializer[InventoryItem]):
 
 
 class ItemDetailsSerializer(ModelSerializer[InventoryItem]):
+    """A PATCH may repeat the stored `qty`, and is refused with any other: `adjust` changes stock."""
+
     reorder_level = QuantityField(allow_null=True, required=False)
+    qty = QuantityField(required=False)
 
     class Meta:
         model = InventoryItem
-        fields = ITEM_FIELDS
+        fields = [*ITEM_FIELDS, "qty"]
 
 
 class NewItemSerializer(ItemDetailsSerializer):
+    """`qty` is the opening stock."""
+
     id = serializers.UUIDField(required=False)
-    qty = QuantityField(required=False)
 
     class Meta:
         model = InventoryItem

@@ -52,7 +52,15 @@ def create_item(*, actor: User, qty: Decimal = Decimal(0), **values: Any) -> Inv
 
 
 @transaction.atomic(savepoint=False)
-def update_item(*, actor: User, item: InventoryItem, **changes: Any) -> None:
+def update_item(*, actor: User, item: InventoryItem, qty: Decimal | None = None, **changes: Any) -> None:
+    """Refuse a changed `qty`: taken as a count, a stale one would undo the sales made since it was read."""
+    if qty is not None and qty != item.qty:
+        raise RuleError(
+            "qty_needs_adjustment",
+            detail=f"qty must equal the stored {item.qty}, got {qty}; use POST /inventory/{item.id}/adjust",
+            message="Use Adjust stock to change the quantity.",
+            field="qty",
+        )
     with translate_duplicate_codes():
         save_audited_changes(item, changes, actor=actor, category=AuditCategory.STOCK, action="Changed item")
     publish_inventory_change(item.organisation_id)

@@ -45,12 +45,6 @@ def test_barcode_is_unique(client, item, organisation):
     assert response.json()["fields"] == {"barcode": ["Another item has this barcode."]}
 
 
-def test_editing_an_item_does_not_change_its_stock(client, item):
-    edited = client.patch(f"/inventory/{item.id}", {"name": "White cement", "qty": 99}).json()
-
-    assert (edited["name"], edited["qty"]) == ("White cement", 10)
-
-
 def test_stock_is_low_at_the_reorder_level(client, organisation):
     InventoryItemFactory(organisation=organisation, name="At level", qty=5, reorder_level=5)
     InventoryItemFactory(organisation=organisation, name="Above level", qty=6, reorder_level=5)
@@ -142,3 +136,20 @@ def test_another_organisation_cannot_reach_an_item(item, outsider):
     responses = [client.get(f"/inventory/{item.id}/movements"), adjust(client, item, "add", 1)]
 
     assert ([response.status_code for response in responses], list_names(client), get_qty(item)) == ([404, 404], [], 10)
+
+
+def test_update_with_a_changed_qty_is_refused_whole(client):
+    path = f"/inventory/{client.post('/inventory', {'sku': 'C', 'name': 'Cement', 'qty': 5}).json()['id']}"
+
+    response = client.patch(path, {"name": "Lime", "qty": 9})
+
+    assert (response.status_code, response.json()["code"]) == (422, "qty_needs_adjustment")
+    assert [client.get(path).json()[key] for key in ("name", "qty")] == ["Cement", 5]
+
+
+def test_update_may_repeat_the_stored_qty(client):
+    item = client.post("/inventory", {"sku": "C", "name": "Cement", "qty": 2.5}).json()
+
+    response = client.patch(f"/inventory/{item['id']}", {**item, "name": "Lime"})
+
+    assert response.json() == {**item, "name": "Lime"}
