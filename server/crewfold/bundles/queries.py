@@ -4,12 +4,13 @@ from collections.abc import Callable, Collection, Sequence
 from datetime import date
 from uuid import UUID
 
-from django.db.models import Count, Prefetch, Q, QuerySet
+from django.db.models import Count, Exists, OuterRef, Prefetch, Q, QuerySet
 from django.db.models.expressions import Combinable
 
 from crewfold.bundles.definitions import DUE_DATE_KEY
 from crewfold.bundles.models import ACTIVE_STATUSES, BundleItem, ItemStatus, Reference
 from crewfold.core.queries import build_count_subquery, build_sum_subquery
+from crewfold.finance.models import EntrySource, LedgerEntry
 from crewfold.organisations.models import Organisation
 
 SubqueryBuilder = Callable[[Organisation], Combinable]
@@ -28,8 +29,11 @@ def filter_kind(organisation: Organisation, kind: str) -> QuerySet[BundleItem]:
     return BundleItem.objects.filter(organisation=organisation, kind=kind)
 
 
-def filter_closed_since(organisation: Organisation, kind: str, first_date: date) -> QuerySet[BundleItem]:
-    return filter_kind(organisation, kind).filter(closed_at__gte=organisation.get_day_start(first_date))
+def filter_billed_since(organisation: Organisation, kinds: Sequence[str], first_date: date) -> QuerySet[BundleItem]:
+    """Leaves out an item whose sale Finance has reversed. A return's reversal has source `bundle`."""
+    reversals = LedgerEntry.objects.filter(reverses=OuterRef("entry"), source=EntrySource.MANUAL)
+    items = BundleItem.objects.filter(organisation=organisation, kind__in=kinds)
+    return items.filter(~Exists(reversals), closed_at__gte=organisation.get_day_start(first_date))
 
 
 def filter_active_referrers(target: BundleItem, kind: str) -> QuerySet[BundleItem]:
@@ -54,18 +58,17 @@ def count_overdue_items(kind: str) -> SubqueryBuilder:
     )
 
 
-def count_closed_today(kind: str) -> SubqueryBuilder:
-    return lambda organisation: build_count_subquery(filter_closed_since(organisation, kind, organisation.get_today()))
+def count_billed_today(kind: str) -> SubqueryBuilder:
+    return lambda organisation: build_count_subquery(
+        filter_billed_since(organisation, [kind], organisation.get_today())
+    )
 
 
 def build_totals_subquery(items: QuerySet[BundleItem]) -> Combinable:
     return build_sum_subquery(items, "amount") + build_sum_subquery(items, "tax_amount")
 
 
-def sum_closed_today(*kinds: str) -> SubqueryBuilder:
-    def build_subquery(organisation: Organisation) -> Combinable:
-        day_start = organisation.get_day_start(organisation.get_today())
-        items = BundleItem.objects.filter(organisation=organisation, kind__in=kinds, closed_at__gte=day_start)
-        return build_totals_subquery(items)
-
-    return build_subquery
+def sum_billed_today(*kinds: str) -> SubqueryBuilder:
+    return lambda organisation: build_totals_subquery(
+        filter_billed_since(organisation, kinds, organisation.get_today())
+    )

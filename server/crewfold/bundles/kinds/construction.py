@@ -19,7 +19,7 @@ from crewfold.bundles.fields import (
 )
 from crewfold.bundles.kinds.shared_fields import ASSIGNEE, DUE_DATE, NOTES, PRIORITY, TAX_RATE
 from crewfold.bundles.models import BundleItem, ItemStatus
-from crewfold.bundles.queries import build_totals_subquery, count_items, filter_closed_since
+from crewfold.bundles.queries import build_totals_subquery, count_items, filter_billed_since
 from crewfold.bundles.services.effects import record_sale, remove_lines_from_stock
 from crewfold.bundles.services.storage import open_follow_up
 from crewfold.core.formatting import format_number
@@ -87,7 +87,7 @@ def draft_claim_sale(change: ItemChange) -> None:
 
 def sum_month_claims(organisation: Organisation) -> Combinable:
     month_start = organisation.get_today().replace(day=1)
-    return build_totals_subquery(filter_closed_since(organisation, PROGRESS_CLAIM.key, month_start))
+    return build_totals_subquery(filter_billed_since(organisation, [PROGRESS_CLAIM.key], month_start))
 
 
 SITE_REPORT = Kind(

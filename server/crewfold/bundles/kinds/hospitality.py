@@ -18,7 +18,7 @@ from crewfold.bundles.fields import (
 )
 from crewfold.bundles.kinds.shared_fields import ASSIGNEE, DUE_DATE, NOTES, PAYMENT, TAX_RATE
 from crewfold.bundles.models import ItemStatus
-from crewfold.bundles.queries import count_items, filter_kind, sum_closed_today
+from crewfold.bundles.queries import count_items, filter_kind, sum_billed_today
 from crewfold.bundles.services.effects import charge_lines, record_sale
 from crewfold.bundles.services.reservations import reserve_period
 from crewfold.bundles.services.storage import open_follow_up
@@ -161,6 +161,6 @@ HOSPITALITY = Bundle(
         Figure("Rooms occupied", count_items(BOOKING.key, [ItemStatus.IN_PROGRESS])),
         Figure("Arriving today", count_arrivals),
         Figure("To clean", count_items(HOUSEKEEPING_JOB.key)),
-        Figure("Billed today", sum_closed_today(BOOKING.key, TABLE_ORDER.key), is_money=True),
+        Figure("Billed today", sum_billed_today(BOOKING.key, TABLE_ORDER.key), is_money=True),
     ],
 )

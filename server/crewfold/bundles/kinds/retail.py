@@ -6,7 +6,7 @@ from crewfold.bundles.definitions import Bundle, Closing, Figure, ItemChange, Ki
 from crewfold.bundles.fields import EmployeeField, ItemField, LinesField, TextField
 from crewfold.bundles.kinds.shared_fields import DUE_DATE, NOTES, PAYMENT, TAX_RATE
 from crewfold.bundles.models import ItemStatus
-from crewfold.bundles.queries import count_closed_today, count_items, sum_closed_today
+from crewfold.bundles.queries import count_billed_today, count_items, sum_billed_today
 from crewfold.bundles.services.effects import charge_lines, describe_item, record_sale
 from crewfold.core.errors import RuleError
 from crewfold.finance.models import EntrySource
@@ -112,9 +112,9 @@ RETAIL = Bundle(
     Module.RETAIL,
     kinds=[BILL, RETURN, DELIVERY_ORDER],
     figures=[
-        Figure("Sales today", sum_closed_today(BILL.key), is_money=True),
-        Figure("Bills", count_closed_today(BILL.key)),
-        Figure("Refunds", sum_closed_today(RETURN.key), is_money=True),
+        Figure("Sales today", sum_billed_today(BILL.key), is_money=True),
+        Figure("Bills", count_billed_today(BILL.key)),
+        Figure("Refunds", sum_billed_today(RETURN.key), is_money=True),
         Figure("To deliver", count_items(DELIVERY_ORDER.key)),
     ],
 )

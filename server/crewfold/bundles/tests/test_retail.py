@@ -5,6 +5,7 @@ from crewfold.bundles.tests.workspace import build_lines, get_refusal
 from crewfold.finance.models import LedgerEntry
 from crewfold.inventory.models import InventoryItem
 from crewfold.inventory.tests.factories import get_qty
+from tests.api import create_client
 
 
 @pytest.fixture
@@ -111,3 +112,12 @@ def test_last_return_refunds_what_rounding_left_of_the_bill(workspace, glass):
     refunds = [post_return(workspace, bill, [line]).json()["total"] for _ in range(2)]
 
     assert (bill["total"], refunds) == (0.17, [0.08, 0.09])
+
+
+@pytest.mark.usefixtures("bill")
+def test_bill_that_finance_reversed_leaves_todays_figures(workspace, accountant):
+    create_client(accountant).post(f"/ledger/{LedgerEntry.objects.get().id}/reverse")
+
+    figures = workspace.get_figures("retail")
+
+    assert (figures["Sales today"], figures["Bills"]) == (0, 0)
