@@ -83,6 +83,8 @@ class StageChange(OrganisationRecord):
     opportunity = models.ForeignKey(Opportunity, on_delete=models.CASCADE, related_name="stage_changes")
     stage = models.CharField(max_length=16, choices=Stage.choices)
     changed_by = models.ForeignKey(Employee, on_delete=models.PROTECT, related_name="+", db_index=False)
+    # Why the server moved the opportunity. Empty for a salesperson's own move.
+    note = models.CharField(max_length=400, blank=True, db_default="")
 
     def __str__(self) -> str:
         return self.stage

@@ -89,7 +89,7 @@ class StageChangeSerializer(ModelSerializer[StageChange]):
 
     class Meta:
         model = StageChange
-        fields = ["id", "stage", "changed_by_name", "created_at"]
+        fields = ["id", "stage", "changed_by_name", "note", "created_at"]
 
 
 class StageTotalSerializer(Serializer):

@@ -13,9 +13,9 @@ from django.utils.timezone import now
 from crewfold.core.errors import ConflictError, RuleError
 from crewfold.core.fields import MAX_AMOUNT
 from crewfold.crm.models import Lead, LeadStatus, Opportunity, OpportunityLine, Stage, StageChange
-from crewfold.finance.models import EntryKind, EntrySource, EntryStatus
+from crewfold.finance.models import EntryItemLine, EntryKind, EntrySource, EntryStatus
 from crewfold.finance.services.entries import create_entry, delete_entry, update_entry
-from crewfold.inventory.lines import ItemLine, calculate_lines_total, sum_quantities
+from crewfold.inventory.lines import ItemLine, calculate_lines_total, convert_line_records, sum_quantities
 from crewfold.inventory.models import MovementKind
 from crewfold.inventory.services.stock import StockSource, set_source_quantities
 from crewfold.notifications.live import publish_stale_paths
@@ -24,7 +24,7 @@ from crewfold.people.models import User
 
 
 def publish_crm_change(organisation_id: UUID) -> None:
-    publish_stale_paths(["/leads", "/opportunities"], organisation_id=organisation_id, roles=[Role.SALES])
+    publish_stale_paths(["/leads", "/opportunities", "/home"], organisation_id=organisation_id, roles=[Role.SALES])
 
 
 def check_lead_not_converted(lead: Lead) -> None:
@@ -33,9 +33,13 @@ def check_lead_not_converted(lead: Lead) -> None:
         raise ConflictError("already_converted", detail=detail, message="This lead is already in the pipeline.")
 
 
-def record_stage(*, actor: User, opportunity: Opportunity) -> None:
+def record_stage(*, actor: User, opportunity: Opportunity, note: str = "") -> None:
     StageChange.objects.create(
-        organisation=actor.organisation, opportunity=opportunity, stage=opportunity.stage, changed_by=actor.employee
+        organisation=actor.organisation,
+        opportunity=opportunity,
+        stage=opportunity.stage,
+        changed_by=actor.employee,
+        note=note,
     )
 
 
@@ -60,8 +64,11 @@ def replace_lines(opportunity: Opportunity, lines: Sequence[ItemLine]) -> None:
 
 
 def set_deducted_stock(*, actor: User, opportunity: Opportunity, lines: Sequence[ItemLine]) -> None:
+    """An earlier win's deduction stays among the opportunity's movements, because its reversal returned the stock."""
+    reversed_lines = EntryItemLine.objects.filter(entry__reverses__ref_id=opportunity.id).select_related("item")
+    quantities = sum_quantities(removed=[*lines, *convert_line_records(reversed_lines)])
     source = StockSource(MovementKind.OPPORTUNITY, f"Deal with {opportunity}", opportunity.id)
-    set_source_quantities(actor=actor, source=source, quantities=sum_quantities(removed=lines))
+    set_source_quantities(actor=actor, source=source, quantities=quantities)
 
 
 def save_draft_sale(*, actor: User, opportunity: Opportunity) -> None:
@@ -103,7 +110,7 @@ def update_opportunity(
         return
     sale = opportunity.sale
     if sale and sale.status == EntryStatus.POSTED:
-        message = "Finance has posted this sale, so the deal can no longer change."
+        message = "Finance has posted this sale, so the deal cannot change unless Finance reverses it."
         raise RuleError("sale_posted", detail=f"ledger entry {sale.id} is posted", message=message)
     for name, value in changes.items():
         setattr(opportunity, name, value)
@@ -121,4 +128,13 @@ def update_opportunity(
     if sale and opportunity.stage != Stage.WON:
         delete_entry(actor=actor, entry=sale, source=EntrySource.OPPORTUNITY)
         set_deducted_stock(actor=actor, opportunity=opportunity, lines=[])
+    publish_crm_change(actor.organisation_id)
+
+
+def reopen_opportunity(*, actor: User, opportunity: Opportunity, reason: str) -> None:
+    """Take back a win whose sale was reversed. The salesperson then corrects and wins it again, or marks it lost."""
+    opportunity.stage, opportunity.stage_changed_at, opportunity.sale = Stage.NEGOTIATION, now(), None
+    opportunity.save(update_fields=["stage", "stage_changed_at", "sale"])
+    note = f"Finance reversed the sale: {reason}" if reason else "Finance reversed the sale"
+    record_stage(actor=actor, opportunity=opportunity, note=note)
     publish_crm_change(actor.organisation_id)

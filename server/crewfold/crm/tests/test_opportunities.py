@@ -1,8 +1,12 @@
 from datetime import timedelta
+from importlib import import_module
 
 import pytest
+from django.apps import apps
 
+from crewfold.crm.models import StageChange
 from crewfold.finance.models import LedgerEntry
+from crewfold.finance.services.reversals import reverse_entry
 from crewfold.inventory.models import InventoryItem
 from tests.api import create_client, get_status_codes, run_concurrently
 
@@ -159,3 +163,72 @@ def test_finance_posts_the_draft_sale_by_changing_its_status(accountant):
     create_client(accountant).patch(f"/ledger/{LedgerEntry.objects.get().id}", {"status": "posted"})
 
     assert (get_stock(), list_sales()) == (6, [("sale", "posted", 1000)])
+
+
+def test_finance_adds_tax_to_the_draft_sale_and_it_survives_an_edit(client, won_path, accountant, item_id):
+    create_client(accountant).patch(f"/ledger/{LedgerEntry.objects.get().id}", {"taxRate": 5, "reference": "INV-7"})
+
+    client.patch(won_path, build_lines(item_id, 2))
+
+    assert list(LedgerEntry.objects.values_list("amount", "tax_amount", "reference")) == [(500, 25, "INV-7")]
+
+
+@pytest.mark.usefixtures("won_path")
+@pytest.mark.parametrize("changes", [{"amount": 1}, {"lines": []}, {"party": "Someone else"}])
+def test_finance_cannot_change_what_the_opportunity_sets(accountant, changes):
+    response = create_client(accountant).patch(f"/ledger/{LedgerEntry.objects.get().id}", changes)
+
+    assert response.json()["code"] == "entry_managed_elsewhere"
+
+
+@pytest.fixture
+def reversed_path(won_path, accountant, clock):
+    sale_id = LedgerEntry.objects.get().id
+    post_sale(accountant)
+    clock.shift(timedelta(minutes=1))
+    assert create_client(accountant).post(f"/ledger/{sale_id}/reverse", {"reason": "Wrong price"}).status_code == 200
+    return won_path
+
+
+@pytest.mark.usefixtures("reversed_path")
+def test_reversing_the_sale_moves_its_value_from_won_to_negotiation(client):
+    stages = client.get("/opportunities/pipeline").json()["stages"]
+
+    assert {stage["stage"]: stage["totalValue"] for stage in stages if stage["count"]} == {"negotiation": 1000}
+
+
+def test_history_gives_the_reason_of_a_reversal(client, reversed_path):
+    latest_change = client.get(f"{reversed_path}/history").json()["results"][0]
+
+    assert latest_change["note"] == "Finance reversed the sale: Wrong price"
+
+
+def test_losing_a_reversed_deal_does_not_return_its_stock_twice(client, reversed_path):
+    assert client.patch(reversed_path, {"stage": "lost"}).status_code == 200
+
+    assert get_stock() == 10
+
+
+def test_winning_a_reversed_deal_deducts_stock_and_drafts_a_sale_again(client, reversed_path, item_id):
+    client.patch(reversed_path, {"stage": "won", **build_lines(item_id, 3)})
+
+    assert (get_stock(), LedgerEntry.objects.get(status="draft").amount) == (7, 750)
+
+
+def test_leaving_won_after_a_second_win_returns_only_that_wins_stock(client, reversed_path):
+    client.patch(reversed_path, {"stage": "won"})
+
+    client.patch(reversed_path, {"stage": "lost"})
+
+    assert get_stock() == 10
+
+
+def test_migration_reopens_a_deal_whose_sale_was_already_reversed(client, won_path, accountant):
+    post_sale(accountant)
+    reverse_entry(actor=accountant, entry=LedgerEntry.objects.get(), date=accountant.organisation.get_today())
+    untouched_path = create_opportunity(client, stage="won", value=5000)
+
+    import_module("crewfold.crm.migrations.0003_reopen_reversed_deals").reopen_reversed_deals(apps, None)
+
+    assert [client.get(path).json()["stage"] for path in (won_path, untouched_path)] == ["negotiation", "won"]
+    assert StageChange.objects.get(stage="negotiation").changed_by == accountant.employee

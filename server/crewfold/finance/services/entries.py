@@ -36,6 +36,8 @@ ACCOUNT_TYPES: dict[str, list[AccountType]] = {
     EntryKind.PURCHASE: [AccountType.EXPENSE, AccountType.ASSET],
     EntryKind.EXPENSE: [AccountType.EXPENSE],
 }
+# The values of a sale that an opportunity does not hold.
+BOOKKEEPING_FIELDS = {"date", "reference", "tax_rate", "account", "payment_account"}
 
 
 def complete_entry(entry: LedgerEntry, lines: Sequence[ItemLine], accounts: SystemAccounts) -> None:
@@ -107,9 +109,14 @@ def update_entry(
     lines: Sequence[ItemLine] | None = None,
     **changes: Any,
 ) -> None:
-    """Change a draft that `source` made. New `lines` replace the old, and set `amount` unless it is given."""
+    """Change a draft that `source` made. New `lines` replace the old, and set `amount` unless it is given.
+
+    Any caller may change the `BOOKKEEPING_FIELDS` of an opportunity's draft.
+    """
     lock_draft(entry)
-    check_source(entry, source)
+    is_bookkeeping = lines is None and changes.keys() <= BOOKKEEPING_FIELDS
+    if not (is_bookkeeping and entry.source == EntrySource.OPPORTUNITY):
+        check_source(entry, source)
     if lines:
         changes.setdefault("amount", calculate_lines_total(lines, entry.organisation.currency))
     if lines is None:

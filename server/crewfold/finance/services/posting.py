@@ -18,7 +18,7 @@ from crewfold.people.models import User
 
 OWNER_MESSAGES: dict[str, str] = {
     EntrySource.MANUAL: "This entry is managed in Finance.",
-    EntrySource.OPPORTUNITY: "This sale comes from a won opportunity, so it is changed in CRM.",
+    EntrySource.OPPORTUNITY: "This sale comes from a won opportunity. Its items and value are changed in CRM.",
     EntrySource.PAYROLL: "This journal belongs to a payroll run, so it is changed and posted in Payroll.",
     EntrySource.BUNDLE: "This sale comes from a closed record in a workspace, so it cannot be changed here.",
 }

@@ -130,7 +130,9 @@ def test_finance_cannot_change_the_sale_of_an_opportunity(client, salesperson, i
 
     response = getattr(client, method)(f"/ledger/{sale.id}", {"amount": 1})
 
-    assert response.json()["message"] == "This sale comes from a won opportunity, so it is changed in CRM."
+    assert (
+        response.json()["message"] == "This sale comes from a won opportunity. Its items and value are changed in CRM."
+    )
 
 
 def test_finance_posts_the_sale_of_an_opportunity(client, salesperson, item):

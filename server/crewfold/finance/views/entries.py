@@ -17,14 +17,12 @@ from crewfold.finance.serializers.inputs import (
     EntryDetailsSerializer,
     NewEntrySerializer,
     PaymentSerializer,
-    ReversalSerializer,
     check_fields_fit_kind,
 )
 from crewfold.finance.services.entries import create_entry, delete_entry, update_entry
 from crewfold.finance.services.journals import build_transfer_postings, create_journal, update_journal
 from crewfold.finance.services.payments import record_payment
 from crewfold.finance.services.posting import post_entry
-from crewfold.finance.services.reversals import reverse_entry
 from crewfold.organisations.viewsets import (
     CreateMixin,
     DestroyMixin,
@@ -65,12 +63,11 @@ class LedgerViewSet(
         "create": NewEntrySerializer,
         "partial_update": EntryDetailsSerializer,
         "pay": PaymentSerializer,
-        "reverse": ReversalSerializer,
     }
     filterset_class = LedgerFilterSet
     search_fields = ["party", "description", "reference", "account__name"]
     access = dict.fromkeys(
-        ["list", "retrieve", "create", "partial_update", "destroy", "post_ledger_entry", "pay", "reverse"],
+        ["list", "retrieve", "create", "partial_update", "destroy", "post_ledger_entry", "pay"],
         FINANCE_ACCESS,
     )
 
@@ -132,10 +129,3 @@ class LedgerViewSet(
             if "id" not in values or self.claim_client_id(values["id"]):
                 record_payment(actor=self.actor, entry=entry, **values)
         return self.build_response(entry)
-
-    @action(["POST"], detail=True)
-    def reverse(self, request: Request, pk: UUID) -> Response:
-        """Post the opposite of the entry, and reply with that reversal."""
-        entry = self.get_object()
-        values = {"date": max(self.organisation.get_today(), entry.date), **self.validate_body()}
-        return self.build_response(reverse_entry(actor=self.actor, entry=entry, **values))
