@@ -1362,6 +1362,54 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /devices/{id}/history:
+    get:
+      operationId: getMetricHistory
+      description: One metric's lowest, mean and highest value in each of 60 intervals
+        that end now.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: metric
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[a-z][a-z0-9_]{0,39}$
+        required: true
+      - in: query
+        name: period
+        schema:
+          enum:
+          - hour
+          - day
+          - week
+          - month
+          type: string
+          x-spec-enum-id: 3a6e32ffbd2ba1a2
+          default: day
+          minLength: 1
+      tags:
+      - devices
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MetricHistory'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /devices/{id}/key:
     post:
       operationId: replaceDeviceKey
@@ -3694,7 +3742,8 @@ paths:
   /ledger/{id}/reverse:
     post:
       operationId: reverseLedgerEntry
-      description: Post the opposite of the entry, and reply with that reversal.
+      description: Post the opposite of the entry, and reply with that reversal. A
+        won opportunity returns to negotiation.
       parameters:
       - in: path
         name: id
@@ -8372,6 +8421,29 @@ components:
       required:
       - joinDate
       - monthlyBasic
+    HistoryInterval:
+      type: object
+      properties:
+        start:
+          type: string
+          format: date-time
+        minValue:
+          type: number
+          format: double
+        mean:
+          type: number
+          format: double
+        maxValue:
+          type: number
+          format: double
+        readingCount:
+          type: integer
+      required:
+      - start
+      - minValue
+      - mean
+      - maxValue
+      - readingCount
     Holiday:
       type: object
       properties:
@@ -9805,6 +9877,27 @@ components:
       required:
       - employeeId
       - hours
+    MetricHistory:
+      type: object
+      properties:
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        intervalSeconds:
+          type: integer
+        intervals:
+          type: array
+          items:
+            $ref: '#/components/schemas/HistoryInterval'
+          description: Oldest first. One without readings is left out.
+      required:
+      - start
+      - end
+      - intervalSeconds
+      - intervals
     MonthDay:
       type: object
       properties:
@@ -10105,6 +10198,7 @@ components:
       - qty
     NewItemRequest:
       type: object
+      description: '`qty` is the opening stock.'
       properties:
         id:
           type: string
@@ -11860,6 +11954,8 @@ components:
           maxLength: 120
     PatchedItemDetailsRequest:
       type: object
+      description: 'A PATCH may repeat the stored `qty`, and is refused with any other:
+        `adjust` changes stock.'
       properties:
         sku:
           type: string
@@ -11887,6 +11983,11 @@ components:
           maximum: 1000000000
           minimum: 0
           nullable: true
+        qty:
+          type: number
+          format: double
+          maximum: 1000000000
+          minimum: 0
     PatchedLeadInputRequest:
       type: object
       properties:
@@ -13392,6 +13493,9 @@ components:
           x-spec-enum-id: 768918965708efc9
         changedByName:
           type: string
+        note:
+          type: string
+          maxLength: 400
         createdAt:
           type: string
           format: date-time
@@ -13400,6 +13504,7 @@ components:
       - id
       - stage
       - changedByName
+      - note
       - createdAt
     StageCounts:
       type: object

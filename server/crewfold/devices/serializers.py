@@ -6,6 +6,7 @@ from rest_framework import serializers
 
 from crewfold.core.fields import DateTimeField, FloatField, validate_year
 from crewfold.core.serializers import ModelSerializer, Serializer
+from crewfold.devices.history import HistoryPeriod
 from crewfold.devices.models import Device, DeviceReading
 
 MAX_BATCH_SIZE = 1000
@@ -67,6 +68,25 @@ class DeviceReadingSerializer(ModelSerializer[DeviceReading]):
 
 class MetricQuerySerializer(Serializer):
     metric = MetricNameField()
+
+
+class HistoryQuerySerializer(MetricQuerySerializer):
+    period = serializers.ChoiceField(HistoryPeriod.choices, default=HistoryPeriod.DAY)
+
+
+class HistoryIntervalSerializer(Serializer):
+    start = serializers.DateTimeField()
+    min_value = serializers.FloatField()
+    mean = serializers.FloatField()
+    max_value = serializers.FloatField()
+    reading_count = serializers.IntegerField()
+
+
+class MetricHistorySerializer(Serializer):
+    start = serializers.DateTimeField()
+    end = serializers.DateTimeField()
+    interval_seconds = serializers.IntegerField()
+    intervals = HistoryIntervalSerializer(many=True, help_text="Oldest first. One without readings is left out.")
 
 
 class ThresholdsSerializer(MetricQuerySerializer):

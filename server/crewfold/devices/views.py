@@ -10,6 +10,7 @@ from rest_framework.response import Response
 
 from crewfold.core.pagination import KeysetPagination
 from crewfold.devices.access import DEVICE_ADMINS, DEVICE_USERS
+from crewfold.devices.history import build_metric_history
 from crewfold.devices.keys import DeviceKeyAuthentication
 from crewfold.devices.models import Device, DeviceReading
 from crewfold.devices.selectors import describe_devices
@@ -18,6 +19,8 @@ from crewfold.devices.serializers import (
     DeviceReadingSerializer,
     DeviceSerializer,
     DeviceWithKeySerializer,
+    HistoryQuerySerializer,
+    MetricHistorySerializer,
     MetricQuerySerializer,
     ReadingBatchResultSerializer,
     ReadingBatchSerializer,
@@ -45,7 +48,8 @@ class DeviceViewSet(ListMixin[Device], RetrieveMixin[Device], CreateMixin[Device
     pagination_class = DevicePagination
     search_fields = ["name", "location"]
     access = {
-        **dict.fromkeys(["list", "retrieve", "list_device_readings", "set_device_thresholds"], DEVICE_USERS),
+        **dict.fromkeys(["list", "retrieve", "set_device_thresholds"], DEVICE_USERS),
+        **dict.fromkeys(["list_device_readings", "get_metric_history"], DEVICE_USERS),
         **dict.fromkeys(["create", "partial_update", "replace_device_key", "revoke_device_key"], DEVICE_ADMINS),
     }
     new_key: str | None = None
@@ -95,6 +99,14 @@ class DeviceViewSet(ListMixin[Device], RetrieveMixin[Device], CreateMixin[Device
         metric = self.get_object().metrics.get(name=self.validate_query(MetricQuerySerializer)["metric"])
         page = self.paginate_queryset(cast("QuerySet[Any]", metric.readings.order_by("-at")))
         return self.get_paginated_response(DeviceReadingSerializer(page, many=True).data)
+
+    @extend_schema(parameters=[HistoryQuerySerializer], responses=MetricHistorySerializer)
+    @action(detail=True, url_path="history")
+    def get_metric_history(self, request: Request, pk: UUID) -> Response:
+        """One metric's lowest, mean and highest value in each of 60 intervals that end now."""
+        device, query = self.get_object(), self.validate_query(HistoryQuerySerializer)
+        history = build_metric_history(device.metrics.get(name=query["metric"]), query["period"])
+        return Response(MetricHistorySerializer(history).data)
 
 
 class IngestionViewSet(ScopedViewSet[DeviceReading]):

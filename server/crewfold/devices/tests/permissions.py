@@ -12,6 +12,7 @@ PERMISSIONS = {
     "POST /devices/{id}/revoke": ADMINS,
     "POST /devices/{id}/thresholds": USERS,
     "GET /devices/{id}/readings": USERS,
+    "GET /devices/{id}/history": USERS,
     # Takes a device key, which test_keys.py covers.
     "POST /device-readings": PUBLIC,
 }
