@@ -4,19 +4,18 @@ import gc
 import os
 from typing import Any
 
+import django
 from channels.routing import ProtocolTypeRouter, URLRouter
 from channels.security.websocket import WebsocketDenier
-from django.core.asgi import get_asgi_application
 from django.urls import get_resolver, path, re_path
 
 from crewfold.core.body_limit import BodyLimitMiddleware
-from crewfold.core.cancellation import CancellationShieldMiddleware
+from crewfold.core.http_handler import ThreadedHttpHandler
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
+django.setup(set_prefix=False)
 
-http_application = CancellationShieldMiddleware(BodyLimitMiddleware(get_asgi_application()))
-
-# These import models, which needs the set-up that get_asgi_application runs.
+# These import models, which needs the set-up above.
 from crewfold.notifications.consumers import LiveConsumer  # noqa: E402
 from crewfold.people.tokens import authenticate_access_token  # noqa: E402
 
@@ -25,6 +24,7 @@ socket_routes: list[Any] = [
     path("api/v1/live", LiveConsumer.as_asgi(authenticate_token=authenticate_access_token)),  # type: ignore[arg-type]
     re_path("", WebsocketDenier.as_asgi()),  # type: ignore[arg-type]
 ]
+http_application = BodyLimitMiddleware(ThreadedHttpHandler())
 application = ProtocolTypeRouter({"http": http_application, "websocket": URLRouter(socket_routes)})
 
 # Import every view now rather than in the first request, and keep those objects out of later garbage collections.
