@@ -59,7 +59,7 @@ TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP
 DATABASES = {
     "default": {
         **env.db_url("DATABASE_URL"),
-        # Under ASGI each request has its own thread, so only the pool reuses connections.
+        # Requests run on more threads than there are connections, so each returns its connection to the pool.
         "CONN_MAX_AGE": 0,
         "CONN_HEALTH_CHECKS": True,
     }
@@ -114,7 +114,7 @@ FILE_UPLOAD_DIRECTORY_PERMISSIONS = 0o700
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["crewfold.people.authentication.BearerAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["crewfold.organisations.access.AccessPolicy"],
-    "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_RENDERER_CLASSES": ["crewfold.core.renderers.JsonRenderer"],
     "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
     "DEFAULT_CONTENT_NEGOTIATION_CLASS": "crewfold.core.negotiation.ContentNegotiation",
     "DEFAULT_PAGINATION_CLASS": "crewfold.core.pagination.KeysetPagination",
@@ -125,7 +125,7 @@ REST_FRAMEWORK = {
     "DEFAULT_SCHEMA_CLASS": "crewfold.core.schema.ApiSchema",
     "DEFAULT_METADATA_CLASS": None,
     "EXCEPTION_HANDLER": "crewfold.core.exception_handler.handle_exception",
-    # The JSON encoder writes timestamps as ISO 8601, without a timezone conversion for each value.
+    # The renderer writes timestamps as ISO 8601, without a timezone conversion for each value.
     "DATETIME_FORMAT": None,
     "COERCE_DECIMAL_TO_STRING": False,
     "URL_FORMAT_OVERRIDE": None,
