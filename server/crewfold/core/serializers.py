@@ -3,6 +3,7 @@
 Because fields are renamed, per-field `validate_<name>` hooks do not run. Use `validators=[...]` or `validate`.
 """
 
+from copy import copy, deepcopy
 from functools import cached_property
 from typing import Any, TypeVar
 
@@ -14,7 +15,23 @@ from crewfold.core.naming import convert_to_camel_case
 
 InstanceT = TypeVar("InstanceT")
 ModelT = TypeVar("ModelT", bound=models.Model)
-FieldMap = dict[str, serializers.Field[Any, Any, Any, Any]]
+Field = serializers.Field[Any, Any, Any, Any]
+FieldMap = dict[str, Field]
+
+NESTING_FIELD_TYPES = (
+    serializers.BaseSerializer,
+    serializers.DictField,
+    serializers.ListField,
+    serializers.ManyRelatedField,
+)
+
+# Building a model serializer's fields takes longer than serialising a record, so each class does it once.
+unbound_fields_by_class: dict[type, FieldMap] = {}
+
+
+def copy_field(field: Field) -> Field:
+    """Return a copy that can be bound to another serializer. A nested field reaches the context through its parent."""
+    return deepcopy(field) if isinstance(field, NESTING_FIELD_TYPES) else copy(field)
 
 
 def rename_fields(field_map: FieldMap) -> FieldMap:
@@ -31,7 +48,9 @@ def rename_fields(field_map: FieldMap) -> FieldMap:
 
 class BaseSerializer(serializers.Serializer[InstanceT]):
     def get_fields(self) -> FieldMap:
-        return rename_fields(super().get_fields())
+        if type(self) not in unbound_fields_by_class:
+            unbound_fields_by_class[type(self)] = super().get_fields()
+        return rename_fields({name: copy_field(field) for name, field in unbound_fields_by_class[type(self)].items()})
 
     @cached_property
     def output_fields(self) -> FieldMap:
