@@ -1,3 +1,5 @@
+from typing import TypeVar
+
 from django.contrib.postgres.constraints import ExclusionConstraint
 from django.contrib.postgres.fields import DateRangeField, RangeBoundary, RangeOperators
 from django.db import models
@@ -80,3 +82,6 @@ class EmployeeRequest(OrganisationRecord):
 
     def __str__(self) -> str:
         return f"{self.get_kind_display()}, {format_date_range(self.start_date, self.end_date)}"
+
+
+RequestT = TypeVar("RequestT", bound=EmployeeRequest)

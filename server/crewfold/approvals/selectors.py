@@ -2,10 +2,24 @@
 
 from django.db.models import QuerySet
 
-from crewfold.approvals.models import MODULE_BY_KIND, EmployeeRequest, RequestKind, RequestStatus
+from crewfold.approvals.models import MODULE_BY_KIND, EmployeeRequest, RequestKind, RequestStatus, RequestT
 from crewfold.organisations.models import Organisation, Role
 from crewfold.people.models import Employee, User
 from crewfold.people.selectors import build_visibility_condition, can_supervise, get_active_users
+
+# A list reads nothing else of a request's employee and decider, and their other columns are half of a page's cost.
+LISTED_EMPLOYEE_FIELDS = {"id", "name", "job_title", "manager"}
+UNLISTED_PATHS = [
+    f"{relation}__{field.name}"
+    for relation in ("employee", "decided_by")
+    for field in Employee._meta.concrete_fields
+    if field.name not in LISTED_EMPLOYEE_FIELDS
+]
+
+
+def select_employees(requests: QuerySet[RequestT], *, is_list: bool) -> QuerySet[RequestT]:
+    requests = requests.select_related("employee", "decided_by")
+    return requests.defer(*UNLISTED_PATHS) if is_list else requests
 
 
 def can_decide_request(*, actor: User, request: EmployeeRequest) -> bool:
@@ -37,7 +51,7 @@ def get_requests_to_decide(actor: User) -> QuerySet[EmployeeRequest]:
 
 def get_approvers(*, employee: Employee, organisation: Organisation) -> list[User]:
     """Return who is asked to decide: the employee's manager, or HR when the manager cannot."""
-    users = get_active_users(organisation).select_related("employee").exclude(employee=employee)
+    users = get_active_users(organisation).exclude(employee=employee).select_related("employee").only("employee__name")
     if employee.manager_id:
         managers = list(users.filter(employee_id=employee.manager_id, roles__overlap=[Role.MANAGER, Role.HR]))
         if managers:

@@ -1,12 +1,8 @@
-from typing import TypeVar
-
 from rest_framework import serializers
 
-from crewfold.approvals.models import EmployeeRequest
+from crewfold.approvals.models import EmployeeRequest, RequestT
 from crewfold.approvals.selectors import can_cancel_request, can_decide_request
 from crewfold.core.serializers import ModelSerializer
-
-RequestT = TypeVar("RequestT", bound=EmployeeRequest)
 
 REQUEST_FIELDS = [
     "id",

@@ -10,8 +10,8 @@ from rest_framework.decorators import action
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from crewfold.approvals.models import RequestStatus
-from crewfold.approvals.serializers import RequestT
+from crewfold.approvals.models import RequestStatus, RequestT
+from crewfold.approvals.selectors import select_employees
 from crewfold.approvals.services import decide_request
 from crewfold.core.filters import FilterSet
 from crewfold.organisations.access import Access
@@ -42,7 +42,7 @@ class RequestViewSet(ListMixin[RequestT], RetrieveMixin[RequestT], CreateMixin[R
     def cancel_record(self, record: RequestT) -> None: ...
 
     def restrict_queryset(self, queryset: QuerySet[RequestT]) -> QuerySet[RequestT]:
-        return queryset.filter(build_visibility_condition(self.actor)).select_related("employee", "decided_by")
+        return select_employees(queryset.filter(build_visibility_condition(self.actor)), is_list=self.action == "list")
 
     @action(["post"], detail=True)
     def approve(self, request: Request, pk: UUID) -> Response:

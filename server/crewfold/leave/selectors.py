@@ -4,7 +4,7 @@ from decimal import Decimal
 from typing import Any, TypedDict, TypeVar
 from uuid import UUID
 
-from django.db.models import OuterRef, Q, QuerySet
+from django.db.models import OuterRef, Q, QuerySet, Sum
 from django_stubs_ext import WithAnnotations
 
 from crewfold.approvals.models import RequestStatus
@@ -61,6 +61,12 @@ def get_leave_type(leave_types: QuerySet[LeaveTypeT], *, code: str) -> LeaveType
 
 def get_balance(*, employee: Employee, type_code: str) -> "WithAnnotations[LeaveType, BalanceAnnotations]":
     return get_leave_type(get_balances(employee), code=type_code)
+
+
+def sum_movements(*, employee: Employee, leave_type: LeaveType) -> Decimal:
+    """Return the balance without its pending days, which take a second subquery."""
+    movements = LeaveMovement.objects.filter(employee=employee, leave_type=leave_type)
+    return Decimal(movements.aggregate(days=Sum("days", default=0))["days"])
 
 
 def annotate_taken_days(leave_types: QuerySet[LeaveType], *, employee: Employee, year: int) -> QuerySet[LeaveType]:

@@ -4,6 +4,7 @@ from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 from django.db import transaction
+from django.db.models import F
 from django.utils.timezone import now
 
 from crewfold.attendance.geometry import GeofenceMatch, match_geofence
@@ -22,11 +23,11 @@ MAX_DELAY = timedelta(days=7)
 def get_usable_verification(*, actor: User, verification_id: UUID) -> FaceVerification:
     message = "Take the selfie again."
     try:
-        verification = FaceVerification.objects.select_related("event").get(id=verification_id, user=actor)
+        verification = FaceVerification.objects.annotate(event_id=F("event")).get(id=verification_id, user=actor)
     except FaceVerification.DoesNotExist as error:
         detail = f"user {actor.id} has no face verification {verification_id}"
         raise NotFoundError("face_verification_not_found", detail=detail, message=message) from error
-    if hasattr(verification, "event"):
+    if verification.event_id:
         detail = f"face verification {verification_id} already served an event"
         raise ConflictError("face_verification_used", detail=detail, message=message)
     if now() - verification.created_at > VERIFICATION_LIFETIME:

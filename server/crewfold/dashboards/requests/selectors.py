@@ -1,5 +1,6 @@
 """Requests of every kind as one list, with what an approver needs to decide them."""
 
+from collections import defaultdict
 from collections.abc import Collection
 from datetime import date
 from uuid import UUID
@@ -35,7 +36,7 @@ def get_request_summaries(actor: User) -> QuerySet[EmployeeRequest]:
         employee=OuterRef("employee_id"), leave_type=OuterRef("leaverequest__leave_type_id")
     )
     balance_after = build_sum_subquery(movements, "days") - F("leaverequest__days")
-    requests = get_visible_requests(actor).select_related("employee", "decided_by", *KIND_RELATIONS)
+    requests = get_visible_requests(actor).select_related(*KIND_RELATIONS)
     return requests.annotate(
         balance_after=Case(When(is_pending_leave, leaverequest__leave_type__is_paid=True, then=balance_after)),
     )
@@ -55,18 +56,18 @@ def find_away_names(*, actor: User, requests: Collection[EmployeeRequest]) -> di
         start_date=min(request.start_date for request in undecided),
         end_date=max(request.end_date for request in undecided),
     )
-    columns = ["employee_id", "employee__name", "employee__manager_id", "start_date", "end_date"]
-    absences = list(team_leave.filter(status=RequestStatus.APPROVED).values_list(*columns))
+    columns = ["employee__manager_id", "employee_id", "employee__name", "start_date", "end_date"]
+    absences_by_manager = defaultdict(list)
+    for manager_id, *absence in team_leave.filter(status=RequestStatus.APPROVED).values_list(*columns):
+        absences_by_manager[manager_id].append(absence)
 
     def list_names(request: EmployeeRequest) -> list[str]:
         names_by_id = {
             employee_id: name
-            for employee_id, name, manager_id, start_date, end_date in absences
-            if start_date <= request.end_date
-            and end_date >= request.start_date
-            and manager_id == request.employee.manager_id
-            and employee_id != request.employee_id
+            for employee_id, name, start_date, end_date in absences_by_manager[request.employee.manager_id]
+            if start_date <= request.end_date and end_date >= request.start_date
         }
+        names_by_id.pop(request.employee_id, None)
         return sorted(names_by_id.values())
 
     return {request.id: list_names(request) for request in undecided}

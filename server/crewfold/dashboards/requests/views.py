@@ -7,7 +7,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from crewfold.approvals.models import MODULE_BY_KIND, EmployeeRequest, RequestKind
-from crewfold.approvals.selectors import get_approvers
+from crewfold.approvals.selectors import get_approvers, select_employees
 from crewfold.approvals.viewsets import RequestFilterSet
 from crewfold.dashboards.requests.selectors import get_request_summaries
 from crewfold.dashboards.requests.serializers import RequestDetailSerializer, RequestSummarySerializer
@@ -44,7 +44,8 @@ class CombinedRequestViewSet(ListMixin[EmployeeRequest], RetrieveMixin[EmployeeR
         return RequestDetailSerializer if self.action == "retrieve" else RequestSummarySerializer
 
     def restrict_queryset(self, queryset: QuerySet[EmployeeRequest]) -> QuerySet[EmployeeRequest]:
-        return get_request_summaries(self.actor).order_by("-created_at")
+        requests = get_request_summaries(self.actor).order_by("-created_at")
+        return select_employees(requests, is_list=self.action == "list")
 
 
 class ApproverViewSet(ScopedViewSet[Employee]):
