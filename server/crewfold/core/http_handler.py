@@ -41,7 +41,7 @@ class ThreadedHttpHandler(ASGIHandler):
         request_started.send(sender=type(self), scope=scope)
         request, error_response = self.create_request(scope, body_file)
         response = self.get_response(request) if request else cast("HttpResponseBase", error_response)
-        with body_file, closing(response):
+        with closing(body_file), closing(response):
             if isinstance(response, StreamingHttpResponse):
                 return HttpResponse(response.getvalue(), status=response.status_code, headers=response.headers)
             return response

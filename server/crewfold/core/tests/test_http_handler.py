@@ -27,7 +27,11 @@ def download_file(request):
     return FileResponse(BytesIO(FILE_CONTENT), as_attachment=True, filename="letter.pdf")
 
 
-urlpatterns = [path("slow", wait_for_release), path("file", download_file)]
+def echo_body(request):
+    return HttpResponse(request.body)
+
+
+urlpatterns = [path("slow", wait_for_release), path("file", download_file), path("echo", echo_body)]
 pytestmark = pytest.mark.urls(__name__)
 
 
@@ -50,6 +54,12 @@ async def test_file_keeps_its_headers():
     response = await get_response("/file")
 
     assert (b"Content-Disposition", b'attachment; filename="letter.pdf"') in response["headers"]
+
+
+async def test_view_that_reads_the_whole_body_is_answered():
+    communicator = HttpCommunicator(application, "POST", "/echo", b"content", HEADERS)
+
+    assert (await communicator.get_response(TIMEOUT_SECONDS))["body"] == b"content"
 
 
 async def test_slow_request_does_not_block_another():
