@@ -20,7 +20,7 @@ from crewfold.organisations.models import Module, Role
 from crewfold.organisations.viewsets import ListMixin, ScopedViewSet
 from crewfold.people.models import User
 
-HR_STAFF = Access(roles=[Role.HR], modules=[Module.ATTENDANCE])
+ATTENDANCE_REVIEWERS = Access(roles=[Role.HR], modules=[Module.ATTENDANCE])
 
 
 def build_data_url(photo: FieldFile) -> str | None:
@@ -44,7 +44,7 @@ class ReviewViewSet(ListMixin[AttendanceEvent]):
     )
     serializer_class = ReviewEventSerializer
     filterset_class = ReviewFilterSet
-    access = {"list": HR_STAFF, "get_review_selfie": HR_STAFF}
+    access = {"list": ATTENDANCE_REVIEWERS, "get_review_selfie": ATTENDANCE_REVIEWERS}
 
     @action(["get"], detail=True, url_path="selfie", serializer_class=ReviewSelfieSerializer)
     def get_review_selfie(self, request: Request, pk: UUID) -> Response:
@@ -60,7 +60,7 @@ class ReviewViewSet(ListMixin[AttendanceEvent]):
 class FaceResetViewSet(ScopedViewSet[User]):
     queryset = User.objects.all()
     input_serializers = {"reset_face": FaceResetSerializer}
-    access = {"reset_face": HR_STAFF}
+    access = {"reset_face": ATTENDANCE_REVIEWERS}
 
     @extend_schema(responses={204: None})
     @action(["post"], detail=False, url_path="reset")
