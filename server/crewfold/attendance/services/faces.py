@@ -1,10 +1,14 @@
 """Face enrolment and verification."""
 
 import hashlib
+from collections.abc import Iterator
+from contextlib import closing, contextmanager
 from datetime import timedelta
 from functools import partial
+from threading import BoundedSemaphore
 from uuid import UUID, uuid4
 
+from django.conf import settings
 from django.core.files.storage import default_storage
 from django.db import connection, transaction
 from django.utils.timezone import now
@@ -21,19 +25,24 @@ from crewfold.people.locks import lock_employee
 from crewfold.people.models import User
 
 SELFIE_RETENTION = timedelta(days=90)
+# A decoded selfie takes 10 to 1,000 times the memory of its upload, so a backlog waits undecoded.
+# The extra slot decodes the next selfie while every face process is busy.
+decoding_slots = BoundedSemaphore(settings.FACE_PROCESS_COUNT + 1)
 
 
-def encode_face(image: Image) -> bytes:
-    # Selfies that wait for the model must not use up the connection pool.
+@contextmanager
+def open_selfie(content: bytes) -> Iterator[Image]:
+    # Selfies that wait for a slot must not use up the connection pool.
     if not connection.in_atomic_block:
         connection.close()
-    return get_face_matcher().encode_face(image)
+    with decoding_slots, closing(decode_selfie(content)) as image:
+        yield image
 
 
 def enrol_face(*, actor: User, content: bytes) -> None:
-    image = decode_selfie(content)
     try:
-        encoding = encode_face(image)
+        with open_selfie(content) as image:
+            encoding, photo = get_face_matcher().encode_face(image), encode_selfie(image)
     except FaceCountError as error:
         message = f"{error.reason.capitalize()}. Face the camera alone, in good light."
         raise RuleError("face_not_clear", detail=str(error), message=message) from error
@@ -46,7 +55,7 @@ def enrol_face(*, actor: User, content: bytes) -> None:
                 "face_already_enrolled", detail=f"user {actor.id} has a face reference", message=message
             )
         actor.face_encoding = encoding
-        actor.face_ref_path = encode_selfie(image)
+        actor.face_ref_path = photo
         actor.save(update_fields=["face_encoding", "face_ref_path"])
         record_audit_entry(actor=actor, category=AuditCategory.FACE, action="Enrolled face", subject=actor.employee)
 
@@ -70,11 +79,13 @@ def verify_face(*, actor: User, content: bytes, id: UUID | None = None) -> FaceV
     if actor.face_encoding is None:
         message = "Enrol your face before you check in."
         raise RuleError("face_not_enrolled", detail=f"user {actor.id} has no face reference", message=message)
-    image = decode_selfie(content)
-    try:
-        face_score, reason = get_face_matcher().compute_score(bytes(actor.face_encoding), encode_face(image)), None
-    except FaceCountError as error:
-        face_score, reason = 0.0, error.reason
+    matcher = get_face_matcher()
+    with open_selfie(content) as image:
+        photo = encode_selfie(image)
+        try:
+            face_score, reason = matcher.compute_score(bytes(actor.face_encoding), matcher.encode_face(image)), None
+        except FaceCountError as error:
+            face_score, reason = 0.0, error.reason
     upload_digest = hashlib.sha256(content).hexdigest()
     verification, _ = FaceVerification.objects.get_or_create(
         id=id or uuid4(),
@@ -83,7 +94,7 @@ def verify_face(*, actor: User, content: bytes, id: UUID | None = None) -> FaceV
             "user": actor,
             "face_score": face_score,
             "reason": reason,
-            "selfie": encode_selfie(image),
+            "selfie": photo,
             "upload_digest": upload_digest,
         },
     )
