@@ -98,7 +98,7 @@ SIMPLE_JWT = {
     "USER_ID_CLAIM": "userId",
 }
 FACE_MATCHER = env.str("FACE_MATCHER", default="crewfold.attendance.faces.dlib_matcher.DlibFaceMatcher")
-FACE_PROCESS_COUNT = env.int("FACE_PROCESS_COUNT", default=2)
+FACE_PROCESS_COUNT = env.int("FACE_PROCESS_COUNT", default=1)
 
 SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https")
 SECURE_SSL_REDIRECT = True

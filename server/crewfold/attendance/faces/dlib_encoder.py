@@ -1,26 +1,18 @@
 """Encodes a face with dlib's HOG detector, 5-point landmark predictor and ResNet. Not safe to share by threads."""
 
-from dataclasses import dataclass
-from functools import cache
 from importlib.metadata import distribution
-from typing import Any
 
 import dlib
 import numpy as np
-from PIL.Image import Image
+from numpy.typing import NDArray
 
-from crewfold.attendance.faces.matcher import FaceCountError
+from crewfold.attendance.faces.resnet import compute_descriptor
+from crewfold.attendance.faces.resnet_weights import load_weights
 
 # Weaker detections, such as upside-down faces, give encodings that match the wrong people.
 MIN_DETECTION_CONFIDENCE = 0.5
-ENCODING_TYPE = "<f4"
-
-
-@dataclass(frozen=True)
-class FaceModels:
-    detector: Any
-    predictor: Any
-    encoder: Any
+PREDICTOR_FILE_NAME = "shape_predictor_5_face_landmarks.dat"
+RESNET_FILE_NAME = "dlib_face_recognition_resnet_model_v1.dat"
 
 
 def get_weights_path(file_name: str) -> str:
@@ -28,21 +20,18 @@ def get_weights_path(file_name: str) -> str:
     return str(distribution("face_recognition_models").locate_file(f"face_recognition_models/models/{file_name}"))
 
 
-@cache
-def load_models() -> FaceModels:
-    return FaceModels(
-        detector=dlib.get_frontal_face_detector(),
-        predictor=dlib.shape_predictor(get_weights_path("shape_predictor_5_face_landmarks.dat")),
-        encoder=dlib.face_recognition_model_v1(get_weights_path("dlib_face_recognition_resnet_model_v1.dat")),
-    )
+class DlibEncoder:
+    def __init__(self) -> None:
+        self.detector = dlib.get_frontal_face_detector()
+        self.predictor = dlib.shape_predictor(get_weights_path(PREDICTOR_FILE_NAME))
+        self.weights = load_weights(get_weights_path(RESNET_FILE_NAME))
 
+    def detect_faces(self, pixels: NDArray[np.uint8]) -> list[dlib.rectangle]:
+        # The detector finds faces from about 70 pixels, so a smaller image would hide a person in the background.
+        boxes, confidences, _ = self.detector.run(pixels, 0)
+        return [box for box, score in zip(boxes, confidences, strict=True) if score >= MIN_DETECTION_CONFIDENCE]
 
-def compute_encoding(image: Image) -> bytes:
-    pixels = np.asarray(image)
-    models = load_models()
-    boxes, confidences, _ = models.detector.run(pixels, 0)
-    faces = [box for box, score in zip(boxes, confidences, strict=True) if score >= MIN_DETECTION_CONFIDENCE]
-    if len(faces) != 1:
-        raise FaceCountError(len(faces))
-    encoding = models.encoder.compute_face_descriptor(pixels, models.predictor(pixels, faces[0]))
-    return np.array(encoding, dtype=ENCODING_TYPE).tobytes()
+    def compute_encoding(self, pixels: NDArray[np.uint8], face: dlib.rectangle) -> bytes:
+        """Return 128 little-endian 32-bit floats."""
+        face_chip = dlib.get_face_chip(pixels, self.predictor(pixels, face), size=150, padding=0.25)
+        return compute_descriptor(face_chip, self.weights).astype("<f4").tobytes()

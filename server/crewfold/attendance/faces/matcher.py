@@ -10,12 +10,8 @@ from PIL.Image import Image
 
 class FaceCountError(Exception):
     def __init__(self, face_count: int) -> None:
-        # The argument is passed on unchanged, so that the exception can be pickled between processes.
-        super().__init__(face_count)
+        super().__init__(f"expected exactly 1 clear face, found {face_count}")
         self.reason = "no face found" if face_count == 0 else "more than one face"
-
-    def __str__(self) -> str:
-        return f"expected exactly 1 clear face, found {self.args[0]}"
 
 
 class FaceMatcher(Protocol):
