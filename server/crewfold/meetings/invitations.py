@@ -9,7 +9,6 @@ from uuid import UUID
 from django.conf import settings
 from django.db.models import F
 from django.utils.timezone import now
-from icalendar import Calendar, Event
 
 from crewfold.core.formatting import format_date
 from crewfold.meetings.models import Meeting
@@ -46,6 +45,8 @@ def build_name_parameter(name: str) -> dict[str, str]:
 
 def build_icalendar(meeting: Meeting, *, invitee: Employee, method: str) -> str:
     """The file names no colleague's address: the organiser's is the server's sender, and other invitees are omitted."""
+    from icalendar import Calendar, Event
+
     _, sender_address = parseaddr(settings.DEFAULT_FROM_EMAIL)
     event = Event()
     event.add("uid", str(meeting.id))

@@ -3,8 +3,6 @@
 from collections.abc import Iterator, Sequence
 from typing import Protocol
 
-from openpyxl.cell.cell import ERROR_CODES
-
 from crewfold.core.tables.cells import DateCell, DecimalCell, InvalidCellError, normalise_label
 from crewfold.core.tables.formats import TableFormat
 from crewfold.core.tables.header import Header, find_header
@@ -13,6 +11,7 @@ from crewfold.core.tables.sheets import MAX_FILE_BYTES, list_sheets
 from crewfold.core.tables.size_limits import MAX_ROW_COUNT, create_row_limit_error
 from crewfold.core.tables.table import CellError, Column, Row, Table, TableLayout
 
+FORMULA_ERRORS = ("#NULL!", "#DIV/0!", "#VALUE!", "#REF!", "#NAME?", "#NUM!", "#N/A")
 TOTAL_LABELS = {"total", "totals", "subtotal", "grandtotal", "totalhours"}
 
 CellsByRowNumber = dict[int, list[object]]
@@ -44,7 +43,7 @@ def parse_cell(cell: object, column: Column, notation: Notation) -> object:
         if column.is_required and not column.allows_empty:
             raise InvalidCellError("This cell is empty. Fill it in.")
         return None
-    if cell in ERROR_CODES:
+    if cell in FORMULA_ERRORS:
         raise InvalidCellError(f"This cell shows the formula error {cell}. Correct it or type the value.")
     return column.cell_type.parse(cell, notation)
 

@@ -10,9 +10,6 @@ from itertools import islice
 from typing import Any
 from zipfile import BadZipFile, ZipFile
 
-from charset_normalizer import from_bytes
-from openpyxl import load_workbook
-
 from crewfold.core.errors import RuleError, TooLargeError
 from crewfold.core.tables.formats import TableFormat, unescape_csv_text
 from crewfold.core.tables.size_limits import check_workbook_size
@@ -79,6 +76,8 @@ def iterate_worksheet_rows(worksheet: Any) -> Iterator[list[object]]:
 
 
 def list_workbook_sheets(content: bytes) -> list[Sheet]:
+    from openpyxl import load_workbook
+
     try:
         check_workbook_size(ZipFile(io.BytesIO(content)))
         workbook = load_workbook(io.BytesIO(content), read_only=True, data_only=True, keep_links=False)
@@ -102,6 +101,8 @@ def iterate_csv_rows(text: str, delimiter: str) -> Iterator[list[object]]:
 
 
 def list_csv_sheets(content: bytes) -> list[Sheet]:
+    from charset_normalizer import from_bytes
+
     decoded = from_bytes(content, cp_isolation=ENCODINGS, threshold=1).best()
     if decoded is None:
         raise create_unreadable_error(f"file is not text in any of {ENCODINGS}")

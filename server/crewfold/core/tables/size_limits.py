@@ -7,7 +7,6 @@ import fnmatch
 import re
 from zipfile import ZipFile
 
-from openpyxl.utils import range_boundaries
 
 from crewfold.core.errors import TooLargeError
 
@@ -41,6 +40,8 @@ def count_elements(xml: bytes) -> int:
 
 
 def count_range_cells(reference: bytes) -> int:
+    from openpyxl.utils import range_boundaries
+
     min_column, min_row, max_column, max_row = (bound or 1 for bound in range_boundaries(reference.decode()))
     return (abs(max_column - min_column) + 1) * (abs(max_row - min_row) + 1)
 

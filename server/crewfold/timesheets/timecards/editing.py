@@ -9,12 +9,6 @@ from decimal import Decimal
 from itertools import count
 from typing import Any
 
-from openpyxl import load_workbook
-from openpyxl.cell.cell import MergedCell
-from openpyxl.styles import Font
-from openpyxl.styles.numbers import is_date_format
-from openpyxl.utils import get_column_letter
-
 from crewfold.core.tables import TableFormat, TableLayout, build_csv_row, set_cell_value
 from crewfold.core.tables.sheets import MAX_SHEET_COLUMNS
 from crewfold.core.tables.writer import CellValue
@@ -74,6 +68,8 @@ def edit_csv(content: bytes, layout: TableLayout, changes: RowChanges) -> bytes:
 
 def find_first_free_column_index(content: bytes, layout: TableLayout, *, column_count: int) -> int:
     """Skip the columns that hold values without having a title."""
+    from openpyxl import load_workbook
+
     header_width = len(layout.header_titles)
     if column_count <= header_width:
         return header_width
@@ -88,6 +84,12 @@ def find_first_free_column_index(content: bytes, layout: TableLayout, *, column_
 
 
 def edit_workbook(content: bytes, layout: TableLayout, changes: RowChanges) -> bytes:
+    from openpyxl import load_workbook
+    from openpyxl.cell.cell import MergedCell
+    from openpyxl.styles import Font
+    from openpyxl.styles.numbers import is_date_format
+    from openpyxl.utils import get_column_letter
+
     workbook = load_workbook(io.BytesIO(content))
     worksheet: Any = workbook[str(layout.sheet_name)]
     first_free_index = find_first_free_column_index(content, layout, column_count=worksheet.max_column)
