@@ -1,6 +1,7 @@
 """Encodes a face with dlib's HOG detector, 5-point landmark predictor and ResNet. Not safe to share by threads."""
 
-from importlib.metadata import distribution
+from importlib.util import find_spec
+from pathlib import Path
 
 import dlib
 import numpy as np
@@ -16,8 +17,10 @@ RESNET_FILE_NAME = "dlib_face_recognition_resnet_model_v1.dat"
 
 
 def get_weights_path(file_name: str) -> str:
-    # Importing face_recognition_models needs pkg_resources, so its files are located through its metadata.
-    return str(distribution("face_recognition_models").locate_file(f"face_recognition_models/models/{file_name}"))
+    # Importing face_recognition_models needs pkg_resources, so the package is only located.
+    spec = find_spec("face_recognition_models")
+    assert spec and spec.origin, "face_recognition_models is not installed"
+    return str(Path(spec.origin).with_name("models") / file_name)
 
 
 class DlibEncoder:
