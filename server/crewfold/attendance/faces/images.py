@@ -4,7 +4,7 @@ from io import BytesIO
 from uuid import uuid4
 
 from django.core.files.base import ContentFile
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from crewfold.core.errors import RuleError, TooLargeError
 
@@ -17,6 +17,14 @@ def build_size_error(detail: str) -> TooLargeError:
     return TooLargeError("image_too_large", detail=detail, message="This photo is too large. Take another one.")
 
 
+def apply_orientation(image: Image.Image) -> None:
+    # exif_transpose serialises the other tags again, and a malformed one makes it raise any of several errors.
+    exif = image.getexif()
+    for tag in set(exif) - {ExifTags.Base.Orientation}:
+        del exif[tag]
+    ImageOps.exif_transpose(image, in_place=True)
+
+
 def decode_selfie(content: bytes) -> Image.Image:
     """Return the photo upright, in RGB and at most SELFIE_EDGE_PIXELS on each side."""
     if len(content) > MAX_SELFIE_BYTES:
@@ -27,10 +35,12 @@ def decode_selfie(content: bytes) -> Image.Image:
             raise build_size_error(f"selfie is {image.width}x{image.height}, above {MAX_SELFIE_PIXELS} pixels")
         image.draft("RGB", (SELFIE_EDGE_PIXELS, SELFIE_EDGE_PIXELS))
         image.thumbnail((SELFIE_EDGE_PIXELS, SELFIE_EDGE_PIXELS))
-        return ImageOps.exif_transpose(image).convert("RGB")
+        apply_orientation(image)
+        return image.convert("RGB")
     except Image.DecompressionBombError as error:
         raise build_size_error(str(error)) from error
-    except (OSError, ValueError, SyntaxError) as error:
+    # Pillow raises IndexError for some malformed EXIF tags.
+    except (OSError, ValueError, SyntaxError, IndexError) as error:
         detail = "selfie is not a readable JPEG, PNG or WebP image"
         raise RuleError(
             "image_unreadable", detail=detail, message="This photo could not be read. Take another one."

@@ -25,7 +25,7 @@ from crewfold.people.locks import lock_employee
 from crewfold.people.models import User
 
 SELFIE_RETENTION = timedelta(days=90)
-# A decoded selfie takes 10 to 1,000 times the memory of its upload, so a backlog waits undecoded.
+# A decoded selfie takes at least ten times the memory of its upload, so a backlog waits undecoded.
 # The extra slot decodes the next selfie while every face process is busy.
 decoding_slots = BoundedSemaphore(settings.FACE_PROCESS_COUNT + 1)
 

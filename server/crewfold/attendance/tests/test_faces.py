@@ -1,6 +1,9 @@
 """Enrolment and verification, with the fixed-score matcher."""
 
+from contextlib import ExitStack
 from datetime import timedelta
+from io import BytesIO
+from threading import Thread
 from uuid import uuid4
 
 import pytest
@@ -8,11 +11,12 @@ from PIL import Image
 
 from crewfold.attendance.faces.images import MAX_SELFIE_BYTES
 from crewfold.attendance.models import FaceVerification
+from crewfold.attendance.services import faces
 from crewfold.attendance.tasks import delete_expired_selfies
 from crewfold.attendance.tests.factories import encode_image, upload_selfie
 from tests.api import create_client
 
-EXIF_ORIENTATION, EXIF_CAMERA_MAKE = 0x0112, 0x010F
+EXIF_ORIENTATION, EXIF_CAMERA_MAKE, EXIF_IMAGE_WIDTH = 0x0112, 0x010F, 0x0100
 
 
 @pytest.fixture
@@ -55,6 +59,35 @@ def test_stored_selfie_is_upright_and_has_no_exif_data(enrolled_worker):
 
     with Image.open(FaceVerification.objects.get().selfie.path) as stored:
         assert (stored.size, dict(stored.getexif())) == ((160, 120), {})
+
+
+def test_selfie_with_a_malformed_exif_tag_is_accepted(enrolled_worker):
+    exif = Image.Exif()
+    exif.update({EXIF_ORIENTATION: 6, EXIF_CAMERA_MAKE: "Phone"})
+    # Gives the text the number of a tag that must hold an integer.
+    malformed_exif = exif.tobytes().replace(EXIF_CAMERA_MAKE.to_bytes(2), EXIF_IMAGE_WIDTH.to_bytes(2))
+
+    assert upload_selfie(enrolled_worker, "/face/verify", encode_image(exif=malformed_exif)).status_code == 201
+
+
+def test_backlog_of_selfies_waits_undecoded(settings, monkeypatch):
+    decoded_contents = []
+    monkeypatch.setattr(faces, "decode_selfie", lambda content: decoded_contents.append(content) or BytesIO())
+
+    def open_waiting_selfie():
+        with faces.open_selfie(b"waiting"):
+            pass
+
+    thread = Thread(target=open_waiting_selfie)
+    with ExitStack() as stack:
+        for _ in range(settings.FACE_PROCESS_COUNT + 1):
+            stack.enter_context(faces.decoding_slots)
+        thread.start()
+        thread.join(timeout=0.2)
+        contents_while_busy = list(decoded_contents)
+    thread.join()
+
+    assert (contents_while_busy, decoded_contents) == ([], [b"waiting"])
 
 
 def test_repeated_upload_stores_one_selfie(enrolled_worker, media_root):
