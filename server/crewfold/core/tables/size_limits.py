@@ -7,7 +7,6 @@ import fnmatch
 import re
 from zipfile import ZipFile
 
-
 from crewfold.core.errors import TooLargeError
 
 MAX_ROW_COUNT = 20_000
