@@ -34,6 +34,7 @@ export const ACCESS = {
   bundles: { roles: ['operator'], modules: BUNDLE_MODULES },
   crm: { roles: ['sales'], modules: ['crm'] },
   devices: { roles: ['admin', 'operator'], modules: ['factory'] },
+  editHolidays: { roles: ['hr'] },
   estimations: { roles: ['sales'], modules: ['projects'] },
   finance: { roles: ['accountant'], modules: ['finance'] },
   geofences: { roles: ['hr'], modules: ['attendance'] },

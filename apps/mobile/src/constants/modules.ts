@@ -168,7 +168,7 @@ export const MODULE_TILES: readonly ModuleTile[] = [
     icon: 'file-certificate-outline',
     accent: 'pink',
     access: ACCESS.letters,
-    description: 'Awards and certificates',
+    description: 'Your certificates',
     getCaption: ({ figures }) => (figures.letterCount ? formatCount(figures.letterCount, 'letter') : null),
     open: (navigation) => navigation.navigate('Letters', { screen: 'LetterList' }),
   },
@@ -183,6 +183,14 @@ export const SETUP_TILES: readonly ModuleTile[] = [
     access: ACCESS.geofences,
     description: 'Where people check in',
     open: (navigation) => navigation.navigate('Attendance', { screen: 'Sites' }),
+  },
+  {
+    title: 'Holidays',
+    icon: 'party-popper',
+    accent: 'pink',
+    access: ACCESS.editHolidays,
+    description: 'Days off for everyone',
+    open: (navigation) => navigation.navigate('Holidays'),
   },
   {
     title: 'Admin',

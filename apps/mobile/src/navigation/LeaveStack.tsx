@@ -4,7 +4,6 @@ import { ACCESS } from '../constants/access';
 import { AllocationFormScreen } from '../screens/leave/AllocationFormScreen';
 import { AllocationsScreen } from '../screens/leave/AllocationsScreen';
 import { EmployeeBalancesScreen } from '../screens/leave/EmployeeBalancesScreen';
-import { HolidaysScreen } from '../screens/leave/HolidaysScreen';
 import { LeaveFormScreen } from '../screens/leave/LeaveFormScreen';
 import { LeaveHomeScreen } from '../screens/leave/LeaveHomeScreen';
 import { LeaveMovementsScreen } from '../screens/leave/LeaveMovementsScreen';
@@ -18,7 +17,6 @@ export type LeaveStackParamList = {
   LeaveForm: undefined;
   /** Without `employeeId`, the user's own. */
   LeaveMovements: { type: string; employeeId?: string };
-  Holidays: undefined;
   EmployeeBalances: { employeeId: string };
   LeaveTypes: undefined;
   LeaveTypeForm: { id: string } | undefined;
@@ -34,7 +32,6 @@ export function LeaveStack() {
       <Stack.Screen name="LeaveHome" component={LeaveHomeScreen} />
       <Stack.Screen name="LeaveForm" component={LeaveFormScreen} />
       <Stack.Screen name="LeaveMovements" component={LeaveMovementsScreen} />
-      <Stack.Screen name="Holidays" component={HolidaysScreen} />
       <Stack.Group screenLayout={requireAccess(ACCESS.people)}>
         <Stack.Screen name="EmployeeBalances" component={EmployeeBalancesScreen} />
         <Stack.Screen name="LeaveTypes" component={LeaveTypesScreen} />

@@ -27,6 +27,7 @@ export const STACKS = {
   Crm: defineStack<import('./CrmStack').CrmStackParamList>(ACCESS.crm, () => require('./CrmStack').CrmStack),
   Devices: defineStack<import('./DevicesStack').DevicesStackParamList>(ACCESS.devices, () => require('./DevicesStack').DevicesStack),
   Finance: defineStack<import('./FinanceStack').FinanceStackParamList>(ACCESS.finance, () => require('./FinanceStack').FinanceStack),
+  Holidays: defineStack<import('./HolidaysStack').HolidaysStackParamList>(ACCESS.everyone, () => require('./HolidaysStack').HolidaysStack),
   Inbox: defineStack<import('./InboxStack').InboxStackParamList>(ACCESS.everyone, () => require('./InboxStack').InboxStack),
   Inventory: defineStack<import('./InventoryStack').InventoryStackParamList>(ACCESS.inventory, () => require('./InventoryStack').InventoryStack),
   Leave: defineStack<import('./LeaveStack').LeaveStackParamList>(ACCESS.leave, () => require('./LeaveStack').LeaveStack),

@@ -29,5 +29,12 @@ def test_disabled_module_has_no_step(hr, organisation):
     assert get_steps(hr) == [None, False, False, False]
 
 
+def test_attendance_alone_asks_for_holidays(hr, organisation):
+    organisation.enabled_modules = ["attendance"]
+    organisation.save()
+
+    assert get_steps(hr) == [False, False, None, None]
+
+
 def test_only_hr_sees_the_steps(worker):
     assert get_steps(worker) == [None, None, None, None]

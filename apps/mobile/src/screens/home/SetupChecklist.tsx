@@ -7,8 +7,8 @@ import { spacing, type Accent } from '../../constants/theme';
 import type { RootNavigation } from '../../navigation/types';
 
 interface SetupStep {
-  /** Null when the user's roles or the enabled modules exclude the step. */
-  figure: 'hasSite' | 'hasHolidays' | 'hasColleagues' | 'hasYearlyLeave';
+  /** Returns null when the user's roles, the enabled modules or an earlier step exclude the step. */
+  isDone: (figures: HomeFigures) => boolean | null;
   title: string;
   description: string;
   icon: IconName;
@@ -18,7 +18,7 @@ interface SetupStep {
 
 const STEPS: readonly SetupStep[] = [
   {
-    figure: 'hasSite',
+    isDone: (figures) => figures.hasSite,
     title: 'Add a site',
     description: 'Where people check in',
     icon: 'map-marker-radius-outline',
@@ -26,15 +26,15 @@ const STEPS: readonly SetupStep[] = [
     open: (navigation) => navigation.navigate('Attendance', { screen: 'SiteForm' }),
   },
   {
-    figure: 'hasHolidays',
+    isDone: (figures) => figures.hasHolidays,
     title: 'Add holidays',
-    description: "They don't count as leave",
+    description: 'Days off for everyone',
     icon: 'calendar-star',
     accent: 'orange',
-    open: (navigation) => navigation.navigate('Leave', { screen: 'Holidays' }),
+    open: (navigation) => navigation.navigate('Holidays'),
   },
   {
-    figure: 'hasColleagues',
+    isDone: (figures) => figures.hasColleagues,
     title: 'Import your people',
     description: 'From a spreadsheet',
     icon: 'account-multiple-plus-outline',
@@ -42,20 +42,30 @@ const STEPS: readonly SetupStep[] = [
     open: (navigation) => navigation.navigate('PeopleImport', { screen: 'ImportPeople' }),
   },
   {
-    figure: 'hasYearlyLeave',
+    isDone: (figures) => figures.hasYearlyLeave,
     title: 'Set yearly leave',
     description: 'Days a year for each type',
     icon: 'beach',
     accent: 'blue',
     open: (navigation) => navigation.navigate('Leave', { screen: 'LeaveTypes' }),
   },
+  {
+    isDone: ({ hasColleagues, loginCount }) => (hasColleagues && loginCount !== null ? loginCount > 1 : null),
+    title: 'Hand out logins',
+    description: 'So that your people can sign in',
+    icon: 'key-outline',
+    accent: 'warning',
+    open: (navigation) => navigation.navigate('PeopleImport', { screen: 'OneTimeLogins' }),
+  },
 ];
 
 /** Renders nothing once every step is done. */
 export function SetupChecklist({ figures }: { figures: HomeFigures }) {
   const navigation = useNavigation<RootNavigation>();
-  const steps = STEPS.filter(({ figure }) => figures[figure] !== null);
-  const doneCount = steps.filter(({ figure }) => figures[figure]).length;
+  const steps = STEPS.map((step) => ({ ...step, isDone: step.isDone(figures) })).filter(
+    ({ isDone }) => isDone !== null,
+  );
+  const doneCount = steps.filter(({ isDone }) => isDone).length;
   if (doneCount === steps.length) {
     return null;
   }
@@ -68,17 +78,17 @@ export function SetupChecklist({ figures }: { figures: HomeFigures }) {
         <Text variant="label" color="primary">{`${doneCount} of ${steps.length}`}</Text>
       </View>
       <ProgressBar label="Set-up progress" value={doneCount / steps.length} />
-      {steps.map(({ figure, title, description, icon, accent, open }) => (
+      {steps.map(({ isDone, title, description, icon, accent, open }) => (
         <Row
-          key={figure}
+          key={title}
           isFlush
           icon={icon}
-          accent={figures[figure] ? 'slate' : accent}
+          accent={isDone ? 'slate' : accent}
           title={title}
-          titleColor={figures[figure] ? 'textSecondary' : undefined}
-          subtitle={figures[figure] ? 'Done' : description}
-          trailing={figures[figure] ? <Icon name="check-circle" color="success" /> : undefined}
-          onPress={figures[figure] ? undefined : () => open(navigation)}
+          titleColor={isDone ? 'textSecondary' : undefined}
+          subtitle={isDone ? 'Done' : description}
+          trailing={isDone ? <Icon name="check-circle" color="success" /> : undefined}
+          onPress={isDone ? undefined : () => open(navigation)}
         />
       ))}
     </Card>

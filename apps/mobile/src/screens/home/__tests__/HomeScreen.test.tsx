@@ -1,4 +1,11 @@
-import { createHome, createOrganisation, fakeServer, replyWith, replyWithError } from '@crewfold/fake-server';
+import {
+  createHome,
+  createHomeFigures,
+  createOrganisation,
+  fakeServer,
+  replyWith,
+  replyWithError,
+} from '@crewfold/fake-server';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
@@ -51,4 +58,15 @@ it('hides the tile of a disabled module', async () => {
   await renderApp({ user: { organisation: createOrganisation({ enabledModules: [] }) } });
   await screen.findByText('Your modules');
   expect(screen.queryByRole('button', { name: /^Attendance/ })).toBeNull();
+});
+
+it('keeps the set-up checklist until someone besides the admin has a login', async () => {
+  const doneSteps = { hasSite: true, hasHolidays: true, hasColleagues: true, hasYearlyLeave: true };
+  fakeServer.use(
+    replyWith('get', '/home', createHome({ figures: createHomeFigures({ ...doneSteps, loginCount: 1 }) })),
+  );
+
+  await renderApp({ user: { roles: ['hr', 'admin'] } });
+
+  expect(await screen.findByRole('button', { name: /^Hand out logins/ })).toBeOnTheScreen();
 });

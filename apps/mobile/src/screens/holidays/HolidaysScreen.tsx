@@ -12,7 +12,7 @@ import { HolidaySheet } from './components/HolidaySheet';
 export function HolidaysScreen() {
   const format = useFormat();
   const confirm = useConfirm();
-  const canEdit = useAccess(ACCESS.people);
+  const canEdit = useAccess(ACCESS.editHolidays);
   const sheet = useDisclosure();
   const [year, setYear] = useState(() => getYear(parseISO(format.today())));
   const [editedHoliday, setEditedHoliday] = useState<Holiday | null>(null);
@@ -71,7 +71,9 @@ export function HolidaysScreen() {
           icon: 'party-popper',
           accent: 'pink',
           title: `No holidays in ${year}`,
-          message: canEdit ? 'Add them, so that they never count as leave.' : 'They appear here once HR adds them.',
+          message: canEdit
+            ? 'Add them, so that they never count as leave or absence.'
+            : 'They appear here once HR adds them.',
           action: canEdit ? { label: 'Add a holiday', icon: 'plus', onPress: () => openSheet(null) } : undefined,
         }}
       />
