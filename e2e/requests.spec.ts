@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { getDate, type Company, type Person } from './support/Company';
 import { expect, test } from './support/fixtures';
-import { findText, pickDateTime, pressButton, signInAs } from './support/preview';
+import { pressLeaveDates } from './support/leave';
+import { findText, pressButton, signInAs } from './support/preview';
 
 async function createTeam(company: Company, annualDays: number) {
   const manager = await company.addPerson({ name: 'Layla Haddad', roles: ['manager'] });
@@ -34,7 +35,7 @@ test('acceptance 4: Leave over balance', async ({ page, company }) => {
   await openLeave(page);
   await pressButton(page, 'Request leave');
 
-  await pickDateTime(page, /^To,/, getDate(3));
+  await pressLeaveDates(page, getDate(1), getDate(3));
 
   await expect(findText(page, 'You have 2 days left, and this request needs 3.')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Send request' })).toBeDisabled();
@@ -45,7 +46,7 @@ test('acceptance 5: Leave approval', async ({ page, company }) => {
   await signInAs(page, worker);
   await openLeave(page);
   await pressButton(page, 'Request leave');
-  await pickDateTime(page, /^From,/, getDate(7));
+  await pressLeaveDates(page, getDate(7));
   await pressButton(page, 'Send request');
   await expect(page.getByRole('button', { name: /^Annual leave.* 1\sday, Pending$/ })).toBeVisible();
 
@@ -114,8 +115,7 @@ for (const timezoneId of ['America/Los_Angeles', 'Asia/Manila']) {
       await openLeave(page);
       await pressButton(page, 'Request leave');
       await page.getByRole('radio', { name: 'Unpaid' }).click();
-      await pickDateTime(page, /^From,/, getDate(7));
-      await pickDateTime(page, /^To,/, getDate(9));
+      await pressLeaveDates(page, getDate(7), getDate(9));
 
       await pressButton(page, 'Send request');
 

@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { getDate } from '../support/Company';
 import { defineScreen } from '../support/defineScreen';
-import { pickDateTime, pressButtons } from '../support/preview';
+import { pressLeaveDates } from '../support/leave';
+import { pressButtons } from '../support/preview';
 
 async function openRequests(page: Page, ...names: (string | RegExp)[]) {
   await page.getByRole('tab', { name: 'Requests' }).click();
@@ -47,12 +48,15 @@ defineScreen('leave-form', {
   username: 'omar',
   async open(page) {
     await openLeave(page, 'Request leave');
-    await pickDateTime(page, /^To,/, getDate(3));
-    await page.getByLabel('Reason').fill('Family visit');
+    await pressLeaveDates(page, getDate(2), getDate(9));
   },
 });
 
-defineScreen('leave-form-over-balance', { username: 'admin', open: (page) => openLeave(page, 'Request leave') });
+defineScreen('leave-form-new', { username: 'omar', open: (page) => openLeave(page, 'Request leave') });
+defineScreen('leave-form-over-balance', {
+  username: 'admin',
+  open: (page) => openLeave(page, 'Request leave').then(() => pressLeaveDates(page, getDate(1), getDate(4))),
+});
 defineScreen('leave', { username: 'omar', apiPath: '/leave/balances', open: (page) => openLeave(page) });
 defineScreen('leave-hr', { username: 'noor', open: (page) => openLeave(page) });
 defineScreen('leave-movements', { username: 'omar', open: (page) => openLeave(page, /^Annual,/) });

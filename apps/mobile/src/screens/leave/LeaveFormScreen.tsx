@@ -8,24 +8,17 @@ import {
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
-import {
-  Card,
-  Columns,
-  DateField,
-  FilterChips,
-  FormScreen,
-  QueryScreen,
-  SwitchField,
-  TextField,
-} from '../../components';
+import { Card, FilterChips, FormScreen, QueryScreen, SwitchField, TextField } from '../../components';
 import { REQUEST_PATHS } from '../../constants/stalePaths';
-import { useApiForm, useFormat } from '../../hooks';
+import { useApiForm } from '../../hooks';
 import type { LeaveStackParamList } from '../../navigation/LeaveStack';
 import type { DomainScreenProps } from '../../navigation/types';
 import { allowText } from '../../utils/fieldSchemas';
+import type { DateRange } from '../meetings/components/MonthCalendar';
 import { ApproverCard } from '../requests/components/ApproverCard';
-import { LeavePreviewPanel } from './components/LeavePreviewPanel';
-import { findNextWorkingDate, previewLeave } from './leavePreview';
+import { LeaveCalendar } from './components/LeaveCalendar';
+import { BalancePanel, LeavePreviewPanel } from './components/LeavePreviewPanel';
+import { previewLeave } from './leavePreview';
 
 const TITLE = 'Request leave';
 // A cached balance must not block a request that now fits.
@@ -46,10 +39,9 @@ interface LeaveFormProps {
 }
 
 function LeaveForm({ balances, calendar, onSent }: LeaveFormProps) {
-  const firstDate = findNextWorkingDate(useFormat().today(), calendar);
   const form = useApiForm({
     schema,
-    defaultValues: { type: 'annual', from: firstDate, to: firstDate, halfDay: false, reason: '' },
+    defaultValues: { type: 'annual', from: '', to: '', halfDay: false, reason: '' },
     send: (values, { id }) => createLeaveRequest({ id, ...values }),
     invalidates: REQUEST_PATHS,
     successMessage: 'Leave request sent',
@@ -58,34 +50,34 @@ function LeaveForm({ balances, calendar, onSent }: LeaveFormProps) {
   const { control } = form;
   const [type, from, to, halfDay] = useWatch({ control, name: ['type', 'from', 'to', 'halfDay'] });
   const balance = balances.find((candidate) => candidate.type === type);
-  const preview = balance && previewLeave({ from, to, halfDay }, balance, calendar);
+  const range = from ? { from, to } : null;
+  const preview = balance && range && previewLeave({ ...range, halfDay }, balance, calendar);
 
-  function moveLastDay(nextFrom: string) {
-    const isSingleDate = from === to;
-    if (isSingleDate || nextFrom > to) {
-      form.setValue('to', nextFrom);
+  function setRange(nextRange: DateRange | null) {
+    form.setValue('from', nextRange?.from ?? '');
+    form.setValue('to', nextRange?.to ?? '');
+    if (nextRange?.from !== nextRange?.to) {
+      form.setValue('halfDay', false);
     }
   }
 
   return (
-    <FormScreen title={TITLE} form={form} submitLabel="Send request" isSubmitDisabled={Boolean(preview?.problem)}>
+    <FormScreen
+      title={TITLE}
+      form={form}
+      submitLabel="Send request"
+      isSubmitDisabled={!preview || preview.problem !== null}
+    >
       <FilterChips
         label="Leave type"
         options={balances.map((option) => ({ value: option.type, label: option.name }))}
         value={type}
         onChange={(nextType) => form.setValue('type', nextType)}
       />
+      <LeaveCalendar calendar={calendar} value={range} onChange={setRange} />
+      {balance &&
+        (preview ? <LeavePreviewPanel preview={preview} balance={balance} /> : <BalancePanel balance={balance} />)}
       <Card>
-        <Columns>
-          <DateField control={control} name="from" label="From" onPicked={moveLastDay} />
-          <DateField
-            control={control}
-            name="to"
-            label="To"
-            minDate={from}
-            onPicked={(nextTo) => form.setValue('halfDay', halfDay && nextTo === from)}
-          />
-        </Columns>
         <SwitchField
           control={control}
           name="halfDay"
@@ -95,7 +87,6 @@ function LeaveForm({ balances, calendar, onSent }: LeaveFormProps) {
         />
         <TextField control={control} name="reason" label="Reason" placeholder="Optional" multiline />
       </Card>
-      {preview && <LeavePreviewPanel preview={preview} balance={balance} />}
       <ApproverCard />
     </FormScreen>
   );

@@ -2,7 +2,7 @@
 import type { Holiday, LeaveBalance, WorkingCalendar } from '@crewfold/api-client';
 import { differenceInCalendarDays, eachDayOfInterval, getISODay, parseISO } from 'date-fns';
 
-import { addDaysToDate, toIsoDate } from '../../utils/dates';
+import { toIsoDate } from '../../utils/dates';
 import { formatDays, formatNumber } from '../../utils/numbers';
 
 const MAX_RANGE_DAYS = 366;
@@ -13,7 +13,7 @@ export interface LeaveDates {
   halfDay: boolean;
 }
 
-export interface LeavePreview {
+export interface LeavePreview extends LeaveDates {
   days: number;
   /** The holidays that would otherwise have counted. */
   holidays: Holiday[];
@@ -27,31 +27,20 @@ function isWorkingWeekday(date: string, { workingDays }: WorkingCalendar): boole
   return workingDays.includes(getISODay(parseISO(date)));
 }
 
-function isWorkingDate(date: string, calendar: WorkingCalendar): boolean {
+export function isWorkingDate(date: string, calendar: WorkingCalendar): boolean {
   return isWorkingWeekday(date, calendar) && !calendar.holidays.some((holiday) => holiday.date === date);
 }
 
-export function findNextWorkingDate(today: string, calendar: WorkingCalendar): string {
-  let date = addDaysToDate(today, 1);
-  while (!isWorkingDate(date, calendar)) {
-    date = addDaysToDate(date, 1);
-  }
-  return date;
-}
-
 /** Rounded to the server's five decimals, because 2.3 - 0.3 is less than 2 in floating point. */
-function getAvailableDays({ days, pendingDays }: LeaveBalance): number {
+export function getAvailableDays({ days, pendingDays }: LeaveBalance): number {
   return Number((days - pendingDays).toFixed(5));
 }
 
-export function previewLeave(
-  { from, to, halfDay }: LeaveDates,
-  balance: LeaveBalance,
-  calendar: WorkingCalendar,
-): LeavePreview {
+export function previewLeave(dates: LeaveDates, balance: LeaveBalance, calendar: WorkingCalendar): LeavePreview {
+  const { from, to, halfDay } = dates;
   const interval = { start: parseISO(from), end: parseISO(to) };
   if (differenceInCalendarDays(interval.end, interval.start) >= MAX_RANGE_DAYS) {
-    return { days: 0, holidays: [], daysLeft: null, problem: 'One request can cover up to a year.' };
+    return { ...dates, days: 0, holidays: [], daysLeft: null, problem: 'One request can cover up to a year.' };
   }
   const dateCount = eachDayOfInterval(interval).filter((day) => isWorkingDate(toIsoDate(day), calendar)).length;
   const days = halfDay ? dateCount / 2 : dateCount;
@@ -59,7 +48,7 @@ export function previewLeave(
     ({ date }) => date >= from && date <= to && isWorkingWeekday(date, calendar),
   );
   const availableDays = getAvailableDays(balance);
-  const preview = { days, holidays, daysLeft: balance.isPaid ? availableDays - days : null };
+  const preview = { ...dates, days, holidays, daysLeft: balance.isPaid ? availableDays - days : null };
   if (days === 0) {
     return { ...preview, problem: 'There is no working day in these dates.' };
   }

@@ -12,6 +12,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { launchApp, renderApp, renderRoute } from '../../../__tests__/renderApp';
+import { startClockAt } from '../../../__tests__/startClockAt';
 
 const rejectedEvent = createCheckInEvent({
   id: 'event-2',
@@ -21,14 +22,7 @@ const rejectedEvent = createCheckInEvent({
   distanceM: 510,
 });
 
-beforeEach(() =>
-  jest.useFakeTimers({
-    now: new Date('2027-03-08T11:10:00+04:00'),
-    advanceTimers: true,
-    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
-  }),
-);
-afterEach(() => jest.useRealTimers());
+startClockAt('2027-03-08T11:10:00+04:00');
 
 describe('Attendance', () => {
   const route = { screen: 'AttendanceHome' } as const;

@@ -1,8 +1,9 @@
 import type { LeaveBalance } from '@crewfold/api-client';
 
 import { Panel, ProgressBar, Text } from '../../../components';
-import { formatCount, formatNumber } from '../../../utils/numbers';
-import type { LeavePreview } from '../leavePreview';
+import { useFormat } from '../../../hooks';
+import { formatCount, formatDays, formatNumber } from '../../../utils/numbers';
+import { getAvailableDays, type LeavePreview } from '../leavePreview';
 import { describeBalanceAfter } from '../leaveText';
 
 function describeUsage({ takenDays, pendingDays, yearlyDays }: LeaveBalance, requestDays: number): string {
@@ -16,12 +17,25 @@ function describeUsage({ takenDays, pendingDays, yearlyDays }: LeaveBalance, req
     .join(' · ');
 }
 
+/** Stands in for `LeavePreviewPanel` until a date is chosen. */
+export function BalancePanel({ balance }: { balance: LeaveBalance }) {
+  return (
+    <Panel
+      title="Choose your dates"
+      value={balance.isPaid ? `${formatDays(Math.max(getAvailableDays(balance), 0))} available` : 'Unpaid'}
+      caption="Tap the first day, then the last. Crossed-out days don't count as leave."
+    />
+  );
+}
+
 export function LeavePreviewPanel({ preview, balance }: { preview: LeavePreview; balance: LeaveBalance }) {
-  const { days, daysLeft, holidays, problem } = preview;
+  const { from, to, days, daysLeft, holidays, problem } = preview;
   const title = formatCount(days, 'working day');
+  const dates = <Text variant="label">{useFormat().dateRange(from, to)}</Text>;
   if (problem) {
     return (
       <Panel title={title} accent="error">
+        {dates}
         <Text variant="label" color="error" role="alert">
           {problem}
         </Text>
@@ -33,6 +47,7 @@ export function LeavePreviewPanel({ preview, balance }: { preview: LeavePreview;
   if (daysLeft === null) {
     return (
       <Panel title={title} value="Unpaid" caption={holidayCaption}>
+        {dates}
         <Text variant="caption">These days are deducted from your pay.</Text>
       </Panel>
     );
@@ -40,6 +55,7 @@ export function LeavePreviewPanel({ preview, balance }: { preview: LeavePreview;
   const totalDays = balance.takenDays + balance.days;
   return (
     <Panel title={title} value={describeBalanceAfter(daysLeft)} caption={holidayCaption}>
+      {dates}
       <ProgressBar
         label="Balance used"
         trackColor="card"
