@@ -52,19 +52,33 @@ it('shows why the server refuses a preview', async () => {
   expect(await screen.findByText('Priya Nair has not started work yet.')).toBeOnTheScreen();
 });
 
-it('shares the printed HTML as a PDF', async () => {
+it('shares the filed PDF without printing it again', async () => {
   const { user, services } = await renderLetter('employee');
+  fakeServer.use(replyWith('get', '/letters/letter-1/pdf', {}));
+  const requests = recordRequests('get', '/letters/letter-1/pdf');
   const printToPdf = jest.spyOn(services.documents, 'printToPdf');
   const shareFile = jest.spyOn(services.documents, 'shareFile');
 
   await user.press(await screen.findByRole('button', { name: 'Share PDF' }));
 
-  await waitFor(() => expect(shareFile).toHaveBeenCalledWith(expect.objectContaining({ name: 'letter.pdf' })));
-  expect(printToPdf).toHaveBeenCalledWith({ html: '<p>Letter</p>', name: 'letter.pdf' });
+  await waitFor(() => expect(shareFile).toHaveBeenCalledWith(expect.objectContaining({ name: 'LTR-2027-0001.pdf' })));
+  expect(requests).toHaveLength(1);
+  expect(printToPdf).not.toHaveBeenCalled();
 });
 
 describe('a letter without a filed PDF', () => {
   beforeEach(() => fakeServer.use(replyWith('get', '/letters/letter-1', createLetterRecord({ pdfPath: '' }))));
+
+  it('is printed on the phone when it is shared', async () => {
+    const { user, services } = await renderLetter('employee');
+    const printToPdf = jest.spyOn(services.documents, 'printToPdf');
+    const shareFile = jest.spyOn(services.documents, 'shareFile');
+
+    await user.press(await screen.findByRole('button', { name: 'Share PDF' }));
+
+    await waitFor(() => expect(shareFile).toHaveBeenCalledWith(expect.objectContaining({ name: 'letter.pdf' })));
+    expect(printToPdf).toHaveBeenCalledWith({ html: '<p>Letter</p>', name: 'letter.pdf' });
+  });
 
   it('is printed and uploaded when HR opens it', async () => {
     const requests = recordRequests('post', '/letters/letter-1/pdf');
