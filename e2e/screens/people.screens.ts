@@ -44,6 +44,7 @@ defineHrScreen('people-pay-change', [...OMAR, selectTab(/^Pay$/), 'Change pay'])
 defineHrScreen('people-records', [...OMAR, selectTab(/^Records$/)]);
 defineHrScreen('people-history', [...OMAR, selectTab(/^Records$/), /^History,/]);
 defineHrScreen('people-exit', [...PEOPLE, searchFor('layla'), /^Layla Haddad/, 'More actions', /^Record exit/]);
+defineHrScreen('people-exit-pending', [...OMAR, 'More actions', /^Record exit/]);
 defineHrScreen('admin', ADMIN);
 defineHrScreen('admin-organisation', [...ADMIN, /^Organisation,/], '/organisation/options');
 defineHrScreen('admin-modules', [...ADMIN, /^Modules,/]);

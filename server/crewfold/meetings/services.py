@@ -99,6 +99,11 @@ def cancel_meeting(*, actor: User, meeting_id: UUID) -> None:
     mark_cancelled(lock_own_meeting(actor=actor, meeting_id=meeting_id))
 
 
+def withdraw_upcoming_invitations(leaver: Employee) -> None:
+    """Remove `leaver` from the meetings that have yet to start. Past meetings keep their invitees."""
+    Meeting.invitees.through.objects.filter(employee=leaver, meeting__start__gt=now()).delete()
+
+
 def cancel_upcoming_meetings(organiser: Employee) -> None:
     """Cancel what `organiser` has scheduled, when they leave: nobody else could change or cancel it."""
     meetings = Meeting.objects.filter(organiser=organiser, is_cancelled=False, start__gt=now())

@@ -10,7 +10,7 @@ import { STACK_OPTIONS } from './stackOptions';
 
 export type PeopleStackParamList = {
   PeopleHome: undefined;
-  Person: { employeeId: string };
+  Person: { employeeId: string; segment?: 'pay' };
   NewPerson: { status: 'active' | 'candidate' };
   EditPerson: { employeeId: string };
   PersonHistory: { employeeId: string };

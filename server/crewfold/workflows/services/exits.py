@@ -8,7 +8,7 @@ from crewfold.approvals.services import REQUEST_PATHS
 from crewfold.attendance.services.faces import reset_face
 from crewfold.audit.models import AuditCategory, AuditEntry
 from crewfold.audit.services import build_audit_entry, record_audit_entry, save_audited_changes
-from crewfold.meetings.services import cancel_upcoming_meetings
+from crewfold.meetings.services import cancel_upcoming_meetings, withdraw_upcoming_invitations
 from crewfold.notifications.live import publish_stale_paths
 from crewfold.organisations.models import Organisation, Role
 from crewfold.people.locks import lock_all_employees, lock_organisation
@@ -61,6 +61,7 @@ def apply_exit(*, actor: User | None, leaver: Employee) -> None:
     reassign_reports(actor=actor, leaver=leaver)
     cancel_pending_requests(actor=actor, leaver=leaver)
     cancel_upcoming_meetings(leaver)
+    withdraw_upcoming_invitations(leaver)
     if hasattr(leaver, "user"):
         # The user's row is locked before its sessions, as in a password change.
         reset_face(actor=actor, user=leaver.user)

@@ -189,3 +189,13 @@ def test_exit_cancels_only_the_meetings_that_the_leaver_has_yet_to_hold(hr, work
     record_exit(hr, worker.employee)
 
     assert [meeting.is_cancelled for meeting in Meeting.objects.order_by("start")] == [False, True]
+
+
+def test_exit_removes_the_leaver_only_from_meetings_that_have_yet_to_start(hr, worker):
+    for day in ("2027-02-25", "2027-03-04"):
+        times = {"start": f"{day}T10:00:00+04:00", "end": f"{day}T11:00:00+04:00"}
+        create_client(hr).post("/meetings", {"title": "Site walk", "inviteeIds": [worker.employee_id], **times})
+
+    record_exit(hr, worker.employee)
+
+    assert [meeting.invitees.count() for meeting in Meeting.objects.order_by("start")] == [1, 0]

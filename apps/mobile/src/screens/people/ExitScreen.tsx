@@ -1,10 +1,4 @@
-import {
-  exitEmployee,
-  useListColleagues,
-  useGetEmployee,
-  type Employee,
-  type ExitRequestExitReason,
-} from '@crewfold/api-client';
+import { exitEmployee, useGetEmployee, type Employee, type ExitRequestExitReason } from '@crewfold/api-client';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -20,12 +14,14 @@ import {
   Text,
   toOptions,
 } from '../../components';
-import { PEOPLE_PATHS } from '../../constants/stalePaths';
-import { useApiForm, useFormat } from '../../hooks';
+import { useFormat } from '../../hooks';
 import type { PeopleStackParamList } from '../../navigation/PeopleStack';
 import type { DomainScreenProps } from '../../navigation/types';
 import { allowRecord, requireChoice } from '../../utils/fieldSchemas';
+import { PendingRequests, usePendingRequests } from './components/PendingRequests';
 import { describePosition, EXIT_REASON_LABELS } from './employment';
+import { useEmployeeForm } from './useEmployeeForm';
+import { useHasReports } from './useHasReports';
 
 const schema = z.object({
   exitDate: requireChoice('Choose the last working day'),
@@ -36,8 +32,9 @@ const schema = z.object({
 function ExitForm({ employee, onSaved }: { employee: Employee; onSaved: () => void }) {
   const { id, successorId, successorName, managerName } = employee;
   const format = useFormat();
-  const hasReports = Boolean(useListColleagues({ managerId: id }).data?.results.length);
-  const form = useApiForm({
+  const hasReports = useHasReports(id);
+  const hasLoadedRequests = usePendingRequests(id).isSuccess;
+  const form = useEmployeeForm({
     schema,
     defaultValues: {
       exitDate: employee.exitDate ?? '',
@@ -45,7 +42,6 @@ function ExitForm({ employee, onSaved }: { employee: Employee; onSaved: () => vo
       successorId: successorId ? { id: successorId, name: successorName ?? '' } : null,
     },
     send: (values) => exitEmployee(id, values),
-    invalidates: PEOPLE_PATHS,
     successMessage: 'Exit recorded',
     onSuccess: onSaved,
   });
@@ -54,8 +50,9 @@ function ExitForm({ employee, onSaved }: { employee: Employee; onSaved: () => vo
   const deadline = exitDate ? format.date(exitDate) : 'the last day';
 
   return (
-    <FormScreen title="Record exit" form={form} submitLabel="Confirm exit">
+    <FormScreen title="Record exit" form={form} submitLabel="Confirm exit" isSubmitDisabled={!hasLoadedRequests}>
       <IdentityCard title={employee.name} subtitle={describePosition(employee)} />
+      <PendingRequests employeeId={id} />
       <Card>
         <DateField
           control={form.control}

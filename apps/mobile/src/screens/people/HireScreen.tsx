@@ -2,20 +2,20 @@ import { hireEmployee, useGetEmployee, type Employee } from '@crewfold/api-clien
 import { z } from 'zod';
 
 import { Card, DateField, EmployeeField, FormScreen, QueryScreen, IdentityCard, Notice } from '../../components';
-import { PEOPLE_PATHS } from '../../constants/stalePaths';
-import { useApiForm, useFormat } from '../../hooks';
+import { useFormat } from '../../hooks';
 import type { PeopleStackParamList } from '../../navigation/PeopleStack';
 import type { DomainScreenProps } from '../../navigation/types';
 import { allowRecord, requireChoice } from '../../utils/fieldSchemas';
 import { PayFields } from './components/PayFields';
 import { describePosition, getManager } from './employment';
 import { getPayDefaults, PAY_SCHEMAS } from './payFields';
+import { useEmployeeForm } from './useEmployeeForm';
 
 const schema = z.object({ joinDate: requireChoice('Choose a join date'), managerId: allowRecord(), ...PAY_SCHEMAS });
 
 function HireForm({ candidate, onHired }: { candidate: Employee; onHired: () => void }) {
   const format = useFormat();
-  const form = useApiForm({
+  const form = useEmployeeForm({
     schema,
     defaultValues: {
       joinDate: candidate.joinDate ?? format.today(),
@@ -23,7 +23,6 @@ function HireForm({ candidate, onHired }: { candidate: Employee; onHired: () => 
       ...getPayDefaults(candidate),
     },
     send: (values) => hireEmployee(candidate.id, values),
-    invalidates: PEOPLE_PATHS,
     successMessage: `${candidate.name} is hired`,
     onSuccess: onHired,
   });

@@ -1,7 +1,7 @@
 import { useGetPeopleSummary } from '@crewfold/api-client';
 import { useState } from 'react';
 
-import { FilterChips, IconButton, Screen, SearchBar, SegmentedControl } from '../../components';
+import { EmptyState, FilterChips, IconButton, Screen, SearchBar, SegmentedControl } from '../../components';
 import type { PeopleStackParamList } from '../../navigation/PeopleStack';
 import type { DomainScreenProps } from '../../navigation/types';
 import { DepartmentFilter } from './components/DepartmentFilter';
@@ -15,6 +15,7 @@ export function PeopleScreen({ navigation }: DomainScreenProps<PeopleStackParamL
   const [department, setDepartment] = useState<string>();
   const { data: summary } = useGetPeopleSummary();
   const isRecruitment = segment === 'recruitment';
+  const isBoardEmpty = summary?.candidateCount === 0 && summary.stageCounts.hired === 0;
   const filter = { search: search || undefined, department };
   // The summary counts the whole organisation, so it does not describe a filtered list.
   const counts = search || department ? undefined : summary;
@@ -70,16 +71,23 @@ export function PeopleScreen({ navigation }: DomainScreenProps<PeopleStackParamL
         </>
       }
     >
-      {isRecruitment ? (
+      {isRecruitment && isBoardEmpty && (
+        <EmptyState
+          icon="account-search-outline"
+          title="No candidates yet"
+          message="Add an applicant, then move them through interview and offer to hired."
+          action={{ label: 'Add a candidate', icon: 'plus', onPress: openForm }}
+        />
+      )}
+      {isRecruitment && !isBoardEmpty && (
         <RecruitmentBoard
           filter={filter}
           counts={counts?.stageCounts}
           onOpen={openPerson}
           onHire={(employeeId) => navigation.navigate('Hire', { employeeId })}
         />
-      ) : (
-        <EmployeeList group={group} filter={filter} onOpen={openPerson} />
       )}
+      {!isRecruitment && <EmployeeList group={group} filter={filter} onOpen={openPerson} />}
     </Screen>
   );
 }

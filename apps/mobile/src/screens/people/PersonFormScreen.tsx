@@ -1,23 +1,22 @@
 import { createEmployee, updateEmployee, useGetEmployee, type Employee } from '@crewfold/api-client';
 
 import { Card, FormScreen, QueryScreen, Section } from '../../components';
-import { PEOPLE_PATHS } from '../../constants/stalePaths';
-import { useApiForm, useFormat } from '../../hooks';
+import { useFormat } from '../../hooks';
 import type { PeopleStackParamList } from '../../navigation/PeopleStack';
 import type { DomainScreenProps } from '../../navigation/types';
 import { PayFields } from './components/PayFields';
 import { EmploymentFields, ProfileFields } from './components/PersonFields';
 import { getPersonDefaults, PERSON_SCHEMAS } from './personForm';
+import { useEmployeeForm } from './useEmployeeForm';
 
 export function NewPersonScreen({ navigation, route }: DomainScreenProps<PeopleStackParamList, 'NewPerson'>) {
   const { status } = route.params;
   const isCandidate = status === 'candidate';
   const noun = isCandidate ? 'candidate' : 'employee';
-  const form = useApiForm({
+  const form = useEmployeeForm({
     schema: isCandidate ? PERSON_SCHEMAS.candidate : PERSON_SCHEMAS.newEmployee,
     defaultValues: getPersonDefaults(undefined, useFormat().today()),
     send: (values, { id }) => createEmployee({ ...values, id, status }),
-    invalidates: PEOPLE_PATHS,
     successMessage: isCandidate ? 'Candidate added' : 'Employee added',
     // An employee's next step is their login, which their own screen offers.
     onSuccess: ({ id }) => (isCandidate ? navigation.goBack() : navigation.replace('Person', { employeeId: id })),
@@ -41,11 +40,10 @@ export function NewPersonScreen({ navigation, route }: DomainScreenProps<PeopleS
 
 function EditPersonForm({ employee, onSaved }: { employee: Employee; onSaved: () => void }) {
   const isCandidate = employee.status === 'candidate';
-  const form = useApiForm({
+  const form = useEmployeeForm({
     schema: isCandidate ? PERSON_SCHEMAS.candidate : PERSON_SCHEMAS.employee,
     defaultValues: getPersonDefaults(employee, useFormat().today()),
     send: (values) => updateEmployee(employee.id, values),
-    invalidates: PEOPLE_PATHS,
     successMessage: 'Profile saved',
     onSuccess: onSaved,
   });

@@ -2,23 +2,16 @@ import { useGetEmployee } from '@crewfold/api-client';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import {
-  Button,
-  IconButton,
-  IdentityCard,
-  Notice,
-  QueryView,
-  Screen,
-  SegmentedControl,
-  toOptions,
-} from '../../components';
+import { IconButton, IdentityCard, Notice, QueryView, Screen, SegmentedControl, toOptions } from '../../components';
 import { PEOPLE_PATHS } from '../../constants/stalePaths';
 import { useFormat } from '../../hooks';
 import type { PeopleStackParamList } from '../../navigation/PeopleStack';
 import type { DomainScreenProps } from '../../navigation/types';
 import { invalidatePaths } from '../../utils/queries';
+import { CandidateActions } from './components/CandidateActions';
 import { ContactButtons } from './components/ContactButtons';
 import { PaySegment } from './components/PaySegment';
+import { PendingRequests } from './components/PendingRequests';
 import { PersonMenu } from './components/PersonMenu';
 import { ProfileSegment } from './components/ProfileSegment';
 import { RecordsSegment } from './components/RecordsSegment';
@@ -34,7 +27,7 @@ export function PersonScreen({ navigation, route }: PersonScreenProps) {
   const format = useFormat();
   const queryClient = useQueryClient();
   const query = useGetEmployee(employeeId);
-  const [segment, setSegment] = useState<keyof typeof SEGMENT_LABELS>('profile');
+  const [segment, setSegment] = useState<keyof typeof SEGMENT_LABELS>(route.params.segment ?? 'profile');
   const isCandidate = query.data?.status === 'candidate';
 
   return (
@@ -53,7 +46,12 @@ export function PersonScreen({ navigation, route }: PersonScreenProps) {
           </>
         )
       }
-      footer={isCandidate && <Button label="Hire" onPress={() => navigation.navigate('Hire', { employeeId })} />}
+      footer={
+        query.data &&
+        isCandidate && (
+          <CandidateActions candidate={query.data} onHire={() => navigation.navigate('Hire', { employeeId })} />
+        )
+      }
     >
       <QueryView query={query}>
         {(employee) => (
@@ -66,7 +64,10 @@ export function PersonScreen({ navigation, route }: PersonScreenProps) {
               <ContactButtons employee={employee} />
             </IdentityCard>
             {employee.status === 'active' && employee.exitDate && (
-              <Notice tone="warning" message={`Access ends after ${format.date(employee.exitDate, 'weekday')}.`} />
+              <>
+                <Notice tone="warning" message={`Access ends after ${format.date(employee.exitDate, 'weekday')}.`} />
+                <PendingRequests employeeId={employeeId} />
+              </>
             )}
             {!isCandidate && (
               <SegmentedControl options={toOptions(SEGMENT_LABELS)} value={segment} onChange={setSegment} />

@@ -2,20 +2,18 @@ import { updateEmployee } from '@crewfold/api-client';
 import { z } from 'zod';
 
 import { FormSheet, MoneyField, TextField } from '../../../components';
-import { PEOPLE_PATHS } from '../../../constants/stalePaths';
-import { useApiForm } from '../../../hooks';
 import { allowText } from '../../../utils/fieldSchemas';
 import { optionalAmountSchema, toAmountText } from '../payFields';
+import { useEmployeeForm } from '../useEmployeeForm';
 import type { EmployeeSheetProps } from './PayChangeSheet';
 
 const schema = z.object({ iban: allowText(50), openingGratuity: optionalAmountSchema });
 
 export function BankDetailsSheet({ employee, ...sheetProps }: EmployeeSheetProps) {
-  const form = useApiForm({
+  const form = useEmployeeForm({
     schema,
     defaultValues: { iban: employee.iban, openingGratuity: toAmountText(employee.openingGratuity) },
     send: (values) => updateEmployee(employee.id, values),
-    invalidates: PEOPLE_PATHS,
     successMessage: 'Details saved',
     onSuccess: sheetProps.onClose,
   });

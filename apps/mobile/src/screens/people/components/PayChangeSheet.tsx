@@ -2,10 +2,10 @@ import { updateEmployee, type Employee } from '@crewfold/api-client';
 import { z } from 'zod';
 
 import { FormSheet, MonthField } from '../../../components';
-import { PEOPLE_PATHS } from '../../../constants/stalePaths';
-import { useApiForm, useFormat } from '../../../hooks';
+import { useFormat } from '../../../hooks';
 import { requireChoice } from '../../../utils/fieldSchemas';
 import { getPayDefaults, PAY_SCHEMAS } from '../payFields';
+import { useEmployeeForm } from '../useEmployeeForm';
 import { PayFields } from './PayFields';
 
 const schema = z.object({ ...PAY_SCHEMAS, payEffectiveMonth: requireChoice('Choose a month') });
@@ -19,14 +19,13 @@ export interface EmployeeSheetProps {
 export function PayChangeSheet({ employee, ...sheetProps }: EmployeeSheetProps) {
   const currentMonth = useFormat().currentMonth();
   const joinMonth = employee.joinDate?.slice(0, 7) ?? currentMonth;
-  const form = useApiForm({
+  const form = useEmployeeForm({
     schema,
     defaultValues: {
       ...getPayDefaults(employee),
       payEffectiveMonth: joinMonth > currentMonth ? joinMonth : currentMonth,
     },
     send: (values) => updateEmployee(employee.id, values),
-    invalidates: PEOPLE_PATHS,
     successMessage: 'Pay saved',
     onSuccess: sheetProps.onClose,
   });

@@ -1,11 +1,12 @@
 import { useListUsers, type Employee } from '@crewfold/api-client';
 
-import { DetailSection, Row, RowGroup } from '../../../components';
+import { DetailSection, Notice, Row, RowGroup } from '../../../components';
 import { useFormat } from '../../../hooks';
 import { formatWeekdays } from '../../../utils/weekdays';
 import { getLoginPill } from '../../admin/logins';
 import { EXIT_REASON_LABELS } from '../employment';
 import type { PersonNavigation } from '../PersonScreen';
+import { useHasReports } from '../useHasReports';
 
 interface ProfileSegmentProps {
   employee: Employee;
@@ -32,6 +33,17 @@ function LoginRow({ employee: { id, name, status }, navigation }: ProfileSegment
   return <Row {...rowProps} title="Issue a login" subtitle="Needed to use the app" onPress={openForm} />;
 }
 
+/** Naming someone as a manager does not give their login the role that lets them see and decide for their team. */
+function MissingRoleNotice({ employee: { id, name } }: { employee: Employee }) {
+  const hasReports = useHasReports(id);
+  const roles = useListUsers({ employeeId: id }).data?.results[0]?.roles;
+  if (!hasReports || !roles || roles.includes('manager') || roles.includes('hr')) {
+    return null;
+  }
+  const message = `People report to ${name}, but their requests go to HR until an admin adds the Manager role to this login.`;
+  return <Notice tone="warning" message={message} />;
+}
+
 export function ProfileSegment({ employee, navigation }: ProfileSegmentProps) {
   const format = useFormat();
   const { managerId, managerName, joinDate, exitDate, exitReason, workingDays } = employee;
@@ -49,6 +61,7 @@ export function ProfileSegment({ employee, navigation }: ProfileSegmentProps) {
         )}
         {!isCandidate && <LoginRow employee={employee} navigation={navigation} />}
       </RowGroup>
+      {employee.status === 'active' && <MissingRoleNotice employee={employee} />}
       <DetailSection
         title={isCandidate ? 'Application' : 'Employment'}
         items={[
