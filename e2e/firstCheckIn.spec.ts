@@ -47,7 +47,7 @@ test('a new organisation reaches its first check-in through screens alone', asyn
 
   const oneTimePassword = await test.step('creates logins and signs out', async () => {
     await pressButton(page, /^Issue logins/);
-    await pressButton(page, 'Issue 2 logins');
+    await pressButton(page, 'Create 2 logins');
     await pressButton(page, /^Omar Saleh/);
     const password = await findText(page, /^\w{4}-\w{4}-\w{4}$/).innerText();
     await page
@@ -62,11 +62,9 @@ test('a new organisation reaches its first check-in through screens alone', asyn
 
   await test.step('the employee signs in and chooses a password', async () => {
     await submitCredentials(page, 'A1', oneTimePassword);
-    await page.getByLabel(/^(Current|Temporary) password$/).fill(oneTimePassword);
-    for (const field of await page.getByLabel(/^(New|Repeat|Confirm).* password$/).all()) {
-      await field.fill(PASSWORD);
-    }
-    await pressButton(page, /^(Save|Continue)/);
+    await page.getByLabel('New password', { exact: true }).fill(PASSWORD);
+    await page.getByLabel('Repeat new password', { exact: true }).fill(PASSWORD);
+    await pressButton(page, 'Save and continue');
   });
 
   await enrolFace(page);

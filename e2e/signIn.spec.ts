@@ -28,11 +28,9 @@ test('a new employee replaces the first password and reaches Home', async ({ pag
   await page.getByLabel('Username').fill('Omar');
   await page.getByLabel('Password', { exact: true }).fill('issued-by-hr-7');
   await pressButton(page, 'Sign in');
-  await page.getByLabel(/^(Current|Temporary) password$/).fill('issued-by-hr-7');
-  for (const field of await page.getByLabel(/^(New|Repeat|Confirm).* password$/).all()) {
-    await field.fill('my-own-password-8');
-  }
-  await pressButton(page, /^(Save|Continue)/);
+  await page.getByLabel('New password', { exact: true }).fill('my-own-password-8');
+  await page.getByLabel('Repeat new password', { exact: true }).fill('my-own-password-8');
+  await pressButton(page, 'Save and continue');
 
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 });

@@ -57,6 +57,6 @@ defineScreen('first-password', {
     await page.getByLabel('Username').fill('omar');
     await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
     await pressButton(page, 'Sign in');
-    await page.getByLabel(/^(Current|Temporary) password$/).waitFor();
+    await page.getByText('Choose your own password').waitFor();
   },
 });

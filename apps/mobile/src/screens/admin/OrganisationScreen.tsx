@@ -93,7 +93,7 @@ function OrganisationForm({ options: { timezones, currencies, isCurrencyFixed } 
             name="workingDays"
             label="Working week"
             options={WEEKDAY_OPTIONS}
-            hint="Leave that is already requested keeps its number of days."
+            hint="Leave that has not started is counted again."
           />
           <NumberField
             control={control}

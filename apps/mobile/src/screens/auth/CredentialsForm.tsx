@@ -5,8 +5,10 @@ import { Button, PasswordField, SubmitButton, TextField } from '../../components
 import { useApiForm } from '../../hooks';
 import { useServices } from '../../services';
 import { signIn } from '../../store/session';
+import { useSessionStore } from '../../store/sessionStore';
 import { requireText } from '../../utils/fieldSchemas';
 import { AuthCard } from './AuthLayout';
+import { setTemporaryPassword } from './temporaryPassword';
 
 const schema = z.object({
   username: requireText('Enter your username', 64),
@@ -24,7 +26,10 @@ export function CredentialsForm({ organisation, onChangeOrganisation, onResetPas
   const form = useApiForm({
     schema,
     defaultValues: { username: '', password: '' },
-    send: (values) => signIn(services, { ...values, organisationCode: organisation.code }),
+    async send(values) {
+      await signIn(services, { ...values, organisationCode: organisation.code });
+      setTemporaryPassword(useSessionStore.getState().user?.mustChangePassword ? values.password : null);
+    },
   });
   return (
     <>

@@ -19,12 +19,19 @@ const schema = newPasswordsSchema.safeExtend({
   currentPassword: z.string().min(1, 'Enter the password that you signed in with'),
 });
 
-export function usePasswordForm(onSuccess?: () => void) {
+export function usePasswordForm({
+  currentPassword = '',
+  onSuccess,
+}: {
+  currentPassword?: string;
+  onSuccess?: () => void;
+}) {
   const services = useServices();
   return useApiForm({
     schema,
-    defaultValues: { currentPassword: '', newPassword: '', repeatedPassword: '' },
-    send: ({ currentPassword, newPassword }) => changePassword(services, { currentPassword, newPassword }),
+    defaultValues: { currentPassword, newPassword: '', repeatedPassword: '' },
+    send: (values) =>
+      changePassword(services, { currentPassword: values.currentPassword, newPassword: values.newPassword }),
     invalidates: ['/me'],
     successMessage: 'Password changed',
     onSuccess,

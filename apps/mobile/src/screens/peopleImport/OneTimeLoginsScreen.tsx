@@ -30,7 +30,7 @@ const POLL_INTERVAL_MS = 1000;
 
 function IssueButton({ count, variant }: { count: number; variant?: 'outline' }) {
   const issue = useApiAction({ send: () => issueLogins(), invalidates: LOGIN_PATHS });
-  const label = `Issue ${formatCount(count, 'login')}`;
+  const label = `Create ${formatCount(count, 'login')}`;
   return (
     <Button icon="key-outline" variant={variant} label={label} isLoading={issue.isPending} onPress={issue.mutate} />
   );
@@ -100,7 +100,7 @@ function IssuingState({ progress: { queuedCount, readyCount, withoutLoginCount }
       icon="key-outline"
       accent="warning"
       title={`${formatCount(withoutLoginCount, 'person has', 'people have')} no login`}
-      message="Each gets their employee number as a username, and a one-time password for you to hand out."
+      message="Each gets their employee number as a username, and a one-time password for you to hand out. An admin then adds roles such as Manager and HR."
     />
   ) : (
     <EmptyState

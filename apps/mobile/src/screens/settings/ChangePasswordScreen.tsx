@@ -6,7 +6,7 @@ import { usePasswordForm } from '../auth/usePasswordForm';
 
 export function ChangePasswordScreen() {
   const navigation = useNavigation();
-  const form = usePasswordForm(() => navigation.goBack());
+  const form = usePasswordForm({ onSuccess: () => navigation.goBack() });
   return (
     <FormScreen title="Change password" form={form} submitLabel="Save password">
       <Card>

@@ -78,6 +78,23 @@ describe('first password', () => {
     await waitFor(() => expect(homeRequests[0]?.authorization).toBe('Bearer new-access-token'));
   });
 
+  it('does not ask again for the temporary password of this sign-in', async () => {
+    const requests = recordRequests('post', '/auth/password');
+    const { user } = await renderApp({ user: null });
+    fakeServer.use(replyWith('get', '/me', createMe({ mustChangePassword: true })));
+    await submitOrganisationCode(user);
+    await submitCredentials(user);
+    await screen.findByText('Choose your own password');
+    await waitFor(() => expect(screen.queryByLabelText('Temporary password')).toBeNull());
+    await user.paste(screen.getByLabelText('New password'), 'battery staple');
+    await user.paste(screen.getByLabelText('Repeat new password'), 'battery staple');
+
+    await user.press(screen.getByRole('button', { name: 'Save and continue' }));
+
+    await screen.findByText('Password changed');
+    expect(requests[0]?.body).toEqual({ currentPassword: 'correct horse', newPassword: 'battery staple' });
+  });
+
   it('refuses a repeated password that differs', async () => {
     const { user } = await renderApp({ user: { mustChangePassword: true } });
     await submitNewPassword(user, 'correct house');
