@@ -1,5 +1,8 @@
+import type { PositionPreset } from '../../dev/app/src/fakes/deviceState';
+import { addMarinaSite, enrolFace } from '../support/attendance';
+import { Company } from '../support/Company';
 import { defineScreen } from '../support/defineScreen';
-import { findText, pressButtons, setDevice } from '../support/preview';
+import { findText, pressButtons, setDevice, signInAs } from '../support/preview';
 
 defineScreen('attendance', { username: 'omar', open: (page) => pressButtons(page, /^Attendance/) });
 defineScreen('attendance-history', {
@@ -55,5 +58,35 @@ defineScreen('check-in-pending', {
     await setDevice(page, { isOnline: false });
     await pressButtons(page, 'Take selfie');
     await findText(page, 'Pending sync').waitFor();
+  },
+});
+
+/** Captures the result of a check-in in an organisation of its own, because it changes data. */
+function defineResultScreen(status: 'Accepted' | 'Rejected', position: PositionPreset): void {
+  defineScreen(`check-in-${status.toLowerCase()}`, {
+    async open(page) {
+      const company = await Company.create();
+      await addMarinaSite(company);
+      await signInAs(page, company.admin);
+      await setDevice(page, { position });
+      await enrolFace(page);
+      await pressButtons(page, 'Take selfie');
+      await findText(page, new RegExp(`^${status}$`)).waitFor();
+    },
+  });
+}
+
+defineResultScreen('Accepted', 'inside');
+defineResultScreen('Rejected', 'outside');
+
+defineScreen('home-rejected-check-in', {
+  async open(page) {
+    const company = await Company.create();
+    await signInAs(page, await company.addPerson({ name: 'Omar Saleh' }));
+    await enrolFace(page);
+    await setDevice(page, { isOnline: false });
+    await pressButtons(page, 'Take selfie', 'Done');
+    await setDevice(page, { isOnline: true });
+    await findText(page, /was rejected/).waitFor();
   },
 });

@@ -1,4 +1,4 @@
-import { useGetAttendanceMonth, type AttendanceMonth, type MonthDay } from '@crewfold/api-client';
+import { useGetAttendanceMonth, useListRequests, type AttendanceMonth, type MonthDay } from '@crewfold/api-client';
 import { useState } from 'react';
 
 import { EmptyState, IconButton, QueryView, Row, RowGroup, Screen, Stepper, Text } from '../../components';
@@ -10,10 +10,13 @@ import { addMonthsToMonth } from '../../utils/dates';
 import { formatDuration } from '../../utils/numbers';
 import { DAY_STATES, describeShifts } from './dayStates';
 
-function DayRow({ day, onPress }: { day: MonthDay; onPress: () => void }) {
+const CORRECTION_PILL = { label: 'Correction sent', accent: 'blue' } as const;
+
+function DayRow({ day, hasCorrection, onPress }: { day: MonthDay; hasCorrection: boolean; onPress: () => void }) {
   const format = useFormat();
   const state = DAY_STATES[day.state];
   const hasHours = day.minutes > 0;
+  const statePill = hasHours ? null : state;
   return (
     <Row
       icon={state.icon}
@@ -21,7 +24,7 @@ function DayRow({ day, onPress }: { day: MonthDay; onPress: () => void }) {
       title={format.date(day.date, 'shortWeekday')}
       subtitle={describeShifts(day.shifts, day.date, format)}
       value={hasHours ? formatDuration(day.minutes) : undefined}
-      status={hasHours ? null : state}
+      status={hasCorrection ? CORRECTION_PILL : statePill}
       onPress={onPress}
     />
   );
@@ -36,6 +39,7 @@ export function MonthScreen({ navigation, route }: DomainScreenProps<AttendanceS
   const [month, setMonth] = useState(route.params?.month ?? currentMonth);
   const query = useGetAttendanceMonth({ employeeId, month });
   const counts = query.data?.counts;
+  const corrections = useListRequests({ employeeId, kind: 'correction', status: 'pending' }).data?.results;
 
   function openShiftForm({ employeeName }: AttendanceMonth, { date, shifts }: MonthDay) {
     const shift = shifts.at(-1);
@@ -49,6 +53,15 @@ export function MonthScreen({ navigation, route }: DomainScreenProps<AttendanceS
     } else {
       navigation.navigate('ManualShift', { ...draft, employee: { id: employeeId, name: employeeName } });
     }
+  }
+
+  function renderDay(attendance: AttendanceMonth, day: MonthDay) {
+    const correction = corrections?.find(({ startDate }) => startDate === day.date);
+    const openDay = () =>
+      correction
+        ? navigation.navigate('Request', { screen: 'RequestDetail', params: { id: correction.id } })
+        : openShiftForm(attendance, day);
+    return <DayRow key={day.date} day={day} hasCorrection={correction !== undefined} onPress={openDay} />;
   }
 
   return (
@@ -90,11 +103,7 @@ export function MonthScreen({ navigation, route }: DomainScreenProps<AttendanceS
               <Text variant="caption">
                 {isOwn ? 'Tap a day to ask for a correction.' : 'Tap a day to record or correct its times.'}
               </Text>
-              <RowGroup>
-                {[...attendance.days].reverse().map((day) => (
-                  <DayRow key={day.date} day={day} onPress={() => openShiftForm(attendance, day)} />
-                ))}
-              </RowGroup>
+              <RowGroup>{[...attendance.days].reverse().map((day) => renderDay(attendance, day))}</RowGroup>
             </>
           )
         }

@@ -3,9 +3,13 @@ import { useState } from 'react';
 
 import { FilterChips, PagedList, Row, Screen } from '../../components';
 import { useDisclosure, useFormat, usePagedQuery } from '../../hooks';
+import type { AttendanceStackParamList } from '../../navigation/AttendanceStack';
+import type { DomainScreenProps } from '../../navigation/types';
+import { useCurrentUser } from '../../store/sessionStore';
 import { describeEntry, EVENT_TEXT } from '../attendance/attendanceText';
 import { STATUS_PILLS } from '../attendance/components/EventRow';
 import { ReviewSheet } from './components/ReviewSheet';
+import { buildEventDraft } from './shiftForm';
 
 const STATUS_OPTIONS = [
   { value: undefined, label: 'All' },
@@ -13,7 +17,8 @@ const STATUS_OPTIONS = [
   { value: 'accepted', label: 'Recorded offline' },
 ] as const;
 
-export function ReviewScreen() {
+export function ReviewScreen({ navigation }: DomainScreenProps<AttendanceStackParamList, 'Review'>) {
+  const currentUser = useCurrentUser();
   const format = useFormat();
   const sheet = useDisclosure();
   const [status, setStatus] = useState<ReviewEvent['status']>();
@@ -21,6 +26,14 @@ export function ReviewScreen() {
   const query = usePagedQuery(getListReviewEventsQueryKey({ status }), (cursor, signal) =>
     listReviewEvents({ status, cursor }, signal),
   );
+
+  const canRecord = selectedEvent?.status === 'rejected' && selectedEvent.employeeId !== currentUser.employeeId;
+
+  function openManualShift({ employeeId, employeeName, type, shiftDate, at }: ReviewEvent) {
+    sheet.close();
+    const employee = { id: employeeId, name: employeeName };
+    navigation.navigate('ManualShift', { ...buildEventDraft(type, shiftDate, format.time(at)), employee });
+  }
 
   return (
     <Screen
@@ -50,7 +63,14 @@ export function ReviewScreen() {
           message: 'Rejected check-ins, and those recorded offline, will be listed here.',
         }}
       />
-      {selectedEvent && <ReviewSheet event={selectedEvent} isOpen={sheet.isOpen} onClose={sheet.close} />}
+      {selectedEvent && (
+        <ReviewSheet
+          event={selectedEvent}
+          isOpen={sheet.isOpen}
+          onClose={sheet.close}
+          onRecord={canRecord ? () => openManualShift(selectedEvent) : undefined}
+        />
+      )}
     </Screen>
   );
 }

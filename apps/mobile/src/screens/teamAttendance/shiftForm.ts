@@ -23,3 +23,8 @@ export function getShiftDefaults(draft: ShiftDraft | undefined, today: string): 
   const { date = today, checkInTime = '', checkOutTime = '' } = draft ?? {};
   return { employeeId: null, date, checkInTime, checkOutTime, reason: '' };
 }
+
+/** The draft that would record a rejected event. */
+export function buildEventDraft(type: 'in' | 'out', date: string, time: string): ShiftDraft {
+  return type === 'in' ? { date, checkInTime: time } : { date, checkOutTime: time };
+}

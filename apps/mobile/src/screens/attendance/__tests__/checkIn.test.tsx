@@ -114,6 +114,18 @@ describe('offline', () => {
     expect(await screen.findByText(/was rejected: outside geofence/)).toBeOnTheScreen();
   });
 
+  it('offers a correction, from its time, for a check-in that is rejected later', async () => {
+    const phone = await checkInOfflineFromHome();
+    screen.unmount();
+    fakeServer.use(replyWithError('post', '/attendance', 422, { message: 'outside geofence' }));
+    phone.device.setState({ isOnline: true });
+    const { user } = await launchApp(phone);
+
+    await user.press(await screen.findByRole('button', { name: 'Correct it' }));
+
+    expect(await screen.findByRole('button', { name: /^Check-in, \d\d:\d\d/ })).toBeOnTheScreen();
+  });
+
   it('refuses a check-in when the clock has been set back', async () => {
     await recordClockReading({ nowMs: Date.now() + 3_600_000, isOnline: false });
 

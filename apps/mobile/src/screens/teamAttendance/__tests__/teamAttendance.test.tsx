@@ -1,5 +1,13 @@
 import type { DayStateCounts, TeamMember } from '@crewfold/api-client';
-import { fakeServer, recordRequests, replyWith, replyWithError, replyWithPage } from '@crewfold/fake-server';
+import {
+  createCheckInEvent,
+  createRequest,
+  fakeServer,
+  recordRequests,
+  replyWith,
+  replyWithError,
+  replyWithPage,
+} from '@crewfold/fake-server';
 import { screen } from '@testing-library/react-native';
 
 import { renderRoute } from '../../../__tests__/renderApp';
@@ -61,4 +69,34 @@ describe('Correction form', () => {
     expect(screen.getByDisplayValue('Phone died')).toBeOnTheScreen();
     expect(requests[0]?.body).toMatchObject(draft);
   });
+});
+
+it('opens the pending correction of a day in the month', async () => {
+  const correction = { checkInTime: '07:00', checkOutTime: '16:30' };
+  const request = createRequest({ kind: 'correction', leave: null, correction, startDate: '2027-03-04' });
+  const days = [{ date: '2027-03-04', state: 'not_in', minutes: 0, shifts: [] }];
+  fakeServer.use(
+    replyWith('get', '/attendance/month', { employeeName: 'Omar Saleh', minutes: 0, days }),
+    replyWithPage('/requests', [request]),
+    replyWith('get', '/requests/request-1', request),
+  );
+  const { user } = await renderRoute('Attendance', { screen: 'Month' });
+
+  await user.press(await screen.findByRole('button', { name: /Correction sent$/ }));
+
+  expect(await screen.findByText('Waiting for a decision')).toBeOnTheScreen();
+});
+
+it('lets HR record the attendance of a rejected check-in from its selfie', async () => {
+  const event = createCheckInEvent({ employeeId: 'employee-3', status: 'rejected', at: '2027-03-08T07:05:00+04:00' });
+  fakeServer.use(
+    replyWithPage('/attendance/review', [{ ...event, employeeName: 'Priya Nair' }]),
+    replyWith('get', '/attendance/review/:id/selfie', { selfie: null, reference: null }),
+  );
+  const { user } = await renderRoute('Attendance', { screen: 'Review' }, { user: { roles: ['hr'] } });
+  await user.press(await screen.findByRole('button', { name: /^Priya Nair/ }));
+
+  await user.press(await screen.findByRole('button', { name: 'Record their attendance' }));
+
+  expect(await screen.findByRole('button', { name: 'Check-in, 07:05' })).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { useGetReviewSelfie, type ReviewEvent } from '@crewfold/api-client';
 import { Image, View } from 'react-native';
 
-import { DetailSection, Icon, QueryView, Sheet, Skeleton, Text } from '../../../components';
+import { Button, DetailSection, Icon, QueryView, Sheet, Skeleton, Text } from '../../../components';
 import { radius, spacing } from '../../../constants/theme';
 import { createStyles, useFormat } from '../../../hooks';
 import { describeEntry } from '../../attendance/attendanceText';
@@ -31,9 +31,11 @@ interface ReviewSheetProps {
   event: ReviewEvent;
   isOpen: boolean;
   onClose: () => void;
+  /** Undefined when the event needs no manual entry, or the user may not make it. */
+  onRecord?: () => void;
 }
 
-export function ReviewSheet({ event, ...sheetProps }: ReviewSheetProps) {
+export function ReviewSheet({ event, onRecord, ...sheetProps }: ReviewSheetProps) {
   const styles = useStyles();
   const format = useFormat();
   // Photos leave memory as soon as another event is opened.
@@ -59,6 +61,7 @@ export function ReviewSheet({ event, ...sheetProps }: ReviewSheetProps) {
           },
         ]}
       />
+      {onRecord && <Button variant="solid" label="Record their attendance" onPress={onRecord} />}
     </Sheet>
   );
 }
