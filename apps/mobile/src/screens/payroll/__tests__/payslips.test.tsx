@@ -1,4 +1,4 @@
-import { createPayslipDetail, fakeServer, recordRequests, replyWith } from '@crewfold/fake-server';
+import { createPayslipDetail, fakeServer, recordRequests, replyWith, replyWithPage } from '@crewfold/fake-server';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { renderRoute } from '../../../__tests__/renderApp';
@@ -20,6 +20,15 @@ it('shows the gratuity to date above the payslips', async () => {
   await renderRoute('Payroll', { screen: 'PayslipList' });
 
   expect(await screen.findByText('AED 43,750.00')).toBeOnTheScreen();
+});
+
+it('shows no net pay before the first payslip', async () => {
+  fakeServer.use(replyWithPage('/payslips', []));
+
+  await renderRoute('Payroll', { screen: 'PayslipList' });
+
+  await screen.findByText('No payslips yet');
+  expect(screen.queryByText('Net pay')).toBeNull();
 });
 
 it('shows how an amount was reached', async () => {
@@ -68,4 +77,14 @@ it('shares a posted payslip as a PDF', async () => {
   await user.press(await screen.findByRole('button', { name: 'Share PDF' }));
 
   await waitFor(() => expect(shareFile).toHaveBeenCalledWith(expect.objectContaining({ name: 'payslip.pdf' })));
+});
+
+it("opens the employee's pay from a missing bank account", async () => {
+  fakeServer.use(replyWith('get', '/payslips/:id', createPayslipDetail({ reviewReasons: ['no_bank_account'] })));
+  const route = { screen: 'PayslipDetail', params: { id: 'payslip-1' } } as const;
+  const { user } = await renderRoute('Payroll', route, { user: { roles: ['hr'] } });
+
+  await user.press(await screen.findByRole('button', { name: /^No bank account/ }));
+
+  expect(await screen.findByText('Bank and gratuity')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import {
   createPayrollRun,
   createPayslip,
+  createRequest,
   fakeServer,
   recordRequests,
   replyWith,
@@ -11,6 +12,7 @@ import {
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { renderRoute } from '../../../__tests__/renderApp';
+import { getDateInTimezone } from '../../../utils/dates';
 
 function renderRun() {
   return renderRoute('Payroll', { screen: 'RunDetail', params: { id: 'run-1' } }, { user: { roles: ['hr'] } });
@@ -85,4 +87,23 @@ it('says that posting needs a connection', async () => {
   await postRun();
 
   expect(await screen.findByText('Connection needed')).toBeOnTheScreen();
+});
+
+it('says that a draft lacks the cash overtime that is still undecided', async () => {
+  const overtime = { unit: 'hours', amount: 4, compensation: 'cash', leaveDays: 0.5, isPaid: false } as const;
+  fakeServer.use(replyWithPage('/requests', [createRequest({ kind: 'overtime', leave: null, overtime })]));
+
+  await renderRun();
+
+  expect(await screen.findByText('Overtime that is waiting for a decision is not in this draft.')).toBeOnTheScreen();
+});
+
+it('warns before posting a month that is not over', async () => {
+  const tomorrow = getDateInTimezone(Date.now() + 24 * 60 * 60 * 1000, 'Asia/Dubai');
+  fakeServer.use(replyWith('get', '/payroll/runs/:id', createPayrollRun({ month: tomorrow.slice(0, 7) })));
+  const { user } = await renderRun();
+
+  await user.press(await screen.findByRole('button', { name: 'Post draft entry' }));
+
+  expect(await screen.findByText(/isn't over yet/)).toBeOnTheScreen();
 });

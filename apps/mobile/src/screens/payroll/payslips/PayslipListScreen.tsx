@@ -13,17 +13,16 @@ export function PayslipListScreen({ navigation }: DomainScreenProps<PayrollStack
   const gratuityQuery = useGetGratuityBalance();
   const gratuity = gratuityQuery.data;
   const latest = query.items[0];
+  const isEmpty = query.isLoaded && !latest;
+  const gratuityFigure = { label: 'Gratuity to date', value: gratuity && format.money(gratuity.toDate) };
+  const payHero = {
+    label: latest ? `Net pay · ${format.month(latest.month)}` : 'Net pay',
+    value: latest && format.money(latest.net),
+    figures: [gratuityFigure],
+  };
 
   return (
-    <Screen
-      title="Payslips"
-      isScrollable={false}
-      hero={{
-        label: latest ? `Net pay · ${format.month(latest.month)}` : 'Net pay',
-        value: latest && format.money(latest.net),
-        figures: [{ label: 'Gratuity to date', value: gratuity && format.money(gratuity.toDate) }],
-      }}
-    >
+    <Screen title="Payslips" isScrollable={false} hero={isEmpty ? gratuityFigure : payHero}>
       <PagedList
         query={{ ...query, refetch: () => Promise.all([query.refetch(), gratuityQuery.refetch()]) }}
         getGroupTitle={(payslip) => payslip.month.slice(0, 4)}

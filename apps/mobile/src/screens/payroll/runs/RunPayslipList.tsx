@@ -1,8 +1,9 @@
 import { getListRunPayslipsQueryKey, listRunPayslips, type PayrollRun } from '@crewfold/api-client';
 
-import { Notice, PagedList, Row, type EmptyStateProps } from '../../../components';
+import { PagedList, Row, type EmptyStateProps } from '../../../components';
 import { useFormat, usePagedQuery } from '../../../hooks';
 import { describeReviewReasons, summarisePayslip } from '../payrollText';
+import { DraftNotices } from './DraftNotices';
 
 const NO_PAYSLIPS: EmptyStateProps = {
   icon: 'account-off-outline',
@@ -34,15 +35,7 @@ export function RunPayslipList({ run, search, needsReview, onOpenPayslip }: RunL
     <PagedList
       query={query}
       isFiltered={search !== ''}
-      header={
-        run.status === 'draft' &&
-        run.earlierDraftMonth && (
-          <Notice
-            tone="warning"
-            message={`${format.month(run.earlierDraftMonth)} is still a draft. Until it is posted, its overtime also shows here and its gratuity is not in the totals to date.`}
-          />
-        )
-      }
+      header={run.status === 'draft' && <DraftNotices run={run} />}
       renderItem={(payslip) => (
         <Row
           avatarName={payslip.employeeName}

@@ -3,6 +3,7 @@ import { createPayrollRun, postPayrollRun, type PayrollRun } from '@crewfold/api
 import { useConfirm, useToast } from '../../../components';
 import { PAYROLL_PATHS } from '../../../constants/stalePaths';
 import { useApiAction, useFormat } from '../../../hooks';
+import { addDaysToDate, formatMonthName } from '../../../utils/dates';
 import { formatEmployeeCount } from '../payrollText';
 
 /** Recalculating and posting a draft. A draft whose inputs changed is offered a recalculation, and never posted. */
@@ -38,11 +39,13 @@ export function useRunActions() {
   });
 
   async function confirmPosting(run: PayrollRun) {
+    const isEarly = addDaysToDate(format.today(), 1).startsWith(run.month);
     const isConfirmed = await confirm({
       title: `Post ${format.month(run.month)}?`,
       message:
         `This books ${format.money(run.totals)} of net pay and ${format.money(run.gratuityTotal)} of gratuity, ` +
-        `and sends payslips to ${formatEmployeeCount(run.payslipCount)}. A posted month can't be changed.`,
+        `and sends payslips to ${formatEmployeeCount(run.payslipCount)}. A posted month can't be changed.` +
+        (isEarly ? `\n\n${formatMonthName(run.month)} isn't over yet. Later changes will go in next month's run.` : ''),
       confirmLabel: 'Post',
     });
     if (isConfirmed) {
