@@ -17,7 +17,7 @@ from crewfold.core.errors import ConflictError, NotAllowedError, RuleError
 from crewfold.core.formatting import format_date_range
 from crewfold.notifications.live import publish_stale_paths
 from crewfold.notifications.models import NoticeTarget
-from crewfold.notifications.services import notify_users
+from crewfold.notifications.services import mark_target_notices_read, notify_users
 from crewfold.organisations.models import Role
 from crewfold.people.locks import lock_employee
 from crewfold.people.models import Employee, User
@@ -113,6 +113,7 @@ def decide_request(*, actor: User, request: EmployeeRequest, status: RequestStat
     change_status(
         request, actor=actor, status=status, decided_by=actor.employee, decided_at=now(), refuse_reason=reason
     )
+    mark_target_notices_read(user_id=actor.id, target_id=request.id)
 
 
 def cancel_request(*, actor: User, request: EmployeeRequest) -> bool:

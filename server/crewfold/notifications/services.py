@@ -3,6 +3,8 @@
 from collections.abc import Collection
 from uuid import UUID
 
+from django.utils.timezone import now
+
 from crewfold.core.jobs import enqueue_after_commit
 from crewfold.notifications.live import publish_stale_paths
 from crewfold.notifications.models import Notice, NoticeTarget, OutgoingMail
@@ -29,6 +31,11 @@ def notify_users(
         for user_id in user_ids
     )
     publish_stale_paths([*NOTICE_PATHS, *stale_paths], organisation_id=organisation_id, user_ids=user_ids)
+
+
+def mark_target_notices_read(*, user_id: UUID, target_id: UUID) -> None:
+    """Mark the user's notices about a record as read, once they have acted on it."""
+    Notice.objects.filter(user_id=user_id, target_id=target_id, read_at=None).update(read_at=now())
 
 
 def queue_mail(messages: Collection[OutgoingMail]) -> None:

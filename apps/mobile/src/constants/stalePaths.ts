@@ -19,8 +19,8 @@ export const DEVICE_PATHS = ['/devices', '/home'];
 /** A run drafts and posts journals, and marks overtime as paid. */
 export const PAYROLL_PATHS = ['/payroll', '/payslips', '/requests', '/home', ...LEDGER_PATHS];
 
-/** A new request, a decision or a cancellation. */
-export const REQUEST_PATHS = ['/requests', '/leave', '/attendance', '/calendar', '/home'];
+/** A new request, a decision or a cancellation. A decision also marks its notice as read. */
+export const REQUEST_PATHS = ['/requests', '/leave', '/attendance', '/calendar', '/notices', '/home'];
 
 /** A change of leave balances or leave types. */
 export const BALANCE_PATHS = ['/leave', '/requests', '/home'];

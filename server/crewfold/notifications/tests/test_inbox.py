@@ -47,6 +47,15 @@ def test_reading_a_notice_lowers_the_unread_count(worker):
     assert fetch_unread_count(worker) == 1
 
 
+def test_decision_marks_only_that_request_as_read_for_the_approver(worker, manager):
+    grant_days(worker, 5)
+    add_notice(manager)
+
+    create_approved_leave(worker, manager)
+
+    assert (fetch_unread_count(manager), fetch_unread_count(worker)) == (1, 1)
+
+
 def test_reading_all_affects_only_the_caller(worker, manager):
     add_notice(worker)
     add_notice(manager)

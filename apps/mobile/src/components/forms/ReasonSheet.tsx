@@ -36,7 +36,7 @@ export function ReasonSheet({
   });
   return (
     <FormSheet {...sheetProps} form={form} submitVariant={isDestructive ? 'danger' : 'solid'}>
-      <TextField control={form.control} name="reason" label="Reason" placeholder={placeholder} multiline />
+      <TextField control={form.control} name="reason" label="Reason" placeholder={placeholder} multiline autoFocus />
     </FormSheet>
   );
 }

@@ -40,11 +40,20 @@ function ScopedRequests({
   const [search, setSearch] = useState('');
   const isSearchShown = scope === 'team' && (status !== 'pending' || search !== '');
 
+  function startRequest() {
+    const [firstKind] = kinds;
+    if (firstKind && kinds.length === 1) {
+      firstKind.form.open(navigation);
+    } else {
+      newRequestSheet.open();
+    }
+  }
+
   const noOwnRequests: EmptyStateProps = {
     icon: 'inbox-outline',
     title: 'No requests yet',
     message: 'Send a request, and follow the answer here.',
-    action: { label: 'Make a request', icon: 'plus', onPress: newRequestSheet.open },
+    action: { label: 'Make a request', icon: 'plus', onPress: startRequest },
   };
   const segments = [
     { value: 'own', label: 'My requests' },
@@ -58,7 +67,7 @@ function ScopedRequests({
       actions={
         <>
           <KindFilter value={kind} onChange={setKind} />
-          <IconButton icon="plus" label="New request" variant="solid" onPress={newRequestSheet.open} />
+          <IconButton icon="plus" label="New request" variant="solid" onPress={startRequest} />
         </>
       }
       toolbar={

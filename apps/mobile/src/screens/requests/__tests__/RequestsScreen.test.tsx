@@ -1,5 +1,6 @@
 import {
   createHome,
+  createOrganisation,
   createRequest,
   fakeServer,
   recordRequests,
@@ -117,4 +118,13 @@ it('cancels a request after asking', async () => {
   await user.press(await screen.findByRole('button', { name: 'Yes, cancel it' }));
 
   expect(await screen.findByText('Request cancelled')).toBeOnTheScreen();
+});
+
+it('opens the form directly when only one kind of request is enabled', async () => {
+  const organisation = createOrganisation({ enabledModules: ['attendance'] });
+  const { user } = await renderRoute('Tabs', { screen: 'Requests' }, { user: { organisation } });
+
+  await user.press(await screen.findByRole('button', { name: 'New request' }));
+
+  expect(await screen.findByRole('heading', { name: 'Correct attendance' })).toBeOnTheScreen();
 });
