@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 
 import { getDate, type Company, type Person } from './support/Company';
 import { expect, test } from './support/fixtures';
-import { findText, pressButton, signInAs } from './support/preview';
+import { findText, pickDateTime, pressButton, pressButtons, signInAs } from './support/preview';
 
 async function runMonthEnd(page: Page, company: Company) {
   await signInAs(page, company.admin);
@@ -32,6 +32,23 @@ test('acceptance 8: Overtime to cash', async ({ page, company }) => {
 
   await expect(findText(page, '4 h × 125.00 × 1.25')).toBeVisible();
   await expect(findText(page, /^625\.00$/)).toBeVisible();
+});
+
+test('overtime that HR approves while recording an exit is paid', async ({ page, company }) => {
+  const leaver = await company.addPerson({ name: 'Omar Saleh', monthlyBasic: 30000 });
+  await leaver.post('/overtime', { date: getDate(-1), unit: 'hours', amount: 4, compensation: 'cash' });
+  await signInAs(page, company.admin);
+  await pressButtons(page, /^People,/, /^Omar Saleh/, 'More actions', /^Record exit/);
+
+  await pressButton(page, "Approve Omar Saleh's request");
+  await expect(findText(page, 'Still to decide')).toBeHidden();
+  await page.getByRole('radio', { name: 'Resignation' }).click();
+  await pickDateTime(page, /^Last working day/, getDate(-1));
+  await pressButton(page, 'Confirm exit');
+
+  await expect(findText(page, /^Left$/)).toBeVisible();
+  const run = await company.admin.post<PayrollRun>('/payroll/runs', { month: getDate(-1).slice(0, 7) });
+  expect(run.overtimePay).toBe(625);
 });
 
 test('acceptance 9: Gratuity draft', async ({ page, company }) => {
