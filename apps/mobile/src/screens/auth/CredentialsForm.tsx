@@ -27,8 +27,15 @@ export function CredentialsForm({ organisation, onChangeOrganisation, onResetPas
     schema,
     defaultValues: { username: '', password: '' },
     async send(values) {
-      await signIn(services, { ...values, organisationCode: organisation.code });
-      setTemporaryPassword(useSessionStore.getState().user?.mustChangePassword ? values.password : null);
+      // Set first, because `signIn` shows the first-password screen before it resolves.
+      setTemporaryPassword(values.password);
+      try {
+        await signIn(services, { ...values, organisationCode: organisation.code });
+      } finally {
+        if (!useSessionStore.getState().user?.mustChangePassword) {
+          setTemporaryPassword(null);
+        }
+      }
     },
   });
   return (

@@ -7,28 +7,22 @@ import { setTemporaryPassword, useTemporaryPassword } from './temporaryPassword'
 import { usePasswordForm } from './usePasswordForm';
 import { useSignOut } from './useSignOut';
 
-/** `temporaryPassword` is null after a restart, and is then asked for. */
-function FirstPasswordForm({ temporaryPassword }: { temporaryPassword: string | null }) {
-  const form = usePasswordForm({ currentPassword: temporaryPassword ?? '' });
-  return (
-    <AuthCard title="Choose your own password" message="The one that you were given is temporary.">
-      {temporaryPassword === null ? (
-        <PasswordFields form={form} currentLabel="Temporary password" />
-      ) : (
-        <NewPasswordFields control={form.control} onSubmit={form.submit} />
-      )}
-      <SubmitButton form={form} label="Save and continue" />
-    </AuthCard>
-  );
-}
-
 export function FirstPasswordScreen() {
+  // Null after a restart, and then asked for.
   const temporaryPassword = useTemporaryPassword();
+  const form = usePasswordForm({ currentPassword: temporaryPassword ?? '' });
   const requestSignOut = useSignOut();
   useEffect(() => () => setTemporaryPassword(null), []);
   return (
     <AuthLayout>
-      <FirstPasswordForm key={String(temporaryPassword === null)} temporaryPassword={temporaryPassword} />
+      <AuthCard title="Choose your own password" message="The one that you were given is temporary.">
+        {temporaryPassword === null ? (
+          <PasswordFields form={form} currentLabel="Temporary password" />
+        ) : (
+          <NewPasswordFields control={form.control} onSubmit={form.submit} />
+        )}
+        <SubmitButton form={form} label="Save and continue" />
+      </AuthCard>
       <Button variant="text" label="Sign out" onPress={requestSignOut} />
     </AuthLayout>
   );

@@ -54,7 +54,7 @@ function LeaveForm({ balances, calendar, onSent }: LeaveFormProps) {
   const preview = balance && range && previewLeave({ ...range, halfDay }, balance, calendar);
 
   function setRange(nextRange: DateRange | null) {
-    form.setValue('from', nextRange?.from ?? '');
+    form.setValue('from', nextRange?.from ?? '', { shouldDirty: true });
     form.setValue('to', nextRange?.to ?? '');
     if (nextRange?.from !== nextRange?.to) {
       form.setValue('halfDay', false);

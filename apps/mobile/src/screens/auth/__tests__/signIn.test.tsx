@@ -85,7 +85,7 @@ describe('first password', () => {
     await submitOrganisationCode(user);
     await submitCredentials(user);
     await screen.findByText('Choose your own password');
-    await waitFor(() => expect(screen.queryByLabelText('Temporary password')).toBeNull());
+    expect(screen.queryByLabelText('Temporary password')).toBeNull();
     await user.paste(screen.getByLabelText('New password'), 'battery staple');
     await user.paste(screen.getByLabelText('Repeat new password'), 'battery staple');
 
