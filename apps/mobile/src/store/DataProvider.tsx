@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
 import { PendingSummaryContext } from '../components/feedback/OfflineBanner';
+import { FormatProvider } from '../hooks/useFormat';
 import { useServices } from '../services';
 import { OfflineQueueProvider, usePendingItemsDescription } from '../services/queue';
 import { createPersistOptions, createQueryClient } from './queryCache';
@@ -49,7 +50,9 @@ export function DataProvider({ userId, children }: DataProviderProps) {
 
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
-      <QueueProvider userId={userId}>{children}</QueueProvider>
+      <QueueProvider userId={userId}>
+        <FormatProvider>{children}</FormatProvider>
+      </QueueProvider>
     </PersistQueryClientProvider>
   );
 }
