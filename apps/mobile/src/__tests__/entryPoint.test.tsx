@@ -4,7 +4,7 @@ import { createElement } from 'react';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 jest.mock('expo-secure-store', () => ({ getItemAsync: async () => null }));
-jest.mock('@react-native-community/netinfo', () => ({ addEventListener: () => () => undefined }));
+jest.mock('@react-native-community/netinfo', () => ({ addEventListener: () => () => undefined, configure: jest.fn() }));
 jest.mock('react-native-maps', () => ({}));
 
 it('opens at sign-in with the native services', async () => {

@@ -8,7 +8,7 @@ jest.mock('expo-constants', () => ({
     return { extra: mockExtra };
   },
 }));
-jest.mock('@react-native-community/netinfo', () => ({}));
+jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }));
 jest.mock('react-native-maps', () => ({}));
 
 afterEach(() => jest.restoreAllMocks());
