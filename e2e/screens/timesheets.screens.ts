@@ -42,6 +42,19 @@ defineScreen('group-timesheet', {
   },
 });
 
+defineScreen('group-timesheet-errors', {
+  username: 'layla',
+  async open(page) {
+    await openSegment(page, 'Team');
+    await pressButton(page, 'Log team hours');
+    await page
+      .getByLabel(/^Hours for/)
+      .nth(3)
+      .fill('25');
+    await pressButton(page, 'Save team hours');
+  },
+});
+
 defineScreen('timecard', { username: 'omar', open: (page) => openSegment(page, 'Timecard') });
 
 defineScreen('timecard-empty', { username: 'layla', open: (page) => openSegment(page, 'Timecard') });

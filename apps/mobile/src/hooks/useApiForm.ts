@@ -6,6 +6,7 @@ import {
   get,
   useForm,
   type DefaultValues,
+  type FieldErrors,
   type FieldPath,
   type FieldValues,
   type UseFormReturn,
@@ -27,6 +28,8 @@ export interface ApiFormOptions<Input extends FieldValues, Output, Result> {
   invalidates?: readonly string[];
   successMessage?: string;
   onSuccess?: (result: Result) => void;
+  /** Called when a submit fails the schema. */
+  onInvalid?: (errors: NoInfer<FieldErrors<Input>>) => void;
   /** Fields that show an error by its `code`, for server errors that carry no `fields`. */
   fieldByErrorCode?: Record<string, NoInfer<FieldPath<Input>>>;
 }
@@ -102,7 +105,7 @@ export function useApiForm<Input extends FieldValues, Output, Result>(
     attempt.isSaved = false;
     setSubmitError(null);
     try {
-      await form.handleSubmit(saveValues)();
+      await form.handleSubmit(saveValues, options.onInvalid)();
     } finally {
       attempt.isSending = false;
     }

@@ -14,6 +14,7 @@ import { Gradient } from '../primitives/Gradient';
 import { BottomInsetContext } from './BottomInsetContext';
 import { Header } from './Header';
 import { Hero, type HeroProps } from './Hero';
+import { KeyboardOffsetContext } from './KeyboardOffsetContext';
 
 /** Leaves room for a field's error. */
 const KEYBOARD_CLEARANCE = 48;
@@ -51,6 +52,7 @@ export function Screen(props: ScreenProps) {
 
   const bottomInset = isTab ? 0 : insets.bottom;
   const contentInset = footer ? 0 : bottomInset;
+  const keyboardOffset = (footer ? footerHeight : 0) + (props.keyboardClearance ?? KEYBOARD_CLEARANCE);
   const plainVariant = isTab ? 'tab' : 'stack';
   const top = (
     <View style={{ paddingTop: insets.top }}>
@@ -70,7 +72,9 @@ export function Screen(props: ScreenProps) {
       {isScrollable ? (
         <KeyboardAwareScrollView
           enabled={isFocused}
-          bottomOffset={(footer ? footerHeight : 0) + (props.keyboardClearance ?? KEYBOARD_CLEARANCE)}
+          // A hardware keyboard can then scroll content that holds no control.
+          tabIndex={0}
+          bottomOffset={keyboardOffset}
           keyboardShouldPersistTaps="handled"
           refreshControl={onRefresh && <RefreshControl {...refreshControlProps} />}
           style={styles.body}
@@ -80,7 +84,9 @@ export function Screen(props: ScreenProps) {
         </KeyboardAwareScrollView>
       ) : (
         <View style={[styles.body, { paddingBottom: contentInset }]}>
-          <BottomInsetContext value={contentInset}>{children}</BottomInsetContext>
+          <BottomInsetContext value={contentInset}>
+            <KeyboardOffsetContext value={keyboardOffset}>{children}</KeyboardOffsetContext>
+          </BottomInsetContext>
         </View>
       )}
       {footer ? (

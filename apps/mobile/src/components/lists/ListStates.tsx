@@ -8,6 +8,10 @@ import { ErrorState } from '../feedback/ErrorState';
 import { Notice } from '../feedback/Notice';
 import { SkeletonRows } from '../feedback/Skeleton';
 
+export function NoResultsState() {
+  return <EmptyState icon="magnify" accent="slate" title="No results" message="Try another search or filter." />;
+}
+
 interface ListPlaceholderProps {
   query: PagedQuery<unknown>;
   empty: EmptyStateProps;
@@ -23,7 +27,7 @@ export function ListPlaceholder({ query, empty, isFiltered }: ListPlaceholderPro
     return <SkeletonRows />;
   }
   if (isFiltered) {
-    return <EmptyState icon="magnify" accent="slate" title="No results" message="Try another search or filter." />;
+    return <NoResultsState />;
   }
   return <EmptyState {...empty} />;
 }

@@ -1,19 +1,20 @@
 import { FlashList } from '@shopify/flash-list';
 import { use, type ReactElement, type ReactNode } from 'react';
-import { RefreshControl, ScrollView, View } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
-import { radius, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import type { PagedQuery } from '../../hooks/usePagedQuery';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { createStyles } from '../../hooks/useTheme';
 import type { EmptyStateProps } from '../feedback/EmptyState';
 import { BottomInsetContext } from '../layout/BottomInsetContext';
-import { Divider } from '../layout/Card';
 import { Section } from '../layout/Section';
+import { GroupedRow } from './GroupedRow';
 import { ListFooter, ListPlaceholder } from './ListStates';
+import { MemoisedRow } from './MemoisedRow';
 
 interface PagedListProps<Item> {
   query: PagedQuery<Item>;
+  /** The returned element re-renders only when its props differ in value. See `MemoisedRow`. */
   renderItem: (item: Item) => ReactElement;
   empty: EmptyStateProps;
   /** True while a search or filter applies, so that an empty result reads "No results". */
@@ -35,7 +36,6 @@ function getItemId(item: object, index: number): string {
 /** A virtualised, endless list with all its states. Put it in a `Screen` with `isScrollable={false}`. */
 export function PagedList<Item extends object>(props: PagedListProps<Item>) {
   const { query, renderItem, empty, isFiltered, variant = 'rows', getGroupTitle, getKey = getItemId, header } = props;
-  const styles = useStyles();
   const refreshControl = <RefreshControl {...usePullToRefresh(query.refetch)} />;
   const headerView = header ? <View style={styles.header}>{header}</View> : null;
   const bottomInset = use(BottomInsetContext);
@@ -48,6 +48,7 @@ export function PagedList<Item extends object>(props: PagedListProps<Item>) {
   function renderCell({ item, index }: { item: Item; index: number }) {
     const isFirst = isGroupBoundary(items[index - 1], item);
     const isLast = isGroupBoundary(item, items[index + 1]);
+    const content = <MemoisedRow>{renderItem(item)}</MemoisedRow>;
     return (
       <View>
         {isFirst && getGroupTitle && (
@@ -55,12 +56,13 @@ export function PagedList<Item extends object>(props: PagedListProps<Item>) {
             <Section title={getGroupTitle(item)} />
           </View>
         )}
-        <View
-          style={variant === 'cards' ? styles.spaced : [styles.row, isFirst && styles.first, isLast && styles.last]}
-        >
-          {variant === 'rows' && !isFirst && <Divider isInset />}
-          {renderItem(item)}
-        </View>
+        {variant === 'cards' ? (
+          <View style={styles.spaced}>{content}</View>
+        ) : (
+          <GroupedRow isFirst={isFirst} isLast={isLast}>
+            {content}
+          </GroupedRow>
+        )}
       </View>
     );
   }
@@ -98,17 +100,9 @@ export function PagedList<Item extends object>(props: PagedListProps<Item>) {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
   placeholder: { flexGrow: 1 },
   header: { gap: spacing.md, paddingBottom: spacing.md },
   spaced: { paddingBottom: spacing.md },
-  row: { borderLeftWidth: 1, borderRightWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  last: {
-    marginBottom: spacing.md,
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: radius.card,
-    borderBottomRightRadius: radius.card,
-  },
-}));
+});

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../constants/theme';
 import { usePagedQuery, type Page } from '../../hooks/usePagedQuery';
 import { ListFooter, ListPlaceholder } from '../lists/ListStates';
+import { MemoisedRow } from '../lists/MemoisedRow';
 import { Button } from '../primitives/Button';
 import { SearchField } from '../primitives/SearchField';
 import { OptionRow } from './OptionRow';
@@ -50,19 +51,21 @@ function RecordList<Item>(props: RecordPickerSheetProps<Item>) {
   function renderOption({ item }: { item: Item }) {
     const { id, name, description } = source.toOption(item);
     return (
-      <OptionRow
-        role={isMultiple ? 'checkbox' : 'radio'}
-        label={name}
-        description={description}
-        hasAvatar={source.hasAvatars}
-        isSelected={selectedIds.includes(id)}
-        onPress={() => {
-          if (!isMultiple) {
-            onClose();
-          }
-          onPick({ id, name }, item);
-        }}
-      />
+      <MemoisedRow>
+        <OptionRow
+          role={isMultiple ? 'checkbox' : 'radio'}
+          label={name}
+          description={description}
+          hasAvatar={source.hasAvatars}
+          isSelected={selectedIds.includes(id)}
+          onPress={() => {
+            if (!isMultiple) {
+              onClose();
+            }
+            onPick({ id, name }, item);
+          }}
+        />
+      </MemoisedRow>
     );
   }
 

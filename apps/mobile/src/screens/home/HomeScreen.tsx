@@ -5,6 +5,7 @@ import { ACCESS } from '../../constants/access';
 import { useAccess } from '../../hooks';
 import { AttendanceCard } from '../attendance/components/AttendanceCard';
 import { NextMeetingRow } from '../meetings/components/NextMeetingRow';
+import { RejectedEntriesRow } from '../timesheets/components/RejectedEntriesRow';
 import { ApprovalsRow } from './ApprovalsRow';
 import { Greeting } from './Greeting';
 import { ModuleTiles } from './ModuleTiles';
@@ -13,6 +14,7 @@ import { SetupChecklist } from './SetupChecklist';
 export function HomeScreen() {
   const { data: home, error, isLoading, isPaused, refetch } = useGetHome();
   const hasAttendance = useAccess(ACCESS.attendance);
+  const hasTimesheets = useAccess(ACCESS.timesheets);
   return (
     <Screen onRefresh={refetch}>
       <Greeting />
@@ -26,6 +28,7 @@ export function HomeScreen() {
       {!home && isPaused && <Notice message="Your day appears here once you're back online." />}
       {home && <SetupChecklist figures={home.figures} />}
       {hasAttendance && (home?.attendance || isLoading) && <AttendanceCard summary={home?.attendance} />}
+      {hasTimesheets && <RejectedEntriesRow />}
       <RowGroup>
         {home?.approvals && home.approvals.count > 0 && <ApprovalsRow approvals={home.approvals} />}
         {home?.nextMeeting && <NextMeetingRow meeting={home.nextMeeting} />}

@@ -81,6 +81,16 @@ describe('Quick timesheet', () => {
     expect(await screen.findByText('8 March already has 20 hours.')).toBeOnTheScreen();
   });
 
+  it('leads from Home to an entry that the server rejected', async () => {
+    fakeServer.use(replyWithError('post', '/timesheets', 422, { message: '8 March already has 20 hours.' }));
+    const { user } = await renderRoute('Timesheets', formRoute);
+    await submitHours(user, '8');
+
+    await user.press(await screen.findByRole('button', { name: /^1 timesheet entry rejected/ }));
+
+    expect(await screen.findByText('8 March already has 20 hours.')).toBeOnTheScreen();
+  });
+
   it('deletes an entry after confirmation', async () => {
     fakeServer.use(replyWithNoContent('delete', '/timesheets/:id'));
     const requests = recordRequests('delete', '/timesheets/entry-1');
@@ -137,6 +147,69 @@ describe('Group timesheet', () => {
     await user.press(screen.getByRole('button', { name: 'Save team hours' }));
 
     expect(await screen.findByText(/^That makes 28 h/)).toBeOnTheScreen();
+  });
+});
+
+describe('Group timesheet of 500 people', () => {
+  const roster = Array.from({ length: 500 }, (_, index) =>
+    createColleague({ id: `member-${index}`, name: `Member ${index}` }),
+  );
+
+  async function renderLargeForm() {
+    fakeServer.use(
+      replyWithPage('/directory', roster),
+      replyWithPage('/timesheets/team', [{ ...roster.at(-1), hours: 20 }]),
+    );
+    const { user } = await renderRoute('Timesheets', { screen: 'GroupTimesheet' }, { user: { roles: ['manager'] } });
+    await screen.findAllByText('Nothing logged yet');
+    return user;
+  }
+
+  it('mounts only the first rows', async () => {
+    await renderLargeForm();
+    expect(screen.getAllByLabelText(/^Hours for/).length).toBeLessThan(30);
+  });
+
+  it('does not re-render the other rows while hours are typed', async () => {
+    const user = await renderLargeForm();
+    const expectedProps = screen.getByLabelText('Hours for Member 1').props;
+
+    await user.type(screen.getByLabelText('Hours for Member 0'), '7.5');
+
+    expect(screen.getByLabelText('Hours for Member 1').props).toBe(expectedProps);
+  });
+
+  it('saves the shared hours for members whose rows were never mounted', async () => {
+    const requests = recordRequests('post', '/timesheets/group');
+    const user = await renderLargeForm();
+
+    await user.press(screen.getByRole('radio', { name: '4 h' }));
+    await user.press(screen.getByRole('button', { name: 'Save team hours' }));
+
+    const expectedEntries = roster.map(({ id }) => ({ employeeId: id, hours: 4 }));
+    await waitFor(() => expect(requests[0]?.body).toMatchObject({ entries: expectedEntries }));
+  });
+
+  it('keeps the hours of a member whom a search hides', async () => {
+    const requests = recordRequests('post', '/timesheets/group');
+    const user = await renderLargeForm();
+    await user.paste(screen.getByLabelText('Hours for Member 0'), '8');
+
+    await user.paste(screen.getByLabelText('Search your team'), 'member 321');
+    await user.paste(await screen.findByLabelText('Hours for Member 321'), '6');
+    await user.press(screen.getByRole('button', { name: 'Save team hours' }));
+
+    await waitFor(() => expect(requests[0]?.body).toMatchObject({ entries: [{ hours: 8 }, { hours: 6 }] }));
+  });
+
+  it("brings the last member's error to the top", async () => {
+    const user = await renderLargeForm();
+
+    await user.press(screen.getByRole('radio', { name: '8 h' }));
+    await user.press(screen.getByRole('button', { name: 'Save team hours' }));
+
+    await screen.findByText(/^That makes 28 h/);
+    expect(screen.getAllByLabelText(/^Hours for/)[0]).toHaveAccessibleName('Hours for Member 499');
   });
 });
 

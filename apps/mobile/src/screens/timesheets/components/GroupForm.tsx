@@ -1,19 +1,21 @@
 import type { Colleague } from '@crewfold/api-client';
-import { useState } from 'react';
-import { useFormState, useWatch, type Control } from 'react-hook-form';
+import { useRef, useState } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
+import type { FlatList } from 'react-native';
 import { z } from 'zod';
 
 import {
   Card,
   Columns,
   DateField,
+  FieldList,
   FieldShell,
   FilterChips,
   FormScreen,
   Input,
   Notice,
   Panel,
-  RowGroup,
+  SearchField,
 } from '../../../components';
 import { useApiForm, useFormat } from '../../../hooks';
 import { allowNumber, requireChoice } from '../../../utils/fieldSchemas';
@@ -26,6 +28,9 @@ import { NO_WORK } from '../work';
 import { HoursPresets } from './HoursPresets';
 import { MemberHoursRow } from './MemberHoursRow';
 import { WorkField } from './WorkField';
+
+/** A shorter roster is quicker to scroll than to search. */
+const MIN_SEARCHABLE_COUNT = 15;
 
 /** Outputs an entry for everyone in `roster` who has hours, whichever team is on screen. */
 function createSchema(roster: readonly Colleague[], loggedHoursById: ReadonlyMap<string, number>) {
@@ -90,6 +95,9 @@ export function GroupForm({ roster, rejectedId, onSaved }: GroupFormProps) {
   const [date, setDate] = useState(rejected?.date ?? format.today());
   const [department, setDepartment] = useState<string>();
   const [sharedHours, setSharedHours] = useState('');
+  const [search, setSearch] = useState('');
+  const [invalidIds, setInvalidIds] = useState<ReadonlySet<string>>(new Set());
+  const listRef = useRef<FlatList<Colleague>>(null);
   const logged = useLoggedHours(date);
   const isInTeam = (member: Colleague) => department === undefined || member.department === department;
   const initialHoursById = new Map(rejected?.entries.map(({ employeeId, hours }) => [employeeId, hours]));
@@ -102,6 +110,10 @@ export function GroupForm({ roster, rejectedId, onSaved }: GroupFormProps) {
     },
     send: ({ hoursById: entries, ...values }, context) => saveEntry({ ...values, entries, note: '' }, context),
     onSuccess: onSaved,
+    onInvalid: (errors) => {
+      setInvalidIds(new Set(Object.keys(errors.hoursById ?? {})));
+      listRef.current?.scrollToOffset({ offset: 0 });
+    },
   });
   const { control } = form;
   // Computed, so that typing does not re-render the member list.
@@ -109,9 +121,12 @@ export function GroupForm({ roster, rejectedId, onSaved }: GroupFormProps) {
     control,
     compute: ({ hoursById }) => Object.values(hoursById).some((text) => text?.trim()),
   });
-  const { errors } = useFormState({ control });
-  // An error is never hidden behind the choice of team.
-  const listedMembers = roster.filter((member) => isInTeam(member) || errors.hoursById?.[member.id]);
+  const isMatch = ({ name }: Colleague) => name.toLowerCase().includes(search.toLowerCase());
+  // The last submit's errors come first, so that no team, search or long roster hides one.
+  const listedMembers = [
+    ...roster.filter(({ id }) => invalidIds.has(id)),
+    ...roster.filter((member) => !invalidIds.has(member.id) && isInTeam(member) && isMatch(member)),
+  ];
   const teamOptions = listTeamOptions(roster);
 
   function setHoursForAll(text: string) {
@@ -126,12 +141,17 @@ export function GroupForm({ roster, rejectedId, onSaved }: GroupFormProps) {
     setSharedHours('');
   }
 
-  return (
-    <FormScreen title="Team hours" form={form} submitLabel="Save team hours" isSubmitDisabled={!hasHours}>
+  const isSearchable = roster.length >= MIN_SEARCHABLE_COUNT;
+  const hasTeams = teamOptions.length > 2;
+  const toolbar = (isSearchable || hasTeams) && (
+    <>
+      {isSearchable && <SearchField label="Search your team" onSearch={setSearch} />}
+      {hasTeams && <FilterChips label="Team" options={teamOptions} value={department} onChange={selectTeam} />}
+    </>
+  );
+  const sharedFields = (
+    <>
       {rejectedItem?.reason ? <Notice tone="error" message={rejectedItem.reason} /> : null}
-      {teamOptions.length > 2 && (
-        <FilterChips label="Team" options={teamOptions} value={department} onChange={selectTeam} />
-      )}
       <Card>
         <Columns>
           <DateField control={control} name="date" label="Date" onPicked={setDate} />
@@ -151,17 +171,32 @@ export function GroupForm({ roster, rejectedId, onSaved }: GroupFormProps) {
         <WorkField control={control} name="work" />
       </Card>
       <GroupTotal control={control} roster={roster} />
-      <RowGroup>
-        {listedMembers.map((member) => (
+    </>
+  );
+
+  return (
+    <FormScreen
+      title="Team hours"
+      form={form}
+      submitLabel="Save team hours"
+      isSubmitDisabled={!hasHours}
+      isScrollable={false}
+      toolbar={toolbar}
+    >
+      <FieldList
+        ref={listRef}
+        items={listedMembers}
+        // Search results would otherwise be under the keyboard.
+        header={search === '' && sharedFields}
+        renderItem={(member) => (
           <MemberHoursRow
-            key={member.id}
             control={control}
             name={`hoursById.${member.id}`}
             member={member}
             loggedHours={logged.isKnown ? (logged.hoursById.get(member.id) ?? 0) : undefined}
           />
-        ))}
-      </RowGroup>
+        )}
+      />
     </FormScreen>
   );
 }

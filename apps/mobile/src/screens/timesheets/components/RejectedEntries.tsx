@@ -3,10 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import { Button, Card, Columns, Notice, Row } from '../../../components';
 import { useFormat } from '../../../hooks';
 import { useServices } from '../../../services';
-import { useOfflineQueue, useQueueItems } from '../../../services/queue';
+import { useOfflineQueue } from '../../../services/queue';
 import { formatHours } from '../../../utils/numbers';
+import { useRejectedEntries } from '../hooks/useRejectedEntries';
 import { sumHours } from '../hours';
-import { groupEntryKind, quickEntryKind } from '../timesheetQueue';
 import { describeWork } from '../work';
 
 /** The queued entries that the server refused. Each stays until the user corrects or discards it. */
@@ -15,35 +15,33 @@ export function RejectedEntries() {
   const navigation = useNavigation();
   const queue = useOfflineQueue();
   const format = useFormat();
-  const items = [...useQueueItems(quickEntryKind), ...useQueueItems(groupEntryKind)];
+  const items = useRejectedEntries();
 
-  return items
-    .filter(({ status }) => status === 'rejected')
-    .map(({ id, payload, reason }) => {
-      const isGroup = 'entries' in payload;
-      const screen = isGroup ? 'GroupTimesheet' : 'LogHours';
-      return (
-        <Card key={id}>
-          <Row
-            isFlush
-            {...describeWork(payload.work, format.date(payload.date), isGroup ? 'Team timesheet' : null)}
-            value={formatHours(isGroup ? sumHours(payload.entries) : payload.hours)}
-            status={{ label: 'Rejected', accent: 'error' }}
+  return items.map(({ id, payload, reason }) => {
+    const isGroup = 'entries' in payload;
+    const screen = isGroup ? 'GroupTimesheet' : 'LogHours';
+    return (
+      <Card key={id}>
+        <Row
+          isFlush
+          {...describeWork(payload.work, format.date(payload.date), isGroup ? 'Team timesheet' : null)}
+          value={formatHours(isGroup ? sumHours(payload.entries) : payload.hours)}
+          status={{ label: 'Rejected', accent: 'error' }}
+        />
+        <Notice tone="error" message={reason ?? ''} />
+        <Columns>
+          <Button
+            variant="outline"
+            label="Discard"
+            onPress={() => void queue.dismissItem(id).catch(crashReporter.recordError)}
           />
-          <Notice tone="error" message={reason ?? ''} />
-          <Columns>
-            <Button
-              variant="outline"
-              label="Discard"
-              onPress={() => void queue.dismissItem(id).catch(crashReporter.recordError)}
-            />
-            <Button
-              variant="solid"
-              label="Correct"
-              onPress={() => navigation.navigate('Timesheets', { screen, params: { rejectedId: id } })}
-            />
-          </Columns>
-        </Card>
-      );
-    });
+          <Button
+            variant="solid"
+            label="Correct"
+            onPress={() => navigation.navigate('Timesheets', { screen, params: { rejectedId: id } })}
+          />
+        </Columns>
+      </Card>
+    );
+  });
 }

@@ -42,12 +42,13 @@ interface TeamPanelProps {
 export function TeamPanel({ toolbar, onLogHours, onOpenMember }: TeamPanelProps) {
   const [date, setDate] = useState(useFormat().today);
   const query = useTeamHours(getWeekRange(date));
+  const hasTeam = !query.isLoaded || query.items.length > 0;
   return (
     <Screen
       title="Timesheet"
       toolbar={toolbar}
       isScrollable={false}
-      footer={<Button icon="account-group-outline" label="Log team hours" onPress={onLogHours} />}
+      footer={hasTeam && <Button icon="account-group-outline" label="Log team hours" onPress={onLogHours} />}
     >
       <PagedList
         query={query}
