@@ -1,8 +1,9 @@
+import type { PaginatedTodoList } from '@crewfold/api-client';
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
 import { findText, pressButton, signInAs } from './support/preview';
-import { startTouchDrag } from './support/touchDrag';
+import { getVisibleCentre, startTouchDrag } from './support/touchDrag';
 
 function openTodos(page: Page): Promise<void> {
   return page.getByRole('tab', { name: 'To-do' }).click();
@@ -19,20 +20,20 @@ function listTitlesFromTop(page: Page): Promise<(string | null)[]> {
     );
 }
 
-async function dragFirstTodoToEnd(page: Page): Promise<void> {
-  await expect.poll(() => listTitlesFromTop(page)).toEqual(['Book the crane', 'Call the supplier', 'Order sealant']);
+/** Releases the task `overshootPx` below the last row's position. */
+async function dragFirstTodoToEnd(page: Page, overshootPx = 10): Promise<void> {
   const handles = page.getByTestId('drag-handle');
-  // The list ignores a touch until it has measured its rows, and reorders them a few frames after the finger moves.
-  await expect(async () => {
-    const finger = await startTouchDrag(page, handles.first());
-    try {
-      await finger.moveTo(handles.last());
-      const expectedTitles = ['Call the supplier', 'Order sealant', 'Book the crane'];
-      await expect.poll(() => listTitlesFromTop(page), { timeout: 4000 }).toEqual(expectedTitles);
-    } finally {
-      await finger.lift();
-    }
-  }).toPass({ timeout: 30_000 });
+  const finger = await startTouchDrag(page, handles.first());
+  const { x, y } = await getVisibleCentre(handles.last());
+  await finger.moveTo({ x, y });
+  // The row trails the finger by the distance that it took to activate the gesture.
+  const lagPx = y - (await getVisibleCentre(handles.first())).y;
+  await finger.moveTo({ x, y: y + Math.round(lagPx) + overshootPx });
+  await finger.lift();
+}
+
+function waitForSavedOrder(page: Page): Promise<unknown> {
+  return page.waitForResponse((response) => response.url().endsWith('/reorder') && response.status() === 204);
 }
 
 test('acceptance 1: Empty start', async ({ page, company }) => {
@@ -58,7 +59,7 @@ test.describe('with three tasks', () => {
   });
 
   test('a dragged order survives a restart', async ({ page }) => {
-    const saved = page.waitForResponse((response) => response.url().endsWith('/reorder') && response.status() === 204);
+    const saved = waitForSavedOrder(page);
     await dragFirstTodoToEnd(page);
     await saved;
 
@@ -68,6 +69,26 @@ test.describe('with three tasks', () => {
     await openTodos(page);
 
     await expect.poll(() => listTitlesFromTop(page)).toEqual(['Call the supplier', 'Order sealant', 'Book the crane']);
+  });
+
+  test('a task that is released exactly in its new position is saved', async ({ page }) => {
+    const saved = waitForSavedOrder(page);
+
+    await dragFirstTodoToEnd(page, 0);
+
+    await saved;
+    await expect.poll(() => listTitlesFromTop(page)).toEqual(['Call the supplier', 'Order sealant', 'Book the crane']);
+  });
+
+  test('a task can be dragged after the rows have shifted', async ({ page }) => {
+    await page.getByRole('checkbox', { name: 'Book the crane' }).click();
+    await expect(findText(page, 'Done · 1')).toBeVisible();
+    const saved = waitForSavedOrder(page);
+
+    await dragFirstTodoToEnd(page);
+
+    await saved;
+    await expect.poll(() => listTitlesFromTop(page)).toEqual(['Order sealant', 'Call the supplier', 'Book the crane']);
   });
 
   test('a drag that cannot be saved rolls back', async ({ page }) => {
@@ -85,5 +106,37 @@ test.describe('with three tasks', () => {
     await pressButton(page, 'Undo');
 
     await expect.poll(() => listTitlesFromTop(page)).toEqual(['Book the crane', 'Call the supplier', 'Order sealant']);
+  });
+});
+
+test.describe('with sixty tasks', () => {
+  test.beforeEach(async ({ page, company }) => {
+    for (let index = 0; index < 60; index += 1) {
+      await company.admin.post('/todos', { title: `Task ${index}`, order: index });
+    }
+    await signInAs(page, company.admin);
+    await openTodos(page);
+  });
+
+  test('a swipe beside the handles scrolls the list', async ({ page }) => {
+    const finger = await startTouchDrag(page, page.getByRole('button', { name: 'Edit Task 8' }));
+
+    await finger.moveTo({ x: 150, y: 200 });
+    await finger.lift();
+
+    await expect(page.getByRole('checkbox', { name: 'Task 0' })).not.toBeInViewport();
+  });
+
+  test('a task that is held at the bottom edge scrolls the list and moves down it', async ({ page, company }) => {
+    const saved = waitForSavedOrder(page);
+    const finger = await startTouchDrag(page, page.getByTestId('drag-handle').nth(6));
+
+    await finger.moveTo({ x: 350, y: 745 });
+    await expect(page.getByRole('checkbox', { name: 'Task 12' })).toBeInViewport({ ratio: 1 });
+    await finger.lift();
+
+    await saved;
+    const { results } = await company.admin.get<PaginatedTodoList>('/todos');
+    expect(results.slice(6, 9).map(({ title }) => title)).toEqual(['Task 7', 'Task 8', 'Task 9']);
   });
 });

@@ -1,4 +1,8 @@
-/* global jest */
+/* global afterEach, jest */
+
+// Registered before the library's own clean-up, which first yields to the event loop. A reply that was still in flight
+// when the test ended would update the mounted app there, outside `act`.
+afterEach(() => require('@testing-library/react-native').cleanupAsync());
 
 // The default of one second is too short for a first render on a busy machine.
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });
@@ -11,7 +15,7 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheetMock'));
-jest.mock('react-native-sortables', () => require('./sortablesMock'));
+jest.mock('react-native-reorderable-list', () => require('./reorderableListMock'));
 
 jest.mock('expo-crypto', () => ({
   getRandomBytes: (byteCount) => new Uint8Array(require('node:crypto').randomBytes(byteCount)),
@@ -34,3 +38,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 // The preset reports version 1000, for which React Navigation falls back to the deprecated InteractionManager.
 const [major, minor] = require('react-native/package.json').version.split('.').map(Number);
 Object.assign(require('react-native').Platform.constants.reactNativeVersion, { major, minor });
+
+require('./clearQueryTimers');
+require('./failOnConsole');

@@ -4,9 +4,12 @@ import { useSessionStore } from '@crewfold/mobile/src/store/sessionStore';
 import { StyleSheet, View } from 'react-native';
 
 import logins from '../../server/logins.json';
+import { allowTouchScrolling } from './browser/allowTouchScrolling';
 import { blockRequestsWhileOffline } from './browser/blockRequestsWhileOffline';
 import { createBrowserServices } from './browser/createBrowserServices';
 import { emulateFontScale } from './browser/emulateFontScale';
+import { emulateInactiveScreens } from './browser/emulateInactiveScreens';
+import { emulateLayoutEvents } from './browser/emulateLayoutEvents';
 import { emulateSafeArea } from './browser/emulateSafeArea';
 import { createPersistentDeviceStore, resolveApiUrl } from './browser/previewStorage';
 import { DevPanel, openPanel } from './panel/DevPanel';
@@ -41,6 +44,9 @@ async function switchUser({ organisationCode, username, password }: TestLogin): 
 
 blockRequestsWhileOffline(apiUrl, device);
 emulateSafeArea();
+emulateLayoutEvents();
+emulateInactiveScreens();
+allowTouchScrolling();
 window.crewfoldPreview = {
   getDevice: device.getState,
   setDevice(changes) {

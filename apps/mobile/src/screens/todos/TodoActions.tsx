@@ -7,7 +7,7 @@ interface TodoActionsProps {
   /** The task's index among the open tasks, or -1 when it is done. */
   index: number;
   openCount: number;
-  onMove: (step: -1 | 1) => void;
+  onMove: (fromIndex: number, toIndex: number) => void;
   onDelete: () => void;
 }
 
@@ -20,12 +20,23 @@ export function TodoActions({ index, openCount, onMove, onDelete }: TodoActionsP
           <Text variant="caption" aria-live="polite" isTabular>
             {index + 1} of {openCount}
           </Text>
-          <IconButton icon="arrow-up" label="Move up" isDisabled={index === 0} onPress={() => onMove(-1)} />
+          <IconButton
+            icon="arrow-collapse-up"
+            label="Move to top"
+            isDisabled={index === 0}
+            onPress={() => onMove(index, 0)}
+          />
+          <IconButton
+            icon="arrow-up"
+            label="Move up"
+            isDisabled={index === 0}
+            onPress={() => onMove(index, index - 1)}
+          />
           <IconButton
             icon="arrow-down"
             label="Move down"
             isDisabled={index === openCount - 1}
-            onPress={() => onMove(1)}
+            onPress={() => onMove(index, index + 1)}
           />
         </View>
       )}

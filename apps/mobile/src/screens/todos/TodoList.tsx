@@ -1,71 +1,90 @@
 import type { Todo } from '@crewfold/api-client';
-import { RefreshControl, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
+import { useState, type Ref } from 'react';
+import { I18nManager, RefreshControl, StyleSheet, View, type FlatList } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import ReorderableList from 'react-native-reorderable-list';
 
-import { Notice, Section } from '../../components';
-import { spacing } from '../../constants/theme';
+import { MemoisedRow, Notice, Section } from '../../components';
+import { MIN_TARGET_SIZE, spacing } from '../../constants/theme';
 import { useIsOnline, usePullToRefresh } from '../../hooks';
-import { useServices } from '../../services';
 import { TodoRow } from './TodoRow';
+import { useReorderEvents } from './useReorderEvents';
+
+const DONE_HEADING = 'doneHeading';
+/** In screen heights, the visible one included. */
+const WINDOW_SIZE = 5;
+/** Fills a tall phone. */
+const INITIAL_ROW_COUNT = 13;
+const DRAGGED_ROW_STYLE = { opacity: 1 };
+
+/** Covers only the column of handles, because on Android it takes the touch from pull to refresh. */
+function createPanGesture() {
+  const width = spacing.gutter + MIN_TARGET_SIZE + spacing.sm;
+  return Gesture.Pan().hitSlop(I18nManager.isRTL ? { left: 0, width } : { right: 0, width });
+}
 
 interface TodoListProps {
   openTodos: Todo[];
   doneTodos: Todo[];
   onToggle: (todo: Todo) => void;
   onOpen: (todo: Todo) => void;
-  onReorder: (todos: Todo[]) => void;
+  /** Both indexes are in `openTodos`. */
+  onMove: (fromIndex: number, toIndex: number) => void;
   onClearDone: () => void;
   onRefresh: () => Promise<unknown>;
+  ref: Ref<FlatList>;
 }
 
-export function TodoList({ openTodos, doneTodos, onReorder, onClearDone, onRefresh, ...rowProps }: TodoListProps) {
-  const { haptics } = useServices();
+export function TodoList({ openTodos, doneTodos, onMove, onClearDone, onRefresh, ref, ...rowProps }: TodoListProps) {
   const isOnline = useIsOnline();
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const refreshControlProps = usePullToRefresh(onRefresh);
+  const [panGesture] = useState(createPanGesture);
+  // A task that is dropped among the finished ones becomes the last open one.
+  const drag = useReorderEvents(({ from, to }) => onMove(from, Math.min(to, openTodos.length - 1)));
+  const items: (Todo | typeof DONE_HEADING)[] =
+    doneTodos.length > 0 ? [...openTodos, DONE_HEADING, ...doneTodos] : openTodos;
+
+  function renderItem({ item }: { item: (typeof items)[number] }) {
+    return item === DONE_HEADING ? (
+      <View style={styles.heading}>
+        <Section title={`Done · ${doneTodos.length}`} action={{ label: 'Clear', onPress: onClearDone }} />
+      </View>
+    ) : (
+      <View style={styles.row}>
+        <MemoisedRow>
+          <TodoRow todo={item} isDraggable={isOnline && !item.done} {...rowProps} />
+        </MemoisedRow>
+      </View>
+    );
+  }
+
   return (
-    <Animated.ScrollView
-      ref={scrollRef}
-      refreshControl={<RefreshControl {...refreshControlProps} />}
-      contentContainerStyle={styles.content}
-    >
-      {openTodos.length === 0 ? (
-        <Notice tone="success" message="Everything is done." />
-      ) : (
-        <Sortable.Grid
-          data={openTodos}
-          keyExtractor={(todo) => todo.id}
-          renderItem={({ item }) => <TodoRow todo={item} isDraggable={isOnline} {...rowProps} />}
-          rowGap={spacing.sm}
-          customHandle
-          overDrag="vertical"
-          dragActivationDelay={0}
-          activeItemScale={1.02}
-          scrollableRef={scrollRef}
-          onDragStart={() => haptics.playImpact()}
-          onDragEnd={({ data, fromIndex, toIndex }) => {
-            haptics.playImpact();
-            if (fromIndex !== toIndex) {
-              onReorder(data);
-            }
-          }}
-        />
-      )}
-      {doneTodos.length > 0 && (
-        <Section title={`Done · ${doneTodos.length}`} action={{ label: 'Clear', onPress: onClearDone }}>
-          <View style={styles.doneRows}>
-            {doneTodos.map((todo) => (
-              <TodoRow key={todo.id} todo={todo} {...rowProps} />
-            ))}
+    <ReorderableList
+      {...drag.eventProps}
+      ref={ref}
+      testID="todo-list"
+      data={items}
+      keyExtractor={(item) => `${item === DONE_HEADING ? item : item.id}:${drag.keySuffix}`}
+      renderItem={renderItem}
+      ListHeaderComponent={
+        openTodos.length === 0 ? (
+          <View style={styles.row}>
+            <Notice tone="success" message="Everything is done." />
           </View>
-        </Section>
-      )}
-    </Animated.ScrollView>
+        ) : null
+      }
+      panGesture={panGesture}
+      cellAnimations={DRAGGED_ROW_STYLE}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={WINDOW_SIZE}
+      refreshControl={<RefreshControl {...refreshControlProps} enabled={!drag.isDragging} />}
+      contentContainerStyle={styles.content}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
-  doneRows: { gap: spacing.sm },
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
+  row: { paddingBottom: spacing.sm },
+  heading: { paddingTop: spacing.sm, paddingBottom: spacing.md },
 });

@@ -1,5 +1,4 @@
 import type { Todo } from '@crewfold/api-client';
-import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Icon, Text, Touchable } from '../../components';
@@ -25,8 +24,7 @@ interface TodoRowProps {
   isDraggable?: boolean;
 }
 
-/** Memoised, because a list that can be reordered keeps every row mounted. */
-export const TodoRow = memo(function TodoRow({ todo, onToggle, onOpen, isDraggable }: TodoRowProps) {
+export function TodoRow({ todo, onToggle, onOpen, isDraggable }: TodoRowProps) {
   const styles = useStyles();
   const dueDate = describeDueDate(todo, useFormat());
   return (
@@ -64,7 +62,7 @@ export const TodoRow = memo(function TodoRow({ todo, onToggle, onOpen, isDraggab
       {isDraggable && <DragHandle />}
     </View>
   );
-});
+}
 
 const useStyles = createStyles(({ colors }) => ({
   row: {

@@ -1,5 +1,6 @@
 import { toApiError, type Todo } from '@crewfold/api-client';
-import { useCallback, useMemo, useState } from 'react';
+import { useRef, useState } from 'react';
+import type { FlatList } from 'react-native';
 
 import { EmptyState, IconButton, QueryView, Screen, useConfirm, useToast } from '../../components';
 import { useDisclosure } from '../../hooks';
@@ -20,34 +21,37 @@ export function TodoScreen() {
   const confirm = useConfirm();
   const sheet = useDisclosure();
   const [editedTodo, setEditedTodo] = useState<Todo>();
+  const listRef = useRef<FlatList>(null);
   const { query, todos, saveChange } = useTodos();
-  const openTodos = useMemo(() => todos.filter(({ done }) => !done), [todos]);
+  const openTodos = todos.filter(({ done }) => !done);
   const doneTodos = todos.filter(({ done }) => done);
-  const { open: showSheet } = sheet;
 
-  // These keep their identity, so that a change re-renders only its own row.
-  const showFailure = useCallback(
-    (error: unknown) => showToast(`Not saved. ${toApiError(error).message}`, { isError: true }),
-    [showToast],
-  );
-  const submitChange = useCallback(
-    (change: TodoChange) => void saveChange(change).catch(showFailure),
-    [saveChange, showFailure],
-  );
-  const openSheet = useCallback(
-    (todo?: Todo) => {
-      setEditedTodo(todo);
-      showSheet();
-    },
-    [showSheet],
-  );
-  const toggleTodo = useCallback(
-    ({ id, done }: Todo) => {
-      haptics.playSelection();
-      submitChange({ kind: 'update', id, values: { done: !done } });
-    },
-    [haptics, submitChange],
-  );
+  function showFailure(error: unknown) {
+    showToast(`Not saved. ${toApiError(error).message}`, { isError: true });
+  }
+
+  function submitChange(change: TodoChange) {
+    saveChange(change).catch(showFailure);
+  }
+
+  function openSheet(todo?: Todo) {
+    setEditedTodo(todo);
+    sheet.open();
+  }
+
+  function toggleTodo({ id, done }: Todo) {
+    haptics.playSelection();
+    submitChange({ kind: 'update', id, values: { done: !done } });
+    if (!done) {
+      // In a long list the task moves out of view.
+      const reopenTodo = () => submitChange({ kind: 'update', id, values: { done: false } });
+      showToast('Task done', { action: { label: 'Undo', onPress: reopenTodo } });
+    }
+  }
+
+  function moveTodo(fromIndex: number, toIndex: number) {
+    submitChange(buildMoveChange(openTodos, fromIndex, toIndex));
+  }
 
   function saveSheet(values: Omit<TodoValues, 'done'>, newId: string) {
     if (editedTodo) {
@@ -55,6 +59,7 @@ export function TodoScreen() {
     }
     // The order leaves out a first attempt that the server kept, so that a retry sends the same values.
     const order = (todos.find(({ id }) => id !== newId)?.order ?? 1) - 1;
+    listRef.current?.scrollToOffset({ offset: 0 });
     return saveChange({ kind: 'add', todo: { ...values, id: newId, userId, done: false, order } });
   }
 
@@ -94,11 +99,12 @@ export function TodoScreen() {
       >
         {todos.length > 0 ? (
           <TodoList
+            ref={listRef}
             openTodos={openTodos}
             doneTodos={doneTodos}
             onToggle={toggleTodo}
             onOpen={openSheet}
-            onReorder={(orderedTodos) => submitChange({ kind: 'reorder', ids: orderedTodos.map(({ id }) => id) })}
+            onMove={moveTodo}
             onClearDone={() => void clearDoneTodos()}
             onRefresh={query.refetch}
           />
@@ -120,7 +126,7 @@ export function TodoScreen() {
           <TodoActions
             index={openTodos.indexOf(savedTodo)}
             openCount={openTodos.length}
-            onMove={(step) => submitChange(buildMoveChange(openTodos, savedTodo, step))}
+            onMove={moveTodo}
             onDelete={() => deleteTodo(savedTodo)}
           />
         )}

@@ -51,11 +51,9 @@ export function applyChange(todos: Todo[], change: TodoChange): Todo[] {
   }
 }
 
-/** Moves `todo` one step through `openTodos`. */
-export function buildMoveChange(openTodos: Todo[], todo: Todo, step: -1 | 1): TodoChange {
+/** Both indexes are in `openTodos`. */
+export function buildMoveChange(openTodos: Todo[], fromIndex: number, toIndex: number): TodoChange {
   const ids = openTodos.map(({ id }) => id);
-  const index = ids.indexOf(todo.id);
-  ids.splice(index, 1);
-  ids.splice(index + step, 0, todo.id);
+  ids.splice(toIndex, 0, ...ids.splice(fromIndex, 1));
   return { kind: 'reorder', ids };
 }

@@ -7,13 +7,19 @@ import {
   replyWithNetworkError,
   replyWithPage,
 } from '@crewfold/fake-server';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
+import { AppState } from 'react-native';
 
 import { renderRoute } from '../../../__tests__/renderApp';
 
 const FIRST = createTodo({ id: 'todo-1', title: 'Book the crane', order: 1, due: '2020-03-02' });
 const SECOND = createTodo({ id: 'todo-2', title: 'Call the supplier', order: 2 });
+
+const realNow = Date.now;
+afterEach(() => {
+  Date.now = realNow;
+});
 
 function renderTodos(todos = [FIRST, SECOND]) {
   fakeServer.use(replyWithPage('/todos', todos));
@@ -76,6 +82,22 @@ it('moves a task without dragging', async () => {
   await waitFor(() => expect(requests[0]?.body).toEqual({ ids: [SECOND.id, FIRST.id] }));
 });
 
+it('moves a task to the top without dragging', async () => {
+  const requests = recordRequests('post', '/todos/reorder');
+  const { user } = await renderTodos([FIRST, SECOND, createTodo({ id: 'todo-3', title: 'Order sealant', order: 3 })]);
+  await user.press(await screen.findByRole('button', { name: /^Edit Order sealant/ }));
+  await user.press(await screen.findByRole('button', { name: 'Move to top' }));
+  await waitFor(() => expect(requests[0]?.body).toEqual({ ids: ['todo-3', FIRST.id, SECOND.id] }));
+});
+
+it('reopens a ticked task on undo', async () => {
+  const requests = recordRequests('patch', '/todos/:id');
+  const { user } = await renderTodos();
+  await user.press(await screen.findByRole('checkbox', { name: FIRST.title }));
+  await user.press(await screen.findByRole('button', { name: 'Undo' }));
+  await waitFor(() => expect(requests.map(({ body }) => body)).toEqual([{ done: true }, { done: false }]));
+});
+
 it('marks a task as overdue after its due date', async () => {
   await renderTodos();
   expect(await screen.findByText('Overdue · Mon 2 Mar 2020')).toBeOnTheScreen();
@@ -111,4 +133,26 @@ it('does not re-render the other rows when one task is ticked off', async () => 
 
   await screen.findByText('Done · 1');
   expect(getOtherRowProps()).toBe(expectedProps);
+});
+
+it('mounts only the first rows of 300 tasks', async () => {
+  await renderTodos(
+    Array.from({ length: 300 }, (_, index) =>
+      createTodo({ id: `todo-${index}`, title: `Task ${index}`, order: index, done: index >= 5 }),
+    ),
+  );
+  await screen.findByText('Done · 295');
+  expect(screen.getAllByText(/^Task \d+$/).length).toBeLessThan(30);
+});
+
+it('marks a task as overdue when the app returns to the foreground on a later day', async () => {
+  const now = jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2020-03-02T08:00:00Z'));
+  jest.mocked(AppState.addEventListener).mockClear();
+  await renderTodos();
+  await screen.findByText('Today');
+
+  now.mockReturnValue(Date.parse('2020-03-03T08:00:00Z'));
+  act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('active')));
+
+  expect(await screen.findByText('Overdue · Yesterday')).toBeOnTheScreen();
 });
