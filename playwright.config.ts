@@ -15,8 +15,6 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: 2,
-  // Gestures depend on frame timing. A test that needs its retry is reported as flaky.
-  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
@@ -37,6 +35,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testDir: 'e2e/screens', testMatch: '*.screens.ts' },
+    { name: 'benchmark', testDir: 'e2e/benchmarks', testMatch: '*.benchmark.ts', timeout: 900_000 },
   ],
   webServer: [
     {

@@ -12,8 +12,6 @@ const TRANSITION_MS = 500;
 const LAYOUT_MS = 150;
 const LARGE_FONT_SCALE = 2;
 const NARROW_VIEWPORT = { width: 320, height: 640 };
-/** Both rules are about a desktop browser's Tab key. A phone detaches inactive screens, and scrolls by touch. */
-const DESKTOP_KEYBOARD_RULES = ['aria-hidden-focus', 'scrollable-region-focusable'];
 
 interface ScreenDefinition {
   /** A username from dev/server/logins.json; `admin` is the empty organisation's. Omit it to stay signed out. */
@@ -56,7 +54,6 @@ async function checkAccessibility(page: Page): Promise<void> {
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     .withTags(['wcag2a', 'wcag2aa'])
-    .disableRules(DESKTOP_KEYBOARD_RULES)
     .analyze();
   const descriptions = violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
   expect.soft(descriptions).toEqual([]);
