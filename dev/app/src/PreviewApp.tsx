@@ -19,13 +19,10 @@ const MAX_PHONE_WIDTH = 430;
 
 const apiUrl = resolveApiUrl();
 const device = createPersistentDeviceStore();
-const openedUrls: string[] = [];
 const services = createBrowserServices({
   apiUrl,
   device,
-  onOpenUrl: (url) => openedUrls.push(url),
   onOpenSettings() {
-    openedUrls.push('app-settings:');
     if (device.getState().isPanelButtonVisible) {
       openPanel();
     }
@@ -48,7 +45,6 @@ emulateLayoutEvents();
 emulateInactiveScreens();
 allowTouchScrolling();
 window.crewfoldPreview = {
-  getDevice: device.getState,
   setDevice(changes) {
     device.setState(changes);
     // A permission changes only in the system settings, from which the app then returns.
@@ -58,7 +54,6 @@ window.crewfoldPreview = {
   },
   emulateFontScale,
   signIn: switchUser,
-  getOpenedUrls: () => [...openedUrls],
 };
 
 export function PreviewApp() {

@@ -8,15 +8,12 @@ export interface TestLogin {
 
 /** What the panel offers, for Playwright: `page.evaluate(() => window.crewfoldPreview.setDevice({ isOnline: false }))`. */
 export interface PreviewControls {
-  getDevice: () => DeviceState;
   /** The changes survive a reload. */
   setDevice: (changes: Partial<DeviceState>) => void;
   /** Scales the mounted text by `scale` until the next reload. */
   emulateFontScale: (scale: number) => Promise<void>;
   /** Signs the current user out, if there is one, and signs `login` in. */
   signIn: (login: TestLogin) => Promise<void>;
-  /** The URLs that the app opened since the page loaded: `app-settings:` for the system settings, `tel:` for calls. */
-  getOpenedUrls: () => string[];
 }
 
 declare global {

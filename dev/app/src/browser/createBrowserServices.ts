@@ -12,17 +12,12 @@ interface BrowserServicesOptions {
   apiUrl: string;
   device: DeviceStore;
   onOpenSettings: () => void;
-  onOpenUrl: (url: string) => void;
 }
 
-export function createBrowserServices({ apiUrl, device, onOpenSettings, onOpenUrl }: BrowserServicesOptions): Services {
-  async function openUrl(url: string) {
-    onOpenUrl(url);
-    return true;
-  }
-
+export function createBrowserServices({ apiUrl, device, onOpenSettings }: BrowserServicesOptions): Services {
+  const fakeServices = createFakeServices(apiUrl, device);
   return {
-    ...createFakeServices(apiUrl, device),
+    ...fakeServices,
     secureStore: {
       getItem: async (key) => localStorage.getItem(SECURE_STORE_PREFIX + key),
       setItem: async (key, value) => localStorage.setItem(SECURE_STORE_PREFIX + key, value),
@@ -31,11 +26,7 @@ export function createBrowserServices({ apiUrl, device, onOpenSettings, onOpenUr
     createSocket: (url) => new WebSocket(url),
     crashReporter: { setUserId: () => undefined, recordError: (error) => console.warn('Crash report:', error) },
     camera: createFakeCameraService(device, drawPortrait()),
-    system: {
-      openSettings: async () => onOpenSettings(),
-      openUrl,
-      dialPhoneNumber: (phoneNumber) => openUrl(`tel:${phoneNumber}`),
-    },
+    system: { ...fakeServices.system, openSettings: async () => onOpenSettings() },
     documents: createBrowserDocuments(),
   };
 }
