@@ -1,6 +1,7 @@
 import io
-from datetime import date
+from datetime import date, datetime
 from decimal import Decimal
+from zoneinfo import ZoneInfo
 
 import pytest
 from openpyxl import load_workbook
@@ -15,7 +16,7 @@ COLUMNS = [
 
 
 @pytest.mark.parametrize("table_format", TableFormat)
-@pytest.mark.parametrize("name", ["=1+1", "'=1+1", "+971 50", "0042", 'A, "B"', "محمد"])
+@pytest.mark.parametrize("name", ["=1+1", "'=1+1", "+971 50", "0042", 'A, "B"', "محمد", "{=1+1}", "<r>A & B</r>"])
 def test_written_table_reads_back_unchanged(table_format, name):
     values = [name, date(2027, 4, 3), Decimal("-1.125")]
 
@@ -34,3 +35,21 @@ def test_csv_escapes_formula_text_and_not_negative_numbers():
     content = write_table(["Name", "Amount"], [["=1+1", -5]], TableFormat.CSV)
 
     assert content.decode("utf-8-sig").splitlines()[1] == "'=1+1,-5"
+
+
+def write_cell(value):
+    return load_workbook(io.BytesIO(write_table(["Value"], [[value]], TableFormat.XLSX))).active["A2"]
+
+
+def test_workbook_stores_a_datetime_as_it_reads_in_its_timezone():
+    cell = write_cell(datetime(2027, 4, 3, 1, 30, tzinfo=ZoneInfo("Asia/Dubai")))
+
+    assert cell.value.isoformat() == "2027-04-03T01:30:00"
+
+
+def test_workbook_stores_an_address_without_a_link():
+    assert write_cell("https://example.com").hyperlink is None
+
+
+def test_workbook_drops_control_characters():
+    assert write_cell("A\x01B").value == "AB"

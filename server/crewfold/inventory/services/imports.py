@@ -9,6 +9,7 @@ from django.db import transaction
 
 from crewfold.audit.models import AuditCategory
 from crewfold.audit.services import record_audit_entry
+from crewfold.core.memory import release_memory_after
 from crewfold.core.tables import Column, DecimalCell, ImportReport, MoneyCell, Row, Table, TextCell, read_table
 from crewfold.core.tables.reader import Readable
 from crewfold.inventory.models import MAX_QTY, InventoryItem, MovementKind
@@ -84,6 +85,7 @@ def save_plan(actor: User, plan: ImportPlan) -> None:
     publish_inventory_change(actor.organisation_id)
 
 
+@release_memory_after
 def import_items(*, actor: User, file: Readable, dry_run: bool = False) -> ImportReport:
     table = read_table(file, list_item_columns(actor.organisation.currency))
     with transaction.atomic():

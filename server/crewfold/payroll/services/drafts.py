@@ -14,6 +14,7 @@ from crewfold.core.bulk import copy_rows
 from crewfold.core.dates import add_months
 from crewfold.core.errors import ConflictError, RuleError
 from crewfold.core.formatting import format_month
+from crewfold.core.memory import release_memory_after
 from crewfold.notifications.live import publish_stale_paths
 from crewfold.organisations.models import Organisation
 from crewfold.payroll.access import PAYROLL_ACCESS
@@ -128,6 +129,7 @@ def create_empty_run(*, organisation: Organisation, month: date, run_id: UUID) -
     )
 
 
+@release_memory_after
 @transaction.atomic
 def calculate_payroll_run(
     *, actor: User | None, organisation: Organisation, month: date, id: UUID | None = None

@@ -10,6 +10,7 @@ from crewfold.audit.models import AuditCategory
 from crewfold.audit.services import record_audit_entry
 from crewfold.core.errors import ConflictError
 from crewfold.core.jobs import enqueue_after_commit
+from crewfold.core.memory import release_memory_after
 from crewfold.finance.models import EntrySource
 from crewfold.finance.services.posting import post_entry
 from crewfold.overtime.services import mark_overtime_paid
@@ -48,6 +49,7 @@ def calculate_withheld(payslip: CalculatedPayslip) -> Decimal:
     return max(ZERO, -sum_lines(payslip.lines, [LineKind.DEDUCTION]) - payslip.values.unrecovered)
 
 
+@release_memory_after
 @transaction.atomic
 def post_payroll_run(*, actor: User, run: PayrollRun, revision: int | None = None) -> None:
     """Post `run` if calculating it again gives the same payslips. `revision` is the one that the actor reviewed."""

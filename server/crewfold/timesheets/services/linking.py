@@ -11,6 +11,7 @@ from django.core.files.uploadedfile import UploadedFile
 from django.db import transaction
 from django.db.models.fields.files import FieldFile
 
+from crewfold.core.memory import release_memory_after
 from crewfold.core.tables import ImportReport, Table, read_table
 from crewfold.people.locks import lock_employee
 from crewfold.people.models import User
@@ -73,6 +74,7 @@ def replace_timecard(*, actor: User, file: UploadedFile, table: Table, matches: 
     )
 
 
+@release_memory_after
 def link_timecard(*, actor: User, file: UploadedFile, dry_run: bool) -> TimecardReport:
     """Import the new rows of `file`, all or nothing. A row of a known entry never changes that entry."""
     table = read_table(file, COLUMNS)

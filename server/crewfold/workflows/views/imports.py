@@ -6,6 +6,7 @@ from rest_framework.response import Response
 
 from crewfold.audit.models import AuditCategory
 from crewfold.audit.services import record_audit_entry
+from crewfold.core.memory import release_memory_after
 from crewfold.core.tables import TABLE_DOWNLOAD_SCHEMA, ImportUploadSerializer, build_table_response
 from crewfold.organisations.viewsets import ScopedViewSet
 from crewfold.people.models import Employee
@@ -35,6 +36,7 @@ class EmployeeFileViewSet(ScopedViewSet[Employee]):
         )
 
     @extend_schema(**TABLE_DOWNLOAD_SCHEMA)
+    @release_memory_after
     def export_employees(self, request: Request) -> HttpResponse:
         roster = load_roster(self.organisation)
         titles = [column.title for column in roster.list_columns()]

@@ -6,6 +6,7 @@ from decimal import Decimal
 
 from django.db import transaction
 
+from crewfold.core.memory import release_memory_after
 from crewfold.core.tables import ImportReport, Table, read_table
 from crewfold.core.tables.reader import Readable
 from crewfold.notifications.live import publish_stale_paths
@@ -59,6 +60,7 @@ def build_report(table: Table, changes: list[RowChange]) -> EmployeeImportReport
     return EmployeeImportReport(**vars(report), sample_rows=[build_sample_row(change, table) for change in sample])
 
 
+@release_memory_after
 def import_employees(*, actor: User, file: Readable, dry_run: bool) -> EmployeeImportReport:
     organisation = actor.organisation
     table = read_table(file, list_columns(currency=organisation.currency, leave_types=list_leave_types(organisation)))
