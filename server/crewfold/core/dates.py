@@ -3,6 +3,7 @@
 import calendar
 from collections.abc import Collection, Iterator
 from datetime import date, timedelta
+from functools import lru_cache
 
 
 def iterate_dates(start_date: date, end_date: date) -> Iterator[date]:
@@ -11,6 +12,7 @@ def iterate_dates(start_date: date, end_date: date) -> Iterator[date]:
         yield start_date + timedelta(days=offset)
 
 
+@lru_cache(maxsize=1024)
 def get_month_end(value: date) -> date:
     return value.replace(day=calendar.monthrange(value.year, value.month)[1])
 

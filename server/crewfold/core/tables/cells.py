@@ -5,6 +5,7 @@ from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
 from decimal import ROUND_HALF_UP, Decimal
+from functools import cached_property
 from textwrap import shorten
 from typing import Protocol
 
@@ -136,8 +137,12 @@ class MoneyCell:
 
     currency: str
 
+    @cached_property
+    def amount_cell(self) -> DecimalCell:
+        return DecimalCell(decimal_places=get_currency_precision(self.currency))
+
     def parse(self, cell: object, notation: Notation) -> Decimal:
-        amount = DecimalCell(decimal_places=get_currency_precision(self.currency)).parse(cell, notation)
+        amount = self.amount_cell.parse(cell, notation)
         if set(CURRENCY_CODE.findall(str(cell))) - {self.currency}:
             raise InvalidCellError(f"{quote_cell(cell)} is in another currency. Write the amount in {self.currency}.")
         return amount

@@ -7,10 +7,11 @@ from uuid import UUID, uuid4
 
 from django.db import transaction
 from django.db.models import F, OuterRef, Q, QuerySet
+from django.utils.timezone import now
 
 from crewfold.audit.models import AuditCategory
 from crewfold.audit.services import record_audit_entry
-from crewfold.core.bulk import copy_records
+from crewfold.core.bulk import copy_records, copy_rows
 from crewfold.core.errors import NotFoundError, RuleError
 from crewfold.core.formatting import format_count
 from crewfold.leave.models import ANNUAL_CODE, LeaveAllocation, LeaveGrant, LeaveMovement, LeaveType, MovementKind
@@ -39,21 +40,21 @@ def post_movements(
     days_by_employee: Mapping[UUID, Decimal], *, leave_type: LeaveType, actor: User | None, action: str, reason: str
 ) -> int:
     """Write one allocation movement per non-zero entry, and one audit entry for all. Return the movement count."""
+    shared_values = {
+        "organisation_id": leave_type.organisation_id,
+        "created_at": now(),
+        "leave_type_id": leave_type.id,
+        "kind": MovementKind.ALLOCATION.value,
+        "reason": reason,
+        "actor_id": actor.id if actor else None,
+    }
     movements = [
-        LeaveMovement(
-            organisation_id=leave_type.organisation_id,
-            employee_id=employee_id,
-            leave_type_id=leave_type.id,
-            kind=MovementKind.ALLOCATION,
-            days=days,
-            reason=reason,
-            actor_id=actor.id if actor else None,
-        )
+        {"id": uuid4(), "employee_id": employee_id, "days": days, **shared_values}
         for employee_id, days in days_by_employee.items()
         if days
     ]
     if movements:
-        copy_records(movements)
+        copy_rows(LeaveMovement, movements)
         after = {"people": len(movements), "total_days": sum(days_by_employee.values()), "reason": reason}
         record_audit_entry(actor=actor, category=AuditCategory.LEAVE, action=action, subject=leave_type, after=after)
         publish_stale_paths(BALANCE_PATHS, organisation_id=leave_type.organisation_id, roles=list(Role))

@@ -41,7 +41,12 @@ class Line(NamedTuple):
 
 
 def sum_lines(lines: Iterable[Line | PostedLine], kinds: Collection[LineKind]) -> Decimal:
-    return sum((line.amount for line in lines if line.kind in kinds), ZERO)
+    total = ZERO
+    # A loop, since most payslips have no lines and `sum` would still create a generator.
+    for line in lines:
+        if line.kind in kinds:
+            total += line.amount
+    return total
 
 
 def format_hourly_rate(monthly_basic: Decimal, currency: str) -> str:

@@ -39,13 +39,15 @@ def find_cycle_members(manager_ids: dict[UUID, UUID | None]) -> set[UUID]:
 
 
 def link_manager(table: Table, change: RowChange, candidates: list[Employee], roster: Roster) -> None:
-    cell, stored_manager_id = quote_cell(change.row.values["manager"]), change.employee.manager_id
+    cell, stored_manager_id = change.row.values["manager"], change.employee.manager_id
     if not candidates:
         table.add_error(
-            change.row.number, "manager", f"Nobody in this file or in People has the number or name {cell}."
+            change.row.number, "manager", f"Nobody in this file or in People has the number or name {quote_cell(cell)}."
         )
     elif len(candidates) > 1:
-        table.add_error(change.row.number, "manager", f"Several people are called {cell}. Use the employee number.")
+        table.add_error(
+            change.row.number, "manager", f"Several people are called {quote_cell(cell)}. Use the employee number."
+        )
     elif candidates[0].id == stored_manager_id:
         return
     elif candidates[0].status != EmployeeStatus.ACTIVE:

@@ -58,7 +58,7 @@ def build_pay_rate(change: RowChange, roster: Roster) -> PayRate:
 
 def save_pay_rates(changes: list[RowChange], roster: Roster) -> None:
     pay_changes = [change for change in changes if change.after.keys() & PAY_RATE_KEYS]
-    copy_records([build_pay_rate(change, roster) for change in pay_changes if change.is_new])
+    copy_records(build_pay_rate(change, roster) for change in pay_changes if change.is_new)
     PayRate.objects.bulk_create(
         [build_pay_rate(change, roster) for change in pay_changes if not change.is_new],
         batch_size=BATCH_SIZE,
@@ -97,4 +97,4 @@ def save_changes(changes: list[RowChange], *, roster: Roster, actor: User) -> No
     backdate_starting_pay({change.employee: change.before["join_date"] for change in redated_changes})
     save_pay_rates(changes, roster)
     save_leave(changes, roster, actor)
-    copy_records([entry for change in changes for entry in build_audit_entries(change, actor)])
+    copy_records(entry for change in changes for entry in build_audit_entries(change, actor))
