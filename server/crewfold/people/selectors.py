@@ -9,6 +9,11 @@ from crewfold.organisations.models import Module, Organisation, Role
 from crewfold.people.models import Employee, EmployeeStatus, PayRate, RecruitStage, User
 
 
+def build_report_condition(manager: User, *, prefix: str = "employee__") -> Q:
+    """Match the records of `manager`'s direct reports. Under an OR, PostgreSQL hashes the subquery once."""
+    return Q((f"{prefix}id__in", Employee.objects.filter(manager=manager.employee_id)))
+
+
 def build_visibility_condition(actor: User, *, prefix: str = "employee__") -> Q:
     """Match the actor's own records, a manager's direct reports' too, and everyone's for HR.
 
@@ -17,7 +22,7 @@ def build_visibility_condition(actor: User, *, prefix: str = "employee__") -> Q:
     if actor.has_role(Role.HR):
         return Q()
     is_own = Q((f"{prefix}id", actor.employee_id))
-    return is_own | Q((f"{prefix}manager_id", actor.employee_id)) if actor.has_role(Role.MANAGER) else is_own
+    return is_own | build_report_condition(actor, prefix=prefix) if actor.has_role(Role.MANAGER) else is_own
 
 
 def can_supervise(*, actor: User, employee: Employee) -> bool:

@@ -7,6 +7,7 @@ from django.db.models import Q
 from crewfold.organisations.models import OrganisationRecord
 from crewfold.people.models import Employee
 from crewfold.projects.models import Project, Task
+from crewfold.timesheets.triggers import TOTAL_TRIGGERS
 
 MIN_HOURS = Decimal("0.25")
 MAX_HOURS = Decimal(24)
@@ -71,10 +72,35 @@ class TimesheetEntry(OrganisationRecord):
         triggers = [
             build_daily_limit_trigger("daily_limit_on_insert", pgtrigger.Insert),
             build_daily_limit_trigger("daily_limit_on_update", pgtrigger.Update),
+            *TOTAL_TRIGGERS,
         ]
 
     def __str__(self) -> str:
         return f"{self.hours} h on {self.date}"
+
+
+class HoursTotal(models.Model):
+    """An employee's hours on a task, or on a project without a task. Triggers on the entries write it."""
+
+    # The entries that a row sums protect these records, and the row goes with the last of them.
+    project = models.ForeignKey(
+        Project, on_delete=models.DO_NOTHING, related_name="+", db_constraint=False, db_index=False
+    )
+    task = models.ForeignKey(Task, null=True, on_delete=models.DO_NOTHING, related_name="+", db_constraint=False)
+    employee = models.ForeignKey(
+        Employee, on_delete=models.DO_NOTHING, related_name="+", db_constraint=False, db_index=False
+    )
+    hours = models.DecimalField(max_digits=12, decimal_places=2)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                name="hours_total_unique", fields=["project", "task", "employee"], nulls_distinct=False
+            )
+        ]
+
+    def __str__(self) -> str:
+        return f"{self.hours} h"
 
 
 class Timecard(OrganisationRecord):

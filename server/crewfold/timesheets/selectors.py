@@ -10,8 +10,9 @@ from django.db.models import F, OuterRef, Q, QuerySet, Sum
 from crewfold.core.queries import Figures, build_count_subquery, build_sum_subquery
 from crewfold.organisations.models import Module, Role
 from crewfold.people.models import Employee, EmployeeStatus, User
+from crewfold.people.selectors import build_report_condition
 from crewfold.projects.models import Project, Task, TaskStatus
-from crewfold.timesheets.models import Timecard, TimesheetEntry
+from crewfold.timesheets.models import HoursTotal, Timecard, TimesheetEntry
 
 RECENT_ENTRY_COUNT = 100
 SUGGESTION_COUNT = 6
@@ -27,7 +28,7 @@ class Work:
 
 def filter_visible_entries(entries: QuerySet[TimesheetEntry], *, actor: User) -> QuerySet[TimesheetEntry]:
     is_own = Q(employee=actor.employee_id)
-    return entries.filter(is_own | Q(employee__manager=actor.employee_id) if actor.has_role(Role.MANAGER) else is_own)
+    return entries.filter(is_own | build_report_condition(actor) if actor.has_role(Role.MANAGER) else is_own)
 
 
 def get_team(manager: User) -> QuerySet[Employee]:
@@ -45,12 +46,14 @@ def annotate_employee_hours(employees: QuerySet[Employee], *, start_date: date, 
 
 
 def annotate_project_hours(projects: QuerySet[Project]) -> QuerySet[Project]:
-    return projects.annotate(hours=build_sum_subquery(TimesheetEntry.objects.filter(project=OuterRef("pk")), "hours"))
+    return projects.annotate(hours=build_sum_subquery(HoursTotal.objects.filter(project=OuterRef("pk")), "hours"))
 
 
 def get_task_hours(task: Task) -> dict[str, Any]:
-    entries = TimesheetEntry.objects.filter(task=task).values("employee_id", name=F("employee__name"))
-    people = list(entries.annotate(total_hours=Sum("hours")).order_by("-total_hours", "name"))
+    totals = HoursTotal.objects.filter(task=task).values(
+        "employee_id", name=F("employee__name"), total_hours=F("hours")
+    )
+    people = list(totals.order_by("-total_hours", "name"))
     return {"total_hours": sum(person["total_hours"] for person in people), "people": people}
 
 
