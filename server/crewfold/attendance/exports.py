@@ -1,10 +1,10 @@
 """The monthly attendance export: one row per employee, one column per date."""
 
+from collections.abc import Sequence
 from datetime import date
 
 from crewfold.attendance.models import DayState
 from crewfold.attendance.selectors.months import AttendanceMonth, MonthDay
-from crewfold.core.dates import get_month_end, iterate_dates
 from crewfold.core.tables.writer import CellValue
 
 COUNTED_STATES = [DayState.PRESENT, DayState.ON_LEAVE, DayState.NOT_IN, DayState.MISSING_CHECK_OUT]
@@ -20,12 +20,12 @@ def build_day_cell(day: MonthDay | None) -> CellValue:
     return convert_to_hours(day.minutes) if day.state == DayState.PRESENT else day.state.label
 
 
-def build_export_titles(month: date) -> list[str]:
-    date_titles = [f"{day.day} {day:%a}" for day in iterate_dates(month, get_month_end(month))]
+def build_export_titles(dates: Sequence[date]) -> list[str]:
+    date_titles = [f"{day.day} {day:%a}" for day in dates]
     return ["Employee number", "Name", "Department", "Hours", *(state.label for state in COUNTED_STATES), *date_titles]
 
 
-def build_export_row(attendance: AttendanceMonth, month: date) -> list[CellValue]:
+def build_export_row(attendance: AttendanceMonth, dates: Sequence[date]) -> list[CellValue]:
     employee, counts = attendance.employee, attendance.counts
     days = {day.date: day for day in attendance.days}
     return [
@@ -34,5 +34,5 @@ def build_export_row(attendance: AttendanceMonth, month: date) -> list[CellValue
         employee.department,
         convert_to_hours(attendance.minutes),
         *(counts[state] for state in COUNTED_STATES),
-        *(build_day_cell(days.get(day)) for day in iterate_dates(month, get_month_end(month))),
+        *(build_day_cell(days.get(day)) for day in dates),
     ]

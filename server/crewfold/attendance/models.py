@@ -102,6 +102,10 @@ class AttendanceEvent(OrganisationRecord):
             models.Index(fields=["employee", "-at"]),
             models.Index(fields=["organisation", "shift_date"]),
             models.Index(name="event_to_review", fields=["organisation", "-created_at"], condition=NEEDS_REVIEW),
+            models.Index(
+                name="event_rejected", fields=["organisation", "-created_at"], condition=Q(status=EventStatus.REJECTED)
+            ),
+            models.Index(name="event_recorded_by", fields=["recorded_by"], condition=Q(recorded_by__isnull=False)),
         ]
         constraints = [
             models.CheckConstraint(

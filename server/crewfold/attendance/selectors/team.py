@@ -1,5 +1,6 @@
-"""A team's attendance on one date. The state is computed in SQL, so that it can be filtered and counted."""
+"""A team's attendance on one date. `annotate_day_state` is `get_day_state` in SQL, for filtering and counting."""
 
+from collections.abc import Sequence
 from datetime import date, timedelta
 from typing import Any
 
@@ -7,12 +8,14 @@ from django.db.models import Case, Count, Q, QuerySet, Value, When
 from django.utils.timezone import now
 
 from crewfold.attendance.models import AttendanceEvent, DayState
-from crewfold.attendance.shifts import get_check_ins
+from crewfold.attendance.selectors.months import get_day_state, load_leave_dates
+from crewfold.attendance.shifts import get_check_ins, get_check_ins_between, load_shifts
 from crewfold.core.queries import Figures, build_count_subquery
 from crewfold.leave.selectors import get_approved_leave
 from crewfold.organisations.models import Module, Organisation, Role
 from crewfold.organisations.selectors import get_holiday_dates
 from crewfold.people.models import Employee, EmployeeStatus, User
+from crewfold.people.selectors import get_working_days
 
 
 def get_team(actor: User, *, start_date: date, end_date: date) -> QuerySet[Employee]:
@@ -25,15 +28,17 @@ def get_team(actor: User, *, start_date: date, end_date: date) -> QuerySet[Emplo
 def get_day_check_ins(organisation: Organisation, day: date) -> QuerySet[AttendanceEvent]:
     """Return the check-ins of `day`. Today's include yesterday's that were never closed."""
     if day != organisation.get_today():
-        return get_check_ins(organisation).filter(shift_date=day)
-    check_ins = get_check_ins(organisation).filter(shift_date__range=(day - timedelta(days=1), day))
+        return get_check_ins_between(organisation, start_date=day, end_date=day)
+    check_ins = get_check_ins_between(organisation, start_date=day - timedelta(days=1), end_date=day)
     return check_ins.filter(Q(shift_date=day) | Q(check_out=None))
 
 
 def annotate_day_state(employees: QuerySet[Employee], *, organisation: Organisation, day: date) -> QuerySet[Any]:
     check_ins = get_day_check_ins(organisation, day).filter(employee__in=employees)
     valid_check_ins = check_ins.filter(Q(check_out__isnull=False) | Q(at__gte=now() - organisation.max_shift_duration))
-    leave = get_approved_leave(organisation_id=organisation.id, start_date=day, end_date=day)
+    leave = get_approved_leave(organisation_id=organisation.id, start_date=day, end_date=day).filter(
+        employee__in=employees
+    )
     is_working_day = Q(working_days__contains=[day.isoweekday()])
     if day.isoweekday() in organisation.working_days:
         is_working_day |= Q(working_days=None)
@@ -47,12 +52,28 @@ def annotate_day_state(employees: QuerySet[Employee], *, organisation: Organisat
     return employees.annotate(state=Case(*states, default=Value(DayState.DAY_OFF)))
 
 
-def get_team_day(actor: User, day: date) -> QuerySet[Any]:
-    return annotate_day_state(get_team(actor, start_date=day, end_date=day), organisation=actor.organisation, day=day)
+def describe_members(members: Sequence[Employee], *, organisation: Organisation, day: date) -> list[dict[str, Any]]:
+    """Return one page of `members` with their state and shifts, without reading the rest of the team's."""
+    shifts = load_shifts(get_day_check_ins(organisation, day).filter(employee__in=members), organisation)
+    leave_dates = load_leave_dates(members, organisation=organisation, start_date=day, end_date=day)
+    is_holiday = bool(get_holiday_dates(organisation=organisation, start_date=day, end_date=day))
+    rows = []
+    for member in members:
+        is_working_day = day.isoweekday() in get_working_days(employee=member, organisation=organisation)
+        state = get_day_state(
+            shifts=shifts[member.id],
+            is_working_day=is_working_day and not is_holiday,
+            is_on_leave=day in leave_dates[member.id],
+        )
+        rows.append({**vars(member), "state": state, "shifts": shifts[member.id]})
+    return rows
 
 
 def count_team_states(actor: User, day: date) -> dict[str, int]:
-    counts = dict(get_team_day(actor, day).values_list("state").annotate(Count("pk")))
+    team = get_team(actor, start_date=day, end_date=day)
+    counts = dict(
+        annotate_day_state(team, organisation=actor.organisation, day=day).values_list("state").annotate(Count("pk"))
+    )
     return {state: counts.get(state, 0) for state in DayState.values}
 
 

@@ -2,7 +2,13 @@ import csv
 
 import pytest
 
-from crewfold.attendance.tests.factories import create_geofence, get_dubai_time, record_shift, send_event
+from crewfold.attendance.tests.factories import (
+    create_geofence,
+    fetch_month_day,
+    get_dubai_time,
+    record_shift,
+    send_event,
+)
 from crewfold.leave.tests.factories import create_approved_leave
 from crewfold.organisations.models import Holiday
 from crewfold.people.models import Employee
@@ -84,6 +90,29 @@ def test_export_has_each_reports_hours_by_date(worker, manager):
 
     (row,) = csv.DictReader(response.getvalue().decode("utf-8-sig").splitlines())
     assert (row["Hours"], row["26 Fri"], row["27 Sat"], row["28 Sun"]) == ("9.5", "9.5", "Not in", "")
+
+
+def test_export_covers_every_batch_of_employees(organisation, worker, manager, monkeypatch):
+    monkeypatch.setattr("crewfold.attendance.selectors.months.EMPLOYEE_BATCH_SIZE", 1)
+    teammate = UserFactory(organisation=organisation, employee__manager=manager.employee)
+    record_shift(manager, worker, check_out="15:00")
+    record_shift(manager, teammate, check_out="16:00")
+
+    response = create_client(manager).get("/attendance/export", {"month": "2027-02", "format": "csv"})
+
+    assert [row["Hours"] for row in csv.DictReader(response.getvalue().decode().splitlines())] == ["8", "9"]
+
+
+def test_month_keeps_its_first_shift_after_a_change_of_timezone(organisation, worker, manager):
+    record_shift(manager, worker, date="2027-02-01", check_in="00:30", check_out="08:30")
+    organisation.timezone = "Pacific/Pago_Pago"
+    organisation.save()
+
+    assert fetch_month_day(worker, "2027-02-01")["state"] == "present"
+
+
+def test_team_view_searches_like_the_directory(worker, manager):
+    assert list(fetch_states(manager, search=worker.employee.employee_number)) == [worker.employee.name]
 
 
 def test_home_counts_the_checked_in_reports(team, manager):

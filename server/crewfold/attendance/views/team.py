@@ -9,12 +9,11 @@ from rest_framework.response import Response
 from crewfold.attendance.exports import build_export_row, build_export_titles
 from crewfold.attendance.models import AttendanceEvent
 from crewfold.attendance.selectors.months import iterate_attendance_months
-from crewfold.attendance.selectors.team import count_team_states, get_day_check_ins, get_team, get_team_day
+from crewfold.attendance.selectors.team import annotate_day_state, count_team_states, describe_members, get_team
 from crewfold.attendance.serializers import team as serializers
 from crewfold.attendance.serializers.events import AttendanceEventSerializer
 from crewfold.attendance.services.manual_shifts import record_manual_shift
-from crewfold.attendance.shifts import load_shifts
-from crewfold.core.dates import get_month_end
+from crewfold.core.dates import get_month_end, iterate_dates
 from crewfold.core.tables.download import TABLE_DOWNLOAD_SCHEMA, build_table_response
 from crewfold.organisations.access import Access
 from crewfold.organisations.models import Module, Role
@@ -28,7 +27,7 @@ SUPERVISORS = Access(roles=[Role.MANAGER, Role.HR], modules=[Module.ATTENDANCE])
 class TeamViewSet(ScopedViewSet[Employee]):
     queryset = Employee.objects.all()
     serializer_class = serializers.TeamMemberSerializer
-    search_fields = ["name", "department", "job_title"]
+    search_fields = ["search_text"]
     access = {"list": SUPERVISORS, "count_team_states": SUPERVISORS}
 
     def get_date(self, query: Values) -> date:
@@ -38,12 +37,13 @@ class TeamViewSet(ScopedViewSet[Employee]):
     def list(self, request: Request) -> Response:
         query = self.validate_query(serializers.TeamQuerySerializer)
         day = self.get_date(query)
-        team = get_team_day(self.actor, day)
+        team = self.filter_queryset(get_team(self.actor, start_date=day, end_date=day))
         if "state" in query:
-            team = team.filter(state=query["state"])
-        members = self.paginate_queryset(self.filter_queryset(team).order_by("name")) or []
-        shifts = load_shifts(get_day_check_ins(self.organisation, day).filter(employee__in=members), self.organisation)
-        rows = [{**vars(member), "shifts": shifts[member.id]} for member in members]
+            team = annotate_day_state(team, organisation=self.organisation, day=day).filter(state=query["state"])
+        members = (
+            self.paginate_queryset(team.only("name", "department", "job_title", "working_days").order_by("name")) or []
+        )
+        rows = describe_members(members, organisation=self.organisation, day=day)
         return self.get_paginated_response(self.get_serializer(rows, many=True).data)
 
     @extend_schema(parameters=[serializers.TeamDateSerializer])
@@ -75,9 +75,10 @@ class MonthViewSet(ScopedViewSet[Employee]):
         month = self.validate_query(serializers.MonthQuerySerializer)["month"]
         team = get_team(self.actor, start_date=month, end_date=get_month_end(month)).order_by("name")
         months = iterate_attendance_months(team, organisation=self.organisation, month=month)
-        rows = (build_export_row(attendance, month) for attendance in months)
+        dates = list(iterate_dates(month, get_month_end(month)))
+        rows = (build_export_row(attendance, dates) for attendance in months)
         return build_table_response(
-            request, name=f"attendance-{month:%Y-%m}", titles=build_export_titles(month), rows=rows
+            request, name=f"attendance-{month:%Y-%m}", titles=build_export_titles(dates), rows=rows
         )
 
 
