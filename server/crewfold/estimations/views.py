@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from django.db.models import Prefetch
 from django_filters import rest_framework as filters
 from rest_framework.decorators import action
 from rest_framework.request import Request
@@ -7,8 +8,13 @@ from rest_framework.response import Response
 
 from crewfold.core.filters import FilterSet
 from crewfold.estimations.documents import get_estimation_document
-from crewfold.estimations.models import Estimation, EstimationStatus
-from crewfold.estimations.serializers import EstimationChangeSerializer, EstimationSerializer, NewEstimationSerializer
+from crewfold.estimations.models import Estimation, EstimationLine, EstimationStatus
+from crewfold.estimations.serializers import (
+    EstimationChangeSerializer,
+    EstimationLineSerializer,
+    EstimationSerializer,
+    NewEstimationSerializer,
+)
 from crewfold.estimations.services import create_estimation, delete_estimation, mark_estimation_sent, update_estimation
 from crewfold.organisations.access import Access
 from crewfold.organisations.documents import PrintableDocumentSerializer
@@ -30,7 +36,9 @@ class EstimationViewSet(
 ):
     queryset = (
         Estimation.objects.select_related("task__project", "author")
-        .prefetch_related("lines")
+        .prefetch_related(
+            Prefetch("lines", EstimationLine.objects.only("estimation", *EstimationLineSerializer.Meta.fields))
+        )
         .defer("sent_html")
         .order_by("-number")
     )
