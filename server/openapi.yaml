@@ -1557,8 +1557,10 @@ paths:
         schema:
           type: string
           format: uuid
-      - in: query
-        name: search
+      - name: search
+        required: false
+        in: query
+        description: A search term.
         schema:
           type: string
       tags:
@@ -1611,8 +1613,10 @@ paths:
           - hired
           - interview
           - offer
-      - in: query
-        name: search
+      - name: search
+        required: false
+        in: query
+        description: A search term.
         schema:
           type: string
       - in: query

@@ -2,6 +2,7 @@ from django.conf import settings
 from django.db import models
 from rest_framework.utils.encoders import JSONEncoder
 
+from crewfold.core.indexes import build_search_index
 from crewfold.organisations.models import OrganisationRecord
 
 
@@ -36,6 +37,7 @@ class AuditEntry(OrganisationRecord):
         indexes = [
             models.Index(fields=["organisation", "-created_at"]),
             models.Index(fields=["subject_id", "-created_at"]),
+            build_search_index("audit_entry_search", "subject", "action"),
         ]
 
     def __str__(self) -> str:

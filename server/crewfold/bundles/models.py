@@ -5,6 +5,7 @@ from django.contrib.postgres.fields import DateTimeRangeField, RangeOperators
 from django.db import models
 from django.db.models import Q
 
+from crewfold.core.indexes import build_search_index
 from crewfold.core.model_fields import MoneyField
 from crewfold.finance.models import LedgerEntry
 from crewfold.inventory.models import InventoryItem
@@ -58,6 +59,7 @@ class BundleItem(OrganisationRecord):
             models.Index(fields=["organisation", "kind", "status", "number"]),
             models.Index(fields=["organisation", "kind", "closed_at"]),
             models.Index(fields=["organisation", "bundle", "-created_at", "-id"]),
+            build_search_index("bundle_item_search", "title", "code"),
         ]
 
     def __str__(self) -> str:

@@ -2,6 +2,7 @@ from django.db import models
 from django.db.models import Q
 from django.utils.timezone import now
 
+from crewfold.core.indexes import build_search_index
 from crewfold.core.model_fields import MoneyField
 from crewfold.finance.models import LedgerEntry
 from crewfold.inventory.lines import ItemLine, convert_line_records
@@ -27,7 +28,11 @@ class Lead(OrganisationRecord):
     status = models.CharField(max_length=16, choices=LeadStatus.choices, default=LeadStatus.NEW)
 
     class Meta:
-        indexes = [models.Index(fields=["organisation", "-created_at"])]
+        indexes = [
+            models.Index(fields=["organisation", "-created_at"]),
+            models.Index(name="lead_by_status", fields=["organisation", "status", "-created_at"]),
+            build_search_index("lead_search", "name", "contact_name", "contact_phone", "source"),
+        ]
 
     def __str__(self) -> str:
         return self.name
@@ -57,7 +62,8 @@ class Opportunity(OrganisationRecord):
         indexes = [
             models.Index(
                 name="opportunity_board", fields=["organisation", "stage", "-stage_changed_at"], include=["value"]
-            )
+            ),
+            build_search_index("opportunity_search", "title"),
         ]
         constraints = [
             models.CheckConstraint(name="opportunity_value_not_negative", condition=Q(value__gte=0)),
@@ -82,7 +88,7 @@ class OpportunityLine(ItemLineRecord):
 class StageChange(OrganisationRecord):
     opportunity = models.ForeignKey(Opportunity, on_delete=models.CASCADE, related_name="stage_changes")
     stage = models.CharField(max_length=16, choices=Stage.choices)
-    changed_by = models.ForeignKey(Employee, on_delete=models.PROTECT, related_name="+", db_index=False)
+    changed_by = models.ForeignKey(Employee, on_delete=models.PROTECT, related_name="+")
     # Why the server moved the opportunity. Empty for a salesperson's own move.
     note = models.CharField(max_length=400, blank=True, db_default="")
 

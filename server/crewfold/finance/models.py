@@ -4,6 +4,7 @@ from django.db import models
 from django.db.models import Q
 from django.db.models.functions import Lower
 
+from crewfold.core.indexes import build_search_index
 from crewfold.core.model_fields import MoneyField
 from crewfold.finance.triggers import ENTRY_TRIGGERS, ITEM_LINE_TRIGGERS, JOURNAL_LINE_TRIGGERS
 from crewfold.inventory.models import ItemLineRecord
@@ -119,6 +120,7 @@ class LedgerEntry(OrganisationRecord):
             models.Index(fields=["organisation", "-date", "-created_at", "-id"]),
             models.Index(fields=["organisation", "kind", "-date", "-created_at", "-id"]),
             models.Index(name="ledger_entry_drafts", fields=["organisation"], condition=Q(status="draft")),
+            build_search_index("ledger_entry_search", "party", "description", "reference"),
         ]
         triggers = ENTRY_TRIGGERS
 

@@ -3,9 +3,10 @@ from decimal import Decimal
 import pgtrigger
 from django.conf import settings
 from django.db import models
-from django.db.models import Q
-from django.db.models.functions import Lower
+from django.db.models import F, Q, Value
+from django.db.models.functions import Concat, Lower
 
+from crewfold.core.indexes import build_search_index
 from crewfold.core.model_fields import MoneyField
 from crewfold.organisations.models import OrganisationRecord
 
@@ -23,6 +24,9 @@ class InventoryItem(OrganisationRecord):
     # Stock is low at or below this quantity. Null turns the mark off.
     reorder_level = models.DecimalField(max_digits=18, decimal_places=3, null=True)
     movement_count = models.PositiveIntegerField(default=0)
+    search_text = models.GeneratedField(
+        expression=Lower(Concat("name", Value(" "), "sku")), output_field=models.TextField(), db_persist=True
+    )
 
     class Meta:
         constraints = [
@@ -32,7 +36,15 @@ class InventoryItem(OrganisationRecord):
                 name="inventory_item_barcode_unique", fields=["organisation", "barcode"], condition=~Q(barcode="")
             ),
         ]
-        indexes = [models.Index(fields=["organisation", "name", "id"])]
+        indexes = [
+            models.Index(fields=["organisation", "name", "id"]),
+            models.Index(
+                name="inventory_item_low",
+                fields=["organisation", "name", "id"],
+                condition=Q(qty__lte=F("reorder_level")),
+            ),
+            build_search_index("inventory_item_search", F("search_text"), "barcode"),
+        ]
 
     def __str__(self) -> str:
         return self.name

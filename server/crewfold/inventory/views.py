@@ -66,7 +66,7 @@ class InventoryViewSet(
         "adjust": StockAdjustmentSerializer,
     }
     filterset_class = InventoryFilterSet
-    search_fields = ["name", "sku", "=barcode"]
+    search_fields = ["search_text", "=barcode"]
     access = {
         **dict.fromkeys(["list", "retrieve", "create", "partial_update", "destroy", "adjust"], INVENTORY_ACCESS),
         **dict.fromkeys(["get_inventory_summary", "list_stock_movements"], INVENTORY_ACCESS),

@@ -2,6 +2,7 @@ import pgtrigger
 from django.db import models
 from django.db.models import Q
 
+from crewfold.core.indexes import build_search_index
 from crewfold.organisations.models import OrganisationRecord
 from crewfold.people.models import Employee, User
 
@@ -26,7 +27,10 @@ class Letter(OrganisationRecord):
     pdf = models.FileField(upload_to="letters", blank=True)
 
     class Meta:
-        indexes = [models.Index(fields=["organisation", "-created_at"])]
+        indexes = [
+            models.Index(fields=["organisation", "-created_at"]),
+            build_search_index("letter_search", "reference"),
+        ]
         constraints = [
             models.UniqueConstraint(name="letter_reference_unique", fields=["organisation", "reference"]),
             models.CheckConstraint(name="letter_template_valid", condition=Q(template__in=LetterTemplate.values)),

@@ -89,7 +89,11 @@ class LetterViewSet(ListMixin[Letter], RetrieveMixin[Letter], CreateMixin[Letter
 class LetterRecipientViewSet(ListMixin[Employee]):
     """Unlike the directory, this lists people who have left: they are the ones who ask for a certificate."""
 
-    queryset = Employee.objects.exclude(status=EmployeeStatus.CANDIDATE).order_by("name")
+    queryset = (
+        Employee.objects.exclude(status=EmployeeStatus.CANDIDATE)
+        .only(*LetterRecipientSerializer.Meta.fields)
+        .order_by("name")
+    )
     serializer_class = LetterRecipientSerializer
-    search_fields = ["name", "employee_number"]
+    search_fields = ["search_text"]
     access = {"list": LETTER_ISSUERS}

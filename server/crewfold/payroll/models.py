@@ -6,6 +6,7 @@ from django.db import models
 from django.db.models import F, Q
 
 from crewfold.core.formatting import format_month
+from crewfold.core.indexes import build_search_index
 from crewfold.core.model_fields import MoneyField
 from crewfold.finance.models import LedgerEntry
 from crewfold.organisations.models import OrganisationRecord
@@ -117,7 +118,10 @@ class Payslip(OrganisationRecord):
     needs_review = models.BooleanField()
 
     class Meta:
-        indexes = [models.Index(fields=["run", "employee_name", "id"])]
+        indexes = [
+            models.Index(fields=["run", "employee_name", "id"]),
+            build_search_index("payslip_search", "employee_name", "employee_number", "department"),
+        ]
         constraints = [
             models.UniqueConstraint(name="payslip_employee_unique", fields=["run", "employee"]),
             models.CheckConstraint(

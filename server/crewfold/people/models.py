@@ -7,6 +7,7 @@ from django.db.models import F, Q, Value
 from django.db.models.functions import Concat, Lower
 from django.utils.timezone import now
 
+from crewfold.core.indexes import build_search_index
 from crewfold.core.model_fields import MoneyField
 from crewfold.organisations.models import OrganisationRecord, Role
 
@@ -62,7 +63,16 @@ class Employee(OrganisationRecord):
     )
 
     class Meta:
-        indexes = [models.Index(fields=["organisation", "name", "id"])]
+        indexes = [
+            # The included columns let the directory read the index alone.
+            models.Index(
+                name="employee_by_name",
+                fields=["organisation", "name", "id"],
+                include=["status", "department", "job_title", "search_text"],
+            ),
+            models.Index(name="employee_headcount", fields=["organisation", "status", "exit_date", "join_date"]),
+            build_search_index("employee_search", F("search_text"), "name"),
+        ]
         constraints = [
             models.UniqueConstraint(
                 "organisation",
@@ -121,6 +131,7 @@ class User(OrganisationRecord, AbstractBaseUser):
     USERNAME_FIELD = "id"
 
     class Meta:
+        indexes = [build_search_index("user_search", "username")]
         constraints = [models.UniqueConstraint(name="user_username_unique", fields=["organisation", "username"])]
 
     def __str__(self) -> str:

@@ -1,5 +1,6 @@
 from django.db import models
 
+from crewfold.core.indexes import build_search_index
 from crewfold.organisations.models import OrganisationRecord
 from crewfold.people.models import Employee
 
@@ -17,7 +18,10 @@ class Project(OrganisationRecord):
     is_archived = models.BooleanField(default=False)
 
     class Meta:
-        indexes = [models.Index(fields=["organisation", "name", "id"])]
+        indexes = [
+            models.Index(fields=["organisation", "name", "id"]),
+            build_search_index("project_search", "name", "customer"),
+        ]
 
     def __str__(self) -> str:
         return self.name
@@ -35,6 +39,7 @@ class Task(OrganisationRecord):
         indexes = [
             models.Index(fields=["project", "status"]),
             models.Index(fields=["organisation", "-created_at", "-id"]),
+            build_search_index("task_search", "title"),
         ]
         constraints = [
             models.CheckConstraint(name="task_status_valid", condition=models.Q(status__in=TaskStatus.values))

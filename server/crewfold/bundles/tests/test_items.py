@@ -124,6 +124,13 @@ def test_search_finds_an_item_by_the_title_of_a_linked_item(workspace, room):
     assert workspace.list(kind="housekeeping_job", search="Room 101") == [job]
 
 
+def test_search_past_the_id_limit_finds_an_item_by_a_linked_item(workspace, room, monkeypatch):
+    monkeypatch.setattr("crewfold.core.search.MAX_LISTED_IDS", 0)
+    job = workspace.create("housekeeping_job", "Change linen", room=room["id"])
+
+    assert workspace.list(kind="housekeeping_job", search="Room 101") == [job]
+
+
 def test_list_filters_by_bundle_and_status(workspace, job, room):
     workspace.create("maintenance_job", status="closed", equipment="Press")
 

@@ -182,6 +182,14 @@ def test_recipients_include_leavers_and_not_candidates(hr):
     assert {row["status"] for row in list_all(create_client(hr), "/letters/recipients")} == {"active", "exited"}
 
 
+def test_recipients_are_searched_like_the_directory(hr):
+    EmployeeFactory(organisation=hr.organisation, name="Bilal Khan", department="Civil")
+
+    recipients = list_all(create_client(hr), "/letters/recipients", search="civil khan")
+
+    assert [row["name"] for row in recipients] == ["Bilal Khan"]
+
+
 def test_list_takes_two_queries(hr, letter, django_assert_max_num_queries):
     issue_letter(hr, hr.employee)
     client = create_client(hr)

@@ -42,7 +42,7 @@ class EmployeeViewSet(
         "exit": serializers.ExitSerializer,
     }
     filterset_class = EmployeeFilterSet
-    filter_backends = [filters.DjangoFilterBackend]
+    search_fields = ["search_text"]
     access = dict.fromkeys(
         [*input_serializers, "list", "retrieve", "destroy", "get_people_summary", "list_pay_rates", "list_history"],
         HR_STAFF,
