@@ -46,8 +46,13 @@ class SearchFilter(filters.SearchFilter):
         listed_ids = list(matching_ids[: MAX_LISTED_IDS + 1])
         if len(listed_ids) <= MAX_LISTED_IDS:
             return Q(pk__in=listed_ids)
-        # Joining a to-many relation would repeat rows.
-        return Q(pk__in=matching_ids) if self.must_call_distinct(queryset, [field]) else condition
+        if self.must_call_distinct(queryset, [field]):
+            return Q(pk__in=matching_ids)
+        # With a join instead of this subquery, PostgreSQL underestimates the matches and sorts the whole table.
+        foreign_key, _, related_field = field.partition("__")
+        related_records = queryset.model._meta.get_field(foreign_key).related_model.objects.all()
+        related_matches = related_records.filter(self.build_field_condition(related_records, related_field, word))
+        return Q((f"{foreign_key}__in", related_matches))
 
     def build_word_condition(self, queryset: QuerySet[Any], fields: list[str], word: str) -> Q:
         spans_tables = len(set(map(get_relation, fields))) > 1
