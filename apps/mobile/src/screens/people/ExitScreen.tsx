@@ -19,6 +19,7 @@ import type { PeopleStackParamList } from '../../navigation/PeopleStack';
 import type { DomainScreenProps } from '../../navigation/types';
 import { allowRecord, requireChoice } from '../../utils/fieldSchemas';
 import { PendingRequests, usePendingRequests } from './components/PendingRequests';
+import { RequestsAfterExit } from './components/RequestsAfterExit';
 import { describePosition, EXIT_REASON_LABELS } from './employment';
 import { useEmployeeForm } from './useEmployeeForm';
 import { useHasReports } from './useHasReports';
@@ -72,6 +73,7 @@ function ExitForm({ employee, onSaved }: { employee: Employee; onSaved: () => vo
           />
         )}
       </Card>
+      {exitDate ? <RequestsAfterExit employeeId={id} exitDate={exitDate} /> : null}
       <Panel
         accent={isImmediate ? 'warning' : 'primary'}
         title={isImmediate ? 'As soon as you confirm' : `After ${deadline}`}

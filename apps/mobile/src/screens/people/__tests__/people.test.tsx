@@ -11,7 +11,7 @@ import {
   replyWithPage,
 } from '@crewfold/fake-server';
 import { screen, waitFor } from '@testing-library/react-native';
-import { delay, http } from 'msw';
+import { delay, http, HttpResponse } from 'msw';
 
 import { renderRoute } from '../../../__tests__/renderApp';
 import type { Role } from '../../../constants/access';
@@ -111,6 +111,24 @@ it('warns that an exit with a past date applies at once', async () => {
   fakeServer.use(replyWith('get', '/employees/:id', createEmployeeRecord({ exitDate: '2024-06-30' })));
   await renderRoute('People', { screen: 'Exit', params }, AS_HR);
   expect(await screen.findByText('As soon as you confirm')).toBeOnTheScreen();
+});
+
+it.each([
+  ['2027-03-16', 1],
+  ['2027-03-17', 0],
+])('with a last day of %s, lists %i approved requests that end after it', async (exitDate, expectedCount) => {
+  const approvedLeave = createRequest({ status: 'approved', endDate: '2027-03-17' });
+  fakeServer.use(
+    replyWith('get', '/employees/:id', createEmployeeRecord({ exitDate })),
+    http.get(getApiUrl('/requests'), ({ request }) =>
+      HttpResponse.json({ results: request.url.includes('status=approved') ? [approvedLeave] : [] }),
+    ),
+  );
+
+  await renderRoute('People', { screen: 'Exit', params }, AS_HR);
+
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Confirm exit' })).toBeEnabled());
+  await waitFor(() => expect(screen.queryAllByRole('button', { name: /Approved$/ })).toHaveLength(expectedCount));
 });
 
 describe("a leaver's pending requests", () => {
