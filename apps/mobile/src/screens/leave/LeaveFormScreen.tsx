@@ -64,7 +64,8 @@ function LeaveForm({ balances, calendar, onSent }: LeaveFormProps) {
   return (
     <FormScreen
       title={TITLE}
-      form={form}
+      // Pinned above the button, because on a small phone the calendar pushes the preview out of view.
+      form={{ ...form, submitError: preview?.problem ?? form.submitError }}
       submitLabel="Send request"
       isSubmitDisabled={!preview || preview.problem !== null}
     >

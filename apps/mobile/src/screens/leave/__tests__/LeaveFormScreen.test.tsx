@@ -91,6 +91,7 @@ it('disables submit when days exceed the balance', async () => {
 
   await renderForm(15, 17);
 
+  expect(screen.getByRole('alert')).toHaveTextContent(/You have 2 days left, and this request needs 3/);
   expect(screen.getByRole('button', { name: 'Send request' })).toBeDisabled();
 });
 

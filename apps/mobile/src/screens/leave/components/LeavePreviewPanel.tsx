@@ -17,12 +17,16 @@ function describeUsage({ takenDays, pendingDays, yearlyDays }: LeaveBalance, req
     .join(' · ');
 }
 
+function describeAvailableDays(balance: LeaveBalance): string {
+  return balance.isPaid ? `${formatDays(Math.max(getAvailableDays(balance), 0))} available` : 'Unpaid';
+}
+
 /** Stands in for `LeavePreviewPanel` until a date is chosen. */
 export function BalancePanel({ balance }: { balance: LeaveBalance }) {
   return (
     <Panel
       title="Choose your dates"
-      value={balance.isPaid ? `${formatDays(Math.max(getAvailableDays(balance), 0))} available` : 'Unpaid'}
+      value={describeAvailableDays(balance)}
       caption="Tap the first day, then the last. Crossed-out days don't count as leave."
     />
   );
@@ -34,11 +38,8 @@ export function LeavePreviewPanel({ preview, balance }: { preview: LeavePreview;
   const dates = <Text variant="label">{useFormat().dateRange(from, to)}</Text>;
   if (problem) {
     return (
-      <Panel title={title} accent="error">
+      <Panel title={title} value={describeAvailableDays(balance)} accent="error">
         {dates}
-        <Text variant="label" color="error" role="alert">
-          {problem}
-        </Text>
       </Panel>
     );
   }

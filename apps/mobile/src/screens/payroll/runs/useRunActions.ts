@@ -43,9 +43,11 @@ export function useRunActions() {
     const isConfirmed = await confirm({
       title: `Post ${format.month(run.month)}?`,
       message:
+        (isEarly
+          ? `${formatMonthName(run.month)} isn't over yet. Later changes will go in next month's run.\n\n`
+          : '') +
         `This books ${format.money(run.totals)} of net pay and ${format.money(run.gratuityTotal)} of gratuity, ` +
-        `and sends payslips to ${formatEmployeeCount(run.payslipCount)}. A posted month can't be changed.` +
-        (isEarly ? `\n\n${formatMonthName(run.month)} isn't over yet. Later changes will go in next month's run.` : ''),
+        `and sends payslips to ${formatEmployeeCount(run.payslipCount)}. A posted month can't be changed.`,
       confirmLabel: 'Post',
     });
     if (isConfirmed) {
