@@ -1,6 +1,7 @@
 export { useAccess } from './useAccess';
 export { useApiAction } from './useApiAction';
 export { useApiForm, type ApiForm } from './useApiForm';
+export { buildDeletePrompt, useConfirmedAction } from './useConfirmedAction';
 export { useDialler } from './useDialler';
 export { useDisclosure } from './useDisclosure';
 export { useFormat, type Format } from './useFormat';

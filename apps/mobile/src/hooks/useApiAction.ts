@@ -5,7 +5,7 @@ import { useToast } from '../components/overlays/Toast';
 import { useServices } from '../services';
 import { invalidatePaths } from '../utils/queries';
 
-interface ApiActionOptions<Variables, Result> {
+export interface ApiActionOptions<Variables, Result> {
   send: (variables: Variables) => Promise<Result>;
   /** API path prefixes whose queries the action makes stale, such as `['/leave', '/home']`. */
   invalidates?: readonly string[];

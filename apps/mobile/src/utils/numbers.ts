@@ -24,6 +24,11 @@ export function roundMoney(value: number, currency: string): number {
   return Math.round(Number((value * scale).toPrecision(15))) / scale;
 }
 
+/** Previews the server's rounding of a tax or an overhead: `percentage` of `amount`. */
+export function calculatePercentage(amount: number, percentage: number, currency: string): number {
+  return roundMoney((amount * percentage) / 100, currency);
+}
+
 /** "1,250.5" */
 export function formatNumber(value: number, maximumFractionDigits = 2): string {
   return getFormatter({ maximumFractionDigits }).format(value);
@@ -98,6 +103,17 @@ export function parseDecimal(text: string): number | null {
     return Number(digits.replaceAll('.', '').replace(',', '.'));
   }
   return null;
+}
+
+/**
+ * Writes an input's `text` with at least `currency`'s decimals: "17.5" becomes "17.50". It neither rounds nor groups
+ * digits, so `parseDecimal` reads the same number back. Unreadable text is returned as it is.
+ */
+export function formatAmountInput(text: string, currency: string): string {
+  const value = parseDecimal(text);
+  const minimumFractionDigits = getCurrencyDecimals(currency);
+  const formatter = getFormatter({ minimumFractionDigits, maximumFractionDigits: 10, useGrouping: false });
+  return value === null ? text : formatter.format(value);
 }
 
 /** Like `parseDecimal`, and also reads "7:30" as 7.5. */

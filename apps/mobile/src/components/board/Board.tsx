@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import Animated from 'react-native-reanimated';
 
@@ -69,6 +69,17 @@ export function Board<Item extends BoardItem, Stage extends string>(props: Board
     onDrop: (entry: BoardEntry<Item, Stage>, columnIndex) => void requestMove(entry, columns[columnIndex]?.stage),
   });
 
+  // A board that opened on an empty column would look as if it had no cards. It scrolls only when it first has some.
+  const [isLaidOut, setIsLaidOut] = useState(false);
+  const hasScrolledRef = useRef(false);
+  const firstFilledIndex = columns.findIndex(({ count }) => count);
+  useEffect(() => {
+    if (isLaidOut && firstFilledIndex >= 0 && !hasScrolledRef.current) {
+      hasScrolledRef.current = true;
+      scrollRef.current?.scrollTo({ x: firstFilledIndex * columnStride, animated: false });
+    }
+  }, [isLaidOut, firstFilledIndex, columnStride, scrollRef]);
+
   return (
     <Animated.View ref={boardRef} collapsable={false} style={styles.board}>
       <Animated.ScrollView
@@ -79,6 +90,7 @@ export function Board<Item extends BoardItem, Stage extends string>(props: Board
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         onScroll={scrollHandler}
+        onContentSizeChange={() => setIsLaidOut(true)}
         scrollEventThrottle={16}
         contentContainerStyle={styles.columns}
       >

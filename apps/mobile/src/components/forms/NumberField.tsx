@@ -2,6 +2,7 @@ import type { FieldValues } from 'react-hook-form';
 import { Platform } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
+import { formatAmountInput } from '../../utils/numbers';
 import { Text } from '../primitives/Text';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -32,5 +33,12 @@ export function NumberField<Values extends FieldValues, Output>({
 
 export function MoneyField<Values extends FieldValues, Output>(props: NumberFieldProps<Values, Output>) {
   const format = useFormat();
-  return <NumberField unit={format.currency} placeholder={format.amount(0)} {...props} />;
+  return (
+    <NumberField
+      unit={format.currency}
+      placeholder={format.amount(0)}
+      formatText={(text) => formatAmountInput(text, format.currency)}
+      {...props}
+    />
+  );
 }

@@ -61,7 +61,9 @@ function LineEditor({ control, name, line, hasPrices, removesStock, onRemove }: 
       </View>
       <Columns>
         <NumberField control={control} name={`${name}.qty`} label="Quantity" unit={line.unit} selectTextOnFocus />
-        {hasPrices && <MoneyField control={control} name={`${name}.unitPrice`} label="Unit price" selectTextOnFocus />}
+        {hasPrices && (
+          <MoneyField control={control} name={`${name}.unitPrice`} label="Unit price" unit="" selectTextOnFocus />
+        )}
       </Columns>
     </View>
   );
@@ -71,11 +73,13 @@ interface ItemLinesFieldProps<Values extends FieldValues, Output>
   extends Omit<FieldProps<Values, Output>, 'isDisabled'>, LineOptions {
   /** Turn it off when the form shows a total of its own. */
   hasTotal?: boolean;
+  /** Starts a new line at the item's selling price. Turn it off for a purchase. */
+  fillsPrices?: boolean;
 }
 
 /** Holds an array of `ItemLineValue`. Validate it with `listItemLines`, and put it in a `Card`. */
 export function ItemLinesField<Values extends FieldValues, Output>(props: ItemLinesFieldProps<Values, Output>) {
-  const { label, hint, hasPrices = true, removesStock = true, hasTotal = hasPrices } = props;
+  const { label, hint, hasPrices = true, removesStock = true, hasTotal = hasPrices, fillsPrices = true } = props;
   const control = props.control as unknown as LinesControl;
   const name: string = props.name;
   const format = useFormat();
@@ -90,7 +94,7 @@ export function ItemLinesField<Values extends FieldValues, Output>(props: ItemLi
     if (line) {
       update(index, { ...line, qty: String((parseDecimal(line.qty) ?? 0) + 1) });
     } else {
-      append(createItemLine(item), { shouldFocus: false });
+      append({ ...createItemLine(item), ...(!fillsPrices && { unitPrice: '' }) }, { shouldFocus: false });
     }
   }
 

@@ -7,6 +7,7 @@ import type { RecordSource } from '../overlays/RecordPickerSheet';
 export const INVENTORY_SOURCE: RecordSource<InventoryItem> = {
   getQueryKey: getListInventoryItemsQueryKey,
   list: listInventoryItems,
+  emptyMessage: 'Add or import your items under Inventory, on Home.',
   toOption: ({ id, name, sku, qty, unit }) => ({
     id,
     name,

@@ -25,6 +25,8 @@ export interface RecordSource<Item> {
   list: (params: { search?: string; cursor?: string }, signal?: AbortSignal) => Promise<Page<Item>>;
   toOption: (item: Item) => PickedRecord & { description?: string | null };
   hasAvatars?: boolean;
+  /** Says where the records are added, while there are none. */
+  emptyMessage?: string;
 }
 
 interface RecordPickerSheetProps<Item> {
@@ -91,7 +93,7 @@ function RecordList<Item>(props: RecordPickerSheetProps<Item>) {
               empty={{
                 icon: 'tray',
                 title: 'Nothing to choose yet',
-                message: 'Choices appear here once they are added.',
+                message: source.emptyMessage ?? 'Choices appear here once they are added.',
               }}
             />
           </View>

@@ -15,7 +15,7 @@ import { useApiAction, useFormat } from '../../hooks';
 import type { CrmStackParamList } from '../../navigation/CrmStack';
 import type { DomainScreenProps } from '../../navigation/types';
 import { ContactRow } from './components/ContactRow';
-import { LEAD_STATUSES } from './constants';
+import { LEAD_STATUSES } from './crmStatuses';
 
 const MANUAL_STATUSES = ['new', 'contacted', 'qualified', 'lost'] as const;
 const STATUS_OPTIONS = MANUAL_STATUSES.map((value) => ({ value, label: LEAD_STATUSES[value].label }));
@@ -60,7 +60,10 @@ export function LeadDetailScreen({ navigation, route }: DomainScreenProps<CrmSta
     onSuccess: (opportunity) => navigation.replace('OpportunityDetail', { id: opportunity.id }),
   });
   const action = opportunityId ? (
-    <Button label="Open opportunity" onPress={() => navigation.navigate('OpportunityDetail', { id: opportunityId })} />
+    <Button
+      label="Open opportunity"
+      onPress={() => navigation.navigate('OpportunityDetail', { id: opportunityId }, { pop: true })}
+    />
   ) : (
     <Button label="Convert to opportunity" isLoading={conversion.isPending} onPress={conversion.mutate} />
   );

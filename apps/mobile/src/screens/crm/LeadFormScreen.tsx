@@ -1,5 +1,4 @@
 import { createLead, updateLead, useGetLead, type Lead } from '@crewfold/api-client';
-import { useNavigation } from '@react-navigation/native';
 import { z } from 'zod';
 
 import { Card, FormScreen, QueryScreen, TextField } from '../../components';
@@ -16,15 +15,14 @@ const schema = z.object({
   notes: allowText(2000),
 });
 
-function LeadForm({ lead }: { lead?: Lead }) {
-  const navigation = useNavigation();
+function LeadForm({ lead, onSaved }: { lead?: Lead; onSaved: (lead: Lead) => void }) {
   const form = useApiForm({
     schema,
     defaultValues: lead ?? { name: '', contactName: '', contactPhone: '', source: '', notes: '' },
     send: (values, { id }) => (lead ? updateLead(lead.id, values) : createLead({ id, ...values })),
     invalidates: ['/leads', '/opportunities'],
     successMessage: 'Lead saved',
-    onSuccess: () => navigation.goBack(),
+    onSuccess: onSaved,
   });
   const { control } = form;
   return (
@@ -52,15 +50,19 @@ function LeadForm({ lead }: { lead?: Lead }) {
   );
 }
 
-function EditLead({ id }: { id: string }) {
+function EditLeadForm({ id, onSaved }: { id: string; onSaved: () => void }) {
   const query = useGetLead(id);
   return (
     <QueryScreen title="Edit lead" query={query} isForm>
-      {(lead) => <LeadForm lead={lead} />}
+      {(lead) => <LeadForm lead={lead} onSaved={onSaved} />}
     </QueryScreen>
   );
 }
 
-export function LeadFormScreen({ route }: DomainScreenProps<CrmStackParamList, 'LeadForm'>) {
-  return route.params ? <EditLead id={route.params.id} /> : <LeadForm />;
+export function LeadFormScreen({ navigation, route }: DomainScreenProps<CrmStackParamList, 'LeadForm'>) {
+  return route.params ? (
+    <EditLeadForm id={route.params.id} onSaved={() => navigation.goBack()} />
+  ) : (
+    <LeadForm onSaved={({ id }) => navigation.replace('LeadDetail', { id })} />
+  );
 }

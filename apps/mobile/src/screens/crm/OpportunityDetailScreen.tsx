@@ -6,6 +6,8 @@ import {
   ItemLinesSection,
   Notice,
   QueryView,
+  Row,
+  RowGroup,
   Screen,
   SelectSheet,
   StatusPill,
@@ -16,7 +18,7 @@ import type { CrmStackParamList } from '../../navigation/CrmStack';
 import type { DomainScreenProps } from '../../navigation/types';
 import { ContactRow } from './components/ContactRow';
 import { StageHistory } from './components/StageHistory';
-import { STAGE_KEYS, STAGES, type Stage } from './constants';
+import { STAGE_KEYS, STAGES, type Stage } from './crmStatuses';
 
 const STAGE_OPTIONS = STAGE_KEYS.map((value) => ({
   value,
@@ -26,7 +28,7 @@ const STAGE_OPTIONS = STAGE_KEYS.map((value) => ({
 
 const SALE_MESSAGES = {
   draft: 'The items have left stock, and Finance has the draft sale.',
-  posted: 'Finance has posted the sale, so this deal is final.',
+  posted: 'Finance has posted the sale, so this deal is final unless they reverse it.',
 };
 
 export function OpportunityDetailScreen({
@@ -38,6 +40,7 @@ export function OpportunityDetailScreen({
   const stageSheet = useDisclosure();
   const query = useGetOpportunity(id);
   const opportunity = query.data;
+  const openForm = () => navigation.navigate('OpportunityForm', { id });
   const move = useApiAction({
     send: (stage: Stage) => updateOpportunity(id, { stage }),
     invalidates: OPPORTUNITY_PATHS,
@@ -54,17 +57,36 @@ export function OpportunityDetailScreen({
         opportunity &&
         opportunity.saleStatus !== 'posted' && (
           <Columns>
-            <Button variant="outline" label="Edit" onPress={() => navigation.navigate('OpportunityForm', { id })} />
+            <Button variant="outline" label="Edit" onPress={openForm} />
             <Button variant="solid" label="Move to" isLoading={move.isPending} onPress={stageSheet.open} />
           </Columns>
         )
       }
     >
       <QueryView query={query}>
-        {({ saleStatus, lines, ...contact }) => (
+        {({ saleStatus, lines, value, leadId, ...contact }) => (
           <>
             {saleStatus && <Notice tone="success" message={SALE_MESSAGES[saleStatus]} />}
+            {value === 0 && lines.length === 0 && saleStatus !== 'posted' && (
+              <RowGroup>
+                <Row
+                  icon="cash-plus"
+                  title="Add a value or items"
+                  subtitle="Winning drafts a sale for that amount"
+                  onPress={openForm}
+                />
+              </RowGroup>
+            )}
             <ContactRow {...contact} />
+            <RowGroup>
+              <Row
+                icon="card-account-details-outline"
+                accent="blue"
+                title="Lead details"
+                subtitle="Contact, source and notes"
+                onPress={() => navigation.navigate('LeadDetail', { id: leadId }, { pop: true })}
+              />
+            </RowGroup>
             <ItemLinesSection lines={lines} />
             <StageHistory opportunityId={id} />
           </>

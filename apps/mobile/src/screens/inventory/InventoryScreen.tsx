@@ -2,8 +2,8 @@ import { useGetInventorySummary } from '@crewfold/api-client';
 
 import { Screen } from '../../components';
 import { useFormat } from '../../hooks';
-import { InventoryActions } from './InventoryActions';
-import { InventoryList } from './InventoryList';
+import { InventoryActions } from './components/InventoryActions';
+import { InventoryList } from './components/InventoryList';
 
 export function InventoryScreen() {
   const format = useFormat();

@@ -16,18 +16,17 @@ import {
   QueryScreen,
   Screen,
   Section,
-  useConfirm,
 } from '../../components';
 import { INVENTORY_PATHS } from '../../constants/stalePaths';
-import { useApiAction, useDisclosure, useFormat, usePagedQuery } from '../../hooks';
+import { buildDeletePrompt, useConfirmedAction, useDisclosure, useFormat, usePagedQuery } from '../../hooks';
 import type { InventoryStackParamList } from '../../navigation/InventoryStack';
 import type { DomainScreenProps } from '../../navigation/types';
 import { formatQuantity } from '../../utils/itemLines';
-import { AdjustStockSheet } from './AdjustStockSheet';
-import { MovementRow } from './MovementRow';
+import { AdjustStockSheet } from './components/AdjustStockSheet';
+import { MovementRow } from './components/MovementRow';
 import { getStockStatus } from './stockStatus';
 
-function ItemSummary({ item, onEdit }: { item: InventoryItem; onEdit: () => void }) {
+function ItemSummary({ item }: { item: InventoryItem }) {
   const format = useFormat();
   const status = getStockStatus(item);
   return (
@@ -35,7 +34,7 @@ function ItemSummary({ item, onEdit }: { item: InventoryItem; onEdit: () => void
       <IdentityCard icon="package-variant-closed" accent="orange" title={item.name} subtitle={item.sku} status={status}>
         <Panel title="In stock" value={formatQuantity(item.qty, item.unit)} accent={status?.accent ?? 'success'} />
       </IdentityCard>
-      <Section title="Details" action={{ label: 'Edit', onPress: onEdit }} />
+
       <DetailSection
         items={[
           { label: 'Unit price', value: format.money(item.unitPrice) },
@@ -65,31 +64,29 @@ function ItemDetail({ item, refetchItem, navigation }: ItemDetailProps) {
     listStockMovements(id, { cursor }, signal),
   );
   const adjustSheet = useDisclosure();
-  const confirm = useConfirm();
-  const deletion = useApiAction({
+  const deletion = useConfirmedAction({
+    prompt: buildDeletePrompt('Delete this item?', 'Its stock level and history are deleted with it.'),
     send: () => deleteInventoryItem(id),
     invalidates: INVENTORY_PATHS,
     successMessage: 'Item deleted',
     onSuccess: () => navigation.goBack(),
   });
 
-  async function requestDeletion() {
-    const message = 'Its stock level and history are deleted with it.';
-    if (await confirm({ title: 'Delete this item?', message, confirmLabel: 'Delete', isDestructive: true })) {
-      deletion.mutate();
-    }
-  }
-
   return (
     <Screen
       title="Item"
       isScrollable={false}
-      actions={<IconButton icon="trash-can-outline" label="Delete item" onPress={requestDeletion} />}
+      actions={
+        <>
+          <IconButton icon="trash-can-outline" label="Delete item" onPress={deletion.request} />
+          <IconButton icon="pencil-outline" label="Edit item" onPress={() => navigation.navigate('ItemForm', { id })} />
+        </>
+      }
       footer={<Button icon="plus-minus-variant" label="Adjust stock" onPress={adjustSheet.open} />}
     >
       <PagedList
         query={{ ...movements, refetch: () => Promise.all([refetchItem(), movements.refetch()]) }}
-        header={<ItemSummary item={item} onEdit={() => navigation.navigate('ItemForm', { id })} />}
+        header={<ItemSummary item={item} />}
         renderItem={(movement) => <MovementRow movement={movement} />}
         empty={{ icon: 'history', title: 'No movements yet', message: 'Purchases, sales and adjustments appear here.' }}
       />

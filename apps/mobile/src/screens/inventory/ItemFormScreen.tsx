@@ -62,11 +62,11 @@ function ItemForm({ item }: { item?: InventoryItem }) {
         <TextField control={control} name="barcode" label="Barcode" placeholder="Optional" autoCorrect={false} />
       </Card>
       <Card>
+        <MoneyField control={control} name="unitPrice" label="Unit price" hint="What you sell it for" />
         <Columns>
-          <MoneyField control={control} name="unitPrice" label="Unit price" />
+          {!item && <NumberField control={control} name="qty" label="Opening stock" placeholder="0" />}
           <TextField control={control} name="unit" label="Unit" autoCapitalize="none" />
         </Columns>
-        {!item && <NumberField control={control} name="qty" label="Opening stock" placeholder="0" />}
         <NumberField
           control={control}
           name="reorderLevel"
@@ -79,7 +79,7 @@ function ItemForm({ item }: { item?: InventoryItem }) {
   );
 }
 
-function EditItemScreen({ id }: { id: string }) {
+function EditItemForm({ id }: { id: string }) {
   const query = useGetInventoryItem(id);
   return (
     <QueryScreen title="Edit item" query={query} isForm>
@@ -89,5 +89,5 @@ function EditItemScreen({ id }: { id: string }) {
 }
 
 export function ItemFormScreen({ route }: DomainScreenProps<InventoryStackParamList, 'ItemForm'>) {
-  return route.params ? <EditItemScreen id={route.params.id} /> : <ItemForm />;
+  return route.params ? <EditItemForm id={route.params.id} /> : <ItemForm />;
 }

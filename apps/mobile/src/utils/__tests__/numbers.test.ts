@@ -1,4 +1,4 @@
-import { formatDuration, formatMoney, parseDecimal, parseHours } from '../numbers';
+import { formatAmountInput, formatDuration, formatMoney, parseDecimal, parseHours } from '../numbers';
 
 it.each([
   ['7.5', 7.5],
@@ -33,4 +33,18 @@ it.each([
   [480, '8 h'],
 ])('formatDuration writes %d minutes as %s', (minutes, expected) => {
   expect(formatDuration(minutes)).toBe(expected);
+});
+
+it.each([
+  ['17.5', 'AED', '17.50'],
+  ['1250', 'AED', '1250.00'],
+  ['1.25', 'KWD', '1.250'],
+  ['1250', 'JPY', '1250'],
+  ['7,5', 'AED', '7.50'],
+  ['0.125', 'AED', '0.125'],
+  ['1,250', 'AED', '1,250'],
+  ['', 'AED', ''],
+])('formatAmountInput writes %j in %s as %j, which reads as the same number', (text, currency, expected) => {
+  expect(formatAmountInput(text, currency)).toBe(expected);
+  expect(parseDecimal(expected)).toBe(parseDecimal(text));
 });

@@ -63,3 +63,43 @@ it('offers no change once the sale is posted', async () => {
   expect(await screen.findByText(/this deal is final/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Move to' })).toBeNull();
 });
+
+it('opens a new lead, where it can be converted', async () => {
+  fakeServer.use(replyWith('post', '/leads', lead), replyWith('get', '/leads/:id', lead));
+  const { user } = await renderRoute('Crm', { screen: 'LeadForm' }, salesperson);
+
+  await user.paste(await screen.findByLabelText('Customer'), lead.name);
+  await user.press(screen.getByRole('button', { name: 'Save lead' }));
+
+  expect(await screen.findByRole('button', { name: 'Convert to opportunity' })).toBeOnTheScreen();
+});
+
+it('asks for the value of a deal that has none', async () => {
+  const { user } = await renderOpportunity({ value: 0 });
+
+  await user.press(await screen.findByRole('button', { name: /^Add a value or items/ }));
+
+  expect(await screen.findByRole('button', { name: 'Save opportunity' })).toBeOnTheScreen();
+});
+
+it("leads from a deal to its lead's details", async () => {
+  fakeServer.use(replyWith('get', '/leads/:id', lead));
+  const { user } = await renderOpportunity();
+
+  await user.press(await screen.findByRole('button', { name: /^Lead details/ }));
+
+  expect(await screen.findByText('Tender')).toBeOnTheScreen();
+});
+
+it('totals the open deals, without the won and lost ones', async () => {
+  const stages = ['prospect', 'negotiation', 'won', 'lost'].map((stage) => ({ stage, count: 1, totalValue: 100 }));
+  fakeServer.use(
+    replyWith('get', '/opportunities/pipeline', { stages }),
+    replyWithPage('/leads', []),
+    replyWith('get', '/leads/counts', {}),
+  );
+
+  await renderRoute('Crm', { screen: 'CrmHome' }, salesperson);
+
+  expect(await screen.findByText('AED 200 in open deals')).toBeOnTheScreen();
+});

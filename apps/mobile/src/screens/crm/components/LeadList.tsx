@@ -1,11 +1,9 @@
 import { getListLeadsQueryKey, listLeads, useCountLeads, type Lead } from '@crewfold/api-client';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { FilterChips, PagedList, Row, SearchField } from '../../../components';
-import { spacing } from '../../../constants/theme';
+import { FilterChips, ListFilters, PagedList, Row, SearchField } from '../../../components';
 import { usePagedQuery } from '../../../hooks';
-import { LEAD_STATUSES } from '../constants';
+import { LEAD_STATUSES } from '../crmStatuses';
 
 export function LeadList({ onAdd, onOpen }: { onAdd: () => void; onOpen: (id: string) => void }) {
   const [search, setSearch] = useState('');
@@ -23,7 +21,7 @@ export function LeadList({ onAdd, onOpen }: { onAdd: () => void; onOpen: (id: st
 
   return (
     <>
-      <View style={styles.filters}>
+      <ListFilters>
         <SearchField label="Search leads" onSearch={setSearch} />
         <FilterChips
           label="Status"
@@ -31,7 +29,7 @@ export function LeadList({ onAdd, onOpen }: { onAdd: () => void; onOpen: (id: st
           value={status}
           onChange={setStatus}
         />
-      </View>
+      </ListFilters>
       <PagedList
         query={query}
         isFiltered={search !== '' || status !== undefined}
@@ -54,7 +52,3 @@ export function LeadList({ onAdd, onOpen }: { onAdd: () => void; onOpen: (id: st
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  filters: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
-});

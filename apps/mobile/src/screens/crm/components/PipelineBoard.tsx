@@ -13,7 +13,7 @@ import { OPPORTUNITY_PATHS } from '../../../constants/stalePaths';
 import { spacing } from '../../../constants/theme';
 import { useFormat } from '../../../hooks';
 import { formatCount } from '../../../utils/numbers';
-import { STAGE_KEYS, STAGES, type Stage } from '../constants';
+import { STAGE_KEYS, STAGES, type Stage } from '../crmStatuses';
 
 function OpportunityDetails({ opportunity }: { opportunity: Opportunity }) {
   const format = useFormat();

@@ -2,7 +2,7 @@ import { getListStageChangesQueryKey, listStageChanges } from '@crewfold/api-cli
 
 import { Button, ErrorState, Row, RowGroup, Section, SkeletonRows } from '../../../components';
 import { useFormat, usePagedQuery } from '../../../hooks';
-import { STAGES } from '../constants';
+import { STAGES } from '../crmStatuses';
 
 export function StageHistory({ opportunityId }: { opportunityId: string }) {
   const format = useFormat();
@@ -19,13 +19,13 @@ export function StageHistory({ opportunityId }: { opportunityId: string }) {
   return (
     <Section title="Stage history">
       <RowGroup>
-        {query.items.map(({ id, stage, changedByName, createdAt }) => (
+        {query.items.map(({ id, stage, changedByName, note, createdAt }) => (
           <Row
             key={id}
             icon="flag-outline"
             accent={STAGES[stage].accent}
             title={STAGES[stage].label}
-            subtitle={`${format.dateTime(createdAt)} · ${changedByName}`}
+            subtitle={[`${format.dateTime(createdAt)} · ${changedByName}`, note].filter(Boolean).join('\n')}
           />
         ))}
       </RowGroup>

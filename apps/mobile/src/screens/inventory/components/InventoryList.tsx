@@ -6,13 +6,11 @@ import {
 } from '@crewfold/api-client';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { FilterChips, PagedList, Row, SearchField } from '../../components';
-import { spacing } from '../../constants/theme';
-import { useFormat, usePagedQuery } from '../../hooks';
-import { formatQuantity } from '../../utils/itemLines';
-import { getStockStatus } from './stockStatus';
+import { FilterChips, ListFilters, PagedList, Row, SearchField } from '../../../components';
+import { useFormat, usePagedQuery } from '../../../hooks';
+import { formatQuantity } from '../../../utils/itemLines';
+import { getStockStatus } from '../stockStatus';
 
 /** The searchable stock list. Put it in a `Screen` with `isScrollable={false}`, and `InventoryActions` in its header. */
 export function InventoryList() {
@@ -28,7 +26,7 @@ export function InventoryList() {
 
   return (
     <>
-      <View style={styles.filters}>
+      <ListFilters>
         <SearchField label="Search name, SKU or barcode" onSearch={setSearch} />
         <FilterChips
           label="Stock level"
@@ -40,7 +38,7 @@ export function InventoryList() {
             { value: 'out', label: 'Out of stock', count: summary.data?.outCount },
           ]}
         />
-      </View>
+      </ListFilters>
       <PagedList
         query={{ ...query, refetch: () => Promise.all([query.refetch(), summary.refetch()]) }}
         isFiltered={search !== '' || stock !== undefined}
@@ -68,7 +66,3 @@ export function InventoryList() {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  filters: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
-});

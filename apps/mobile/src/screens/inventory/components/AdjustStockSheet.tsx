@@ -2,12 +2,12 @@ import { adjustInventoryItem, type InventoryItem } from '@crewfold/api-client';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
-import { ChoiceField, FormSheet, NumberField, TextField, toOptions } from '../../components';
-import { INVENTORY_PATHS } from '../../constants/stalePaths';
-import { useApiForm } from '../../hooks';
-import { requireNumber, requireText } from '../../utils/fieldSchemas';
-import { formatQuantity } from '../../utils/itemLines';
-import { parseDecimal } from '../../utils/numbers';
+import { ChoiceField, FormSheet, NumberField, TextField, toOptions } from '../../../components';
+import { INVENTORY_PATHS } from '../../../constants/stalePaths';
+import { useApiForm } from '../../../hooks';
+import { requireNumber, requireText } from '../../../utils/fieldSchemas';
+import { formatQuantity } from '../../../utils/itemLines';
+import { parseDecimal } from '../../../utils/numbers';
 
 const MODE_OPTIONS = toOptions({ add: 'Add', remove: 'Remove', count: 'Set to count' });
 const schema = z.object({

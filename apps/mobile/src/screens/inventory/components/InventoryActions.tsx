@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { IconButton } from '../../components';
+import { IconButton } from '../../../components';
 
 /** The header buttons of a screen that shows `InventoryList`. */
 export function InventoryActions() {

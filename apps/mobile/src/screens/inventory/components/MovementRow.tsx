@@ -1,9 +1,9 @@
 import type { StockMovement } from '@crewfold/api-client';
 import { StyleSheet, View } from 'react-native';
 
-import { Row, Text } from '../../components';
-import { useFormat } from '../../hooks';
-import { formatNumber } from '../../utils/numbers';
+import { Row, Text } from '../../../components';
+import { useFormat } from '../../../hooks';
+import { formatNumber } from '../../../utils/numbers';
 
 const KIND_PREFIXES: Partial<Record<StockMovement['kind'], string>> = {
   adjustment: 'Adjusted: ',
