@@ -21,6 +21,13 @@ export function describeThresholds({ minValue, maxValue, unit }: LatestReading):
   return limits.length > 0 ? `Opens a maintenance job ${limits.join(' or ')}` : 'No limits set';
 }
 
+export function getLimitStatus(value: number, { minValue, maxValue }: LatestReading): StatusPillProps | null {
+  if (maxValue !== null && value > maxValue) {
+    return { label: 'Above limit', accent: 'error' };
+  }
+  return minValue !== null && value < minValue ? { label: 'Below limit', accent: 'error' } : null;
+}
+
 export function getReadingAccent({ isStale, isAlerting }: LatestReading): Accent {
   if (isAlerting) {
     return 'error';

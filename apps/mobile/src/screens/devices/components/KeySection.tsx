@@ -2,13 +2,19 @@ import { replaceDeviceKey, revokeDeviceKey, type Device } from '@crewfold/api-cl
 
 import { Button, Columns, Section, useConfirm } from '../../../components';
 import { DEVICE_PATHS } from '../../../constants/stalePaths';
-import { useApiAction } from '../../../hooks';
+import { useApiAction, useConfirmedAction } from '../../../hooks';
 import { KeyCard } from './KeyCard';
 
 export function KeySection({ device }: { device: Device }) {
   const confirm = useConfirm();
   const replacement = useApiAction({ send: () => replaceDeviceKey(device.id), invalidates: DEVICE_PATHS });
-  const revocation = useApiAction({
+  const revocation = useConfirmedAction({
+    prompt: {
+      title: 'Revoke the key?',
+      message: `${device.name} can no longer send readings. Its past readings are kept.`,
+      confirmLabel: 'Revoke',
+      isDestructive: true,
+    },
     send: () => revokeDeviceKey(device.id),
     invalidates: DEVICE_PATHS,
     successMessage: 'Key revoked',
@@ -22,20 +28,13 @@ export function KeySection({ device }: { device: Device }) {
     }
   }
 
-  async function confirmRevocation() {
-    const message = `${device.name} can no longer send readings. Its past readings are kept.`;
-    if (await confirm({ title: 'Revoke the key?', message, confirmLabel: 'Revoke', isDestructive: true })) {
-      revocation.mutate();
-    }
-  }
-
   return (
     <Section title="Key">
       {replacement.data && <KeyCard deviceKey={replacement.data.key} />}
       <Columns>
         <Button variant="outline" label="New key" isLoading={replacement.isPending} onPress={confirmReplacement} />
         {!device.isRevoked && (
-          <Button variant="danger" label="Revoke key" isLoading={revocation.isPending} onPress={confirmRevocation} />
+          <Button variant="danger" label="Revoke key" isLoading={revocation.isPending} onPress={revocation.request} />
         )}
       </Columns>
     </Section>

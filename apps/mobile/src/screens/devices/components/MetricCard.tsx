@@ -7,7 +7,13 @@ import { useFormat } from '../../../hooks';
 import { describeThresholds, formatMeasurement, formatMetricName, getReadingAccent } from '../deviceText';
 import { Sparkline } from './Sparkline';
 
-export function MetricCard({ reading, onEditThresholds }: { reading: LatestReading; onEditThresholds: () => void }) {
+interface MetricCardProps {
+  reading: LatestReading;
+  onOpenHistory: () => void;
+  onEditThresholds: () => void;
+}
+
+export function MetricCard({ reading, onOpenHistory, onEditThresholds }: MetricCardProps) {
   const format = useFormat();
   const { unit, at } = reading;
   const means = reading.sparkline.filter((mean) => mean !== null);
@@ -32,6 +38,8 @@ export function MetricCard({ reading, onEditThresholds }: { reading: LatestReadi
           </Text>
         </>
       )}
+      <Divider />
+      <Row isFlush title="History" subtitle="Up to 30 days, and every reading" onPress={onOpenHistory} />
       <Divider />
       <Row isFlush title="Limits" subtitle={describeThresholds(reading)} onPress={onEditThresholds} />
     </Card>

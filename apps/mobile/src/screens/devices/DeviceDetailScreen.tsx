@@ -12,7 +12,7 @@ import { ThresholdsSheet } from './components/ThresholdsSheet';
 import { getDeviceStatus } from './deviceText';
 import { usePollInterval } from './useDevices';
 
-export function DeviceScreen({ route, navigation }: DomainScreenProps<DevicesStackParamList, 'Device'>) {
+export function DeviceDetailScreen({ route, navigation }: DomainScreenProps<DevicesStackParamList, 'Device'>) {
   const { id } = route.params;
   const isAdmin = useAccess(ACCESS.admin);
   const query = useGetDevice(id, { query: { refetchInterval: usePollInterval() } });
@@ -48,7 +48,12 @@ export function DeviceScreen({ route, navigation }: DomainScreenProps<DevicesSta
               <Notice tone="info" message="Measurements appear here as soon as the device sends its first readings." />
             )}
             {device.metrics.map((reading) => (
-              <MetricCard key={reading.metric} reading={reading} onEditThresholds={() => editThresholds(reading)} />
+              <MetricCard
+                key={reading.metric}
+                reading={reading}
+                onOpenHistory={() => navigation.navigate('MetricHistory', { id, metric: reading.metric })}
+                onEditThresholds={() => editThresholds(reading)}
+              />
             ))}
             {isAdmin && <KeySection device={device} />}
           </>
