@@ -1,6 +1,6 @@
 import { useGetFinanceSummary } from '@crewfold/api-client';
 
-import { IconButton, QueryView, Row, RowGroup, Screen, SkeletonRows, Tile, TileGrid } from '../../components';
+import { IconButton, RetryNotice, Row, RowGroup, Screen, SkeletonRows, Tile, TileGrid } from '../../components';
 import { useDisclosure, useFormat } from '../../hooks';
 import type { FinanceStackParamList } from '../../navigation/FinanceStack';
 import type { DomainScreenProps } from '../../navigation/types';
@@ -30,21 +30,19 @@ export function FinanceScreen({ navigation }: DomainScreenProps<FinanceStackPara
         ],
       }}
     >
-      <QueryView query={query} skeleton={<SkeletonRows rowCount={1} />}>
-        {({ draftCount }) => (
-          <RowGroup>
-            {draftCount > 0 && (
-              <Row
-                icon="file-clock-outline"
-                accent="warning"
-                title={`${formatCount(draftCount, 'draft')} to post`}
-                subtitle="Reports count posted entries only"
-                onPress={() => navigation.navigate('Entries', { filter: 'draft' })}
-              />
-            )}
-          </RowGroup>
-        )}
-      </QueryView>
+      <RetryNotice query={query} subject="The figures" />
+      {summary && summary.draftCount > 0 && (
+        <RowGroup>
+          <Row
+            icon="file-clock-outline"
+            accent="warning"
+            title={`${formatCount(summary.draftCount, 'draft')} to post`}
+            subtitle="Reports count posted entries only"
+            onPress={() => navigation.navigate('Entries', { filter: 'draft' })}
+          />
+        </RowGroup>
+      )}
+      {query.isLoading && <SkeletonRows rowCount={1} />}
       <TileGrid>
         {ENTRY_KIND_ORDER.map((kind) => {
           const { plural, caption, icon, accent } = ENTRY_KINDS[kind];

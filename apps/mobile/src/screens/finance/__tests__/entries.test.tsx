@@ -1,5 +1,12 @@
 import type { LedgerEntryDetail } from '@crewfold/api-client';
-import { createFakeLedgerEntry, fakeServer, recordRequests, replyWith, replyWithError } from '@crewfold/fake-server';
+import {
+  createFakeLedgerEntry,
+  fakeServer,
+  recordRequests,
+  replyWith,
+  replyWithError,
+  replyWithPage,
+} from '@crewfold/fake-server';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { renderRoute, type RenderOptions } from '../../../__tests__/renderApp';
@@ -28,6 +35,20 @@ describe('the sale form', () => {
     await user.paste(screen.getByLabelText('Tax rate'), '5');
 
     expect(screen.getByText('AED 45.94')).toBeOnTheScreen();
+  });
+
+  it("shows a prefilled price with the currency's decimals", async () => {
+    await renderSaleOfCement();
+
+    expect(screen.getByLabelText('Unit price')).toHaveDisplayValue('17.50');
+  });
+
+  it('leaves a price as typed until its field loses focus', async () => {
+    const user = await renderSaleOfCement();
+
+    await user.type(screen.getByLabelText('Amount before tax'), '12.5', { skipBlur: true });
+
+    expect(screen.getByLabelText('Amount before tax')).toHaveDisplayValue('12.5');
   });
 
   it('warns when a quantity exceeds the stock', async () => {
@@ -59,6 +80,28 @@ describe('the sale form', () => {
   });
 });
 
+it("leaves a purchased item's price for the supplier's", async () => {
+  const { user } = await renderRoute('Finance', { screen: 'EntryForm', params: { kind: 'purchase' } }, ACCOUNTANT);
+
+  await user.press(await screen.findByRole('button', { name: 'Add an item' }));
+  await user.press(await screen.findByRole('radio', { name: /^Cement/ }));
+
+  expect(screen.getByLabelText('Unit price')).toHaveDisplayValue('');
+});
+
+it("sends only the bookkeeping fields of an opportunity's draft", async () => {
+  const requests = recordRequests('patch', '/ledger/:id');
+  const { user } = await renderEntry('EntryForm', { source: 'opportunity', lines: [CEMENT_LINE] });
+
+  await user.paste(await screen.findByLabelText('Tax rate'), '5');
+  await user.press(screen.getByRole('button', { name: 'Save draft' }));
+
+  const { date, reference, account, paymentAccount } = createFakeLedgerEntry();
+  await waitFor(() =>
+    expect(requests[0]?.body).toEqual({ date, reference, account, paymentAccount, taxRate: 5, status: 'draft' }),
+  );
+});
+
 it('shows what a journal still needs to balance', async () => {
   const { user } = await renderEntry('EntryForm', { kind: 'journal' });
 
@@ -68,12 +111,38 @@ it('shows what a journal still needs to balance', async () => {
   expect(screen.getByText('AED 100.00')).toBeOnTheScreen();
 });
 
+it("starts a journal's new line with the amount that balances it", async () => {
+  const { user } = await renderEntry('EntryForm', { kind: 'journal' });
+  await user.paste((await screen.findAllByLabelText('Credit'))[1]!, '900');
+
+  await user.press(screen.getByRole('button', { name: 'Add a line' }));
+
+  expect(screen.getAllByLabelText('Credit')[2]).toHaveDisplayValue('100.00');
+});
+
+it('says that nothing is left to post', async () => {
+  fakeServer.use(replyWithPage('/ledger', []));
+
+  await renderRoute('Finance', { screen: 'Entries', params: { filter: 'draft' } }, ACCOUNTANT);
+
+  expect(await screen.findByText('Nothing to post')).toBeOnTheScreen();
+});
+
 describe('an entry', () => {
   it.each<[string, Partial<LedgerEntryDetail>, string[]]>([
     ['a draft', {}, ['Edit draft', 'Delete draft', 'Post entry']],
-    ["an opportunity's draft", { source: 'opportunity' }, ['Post entry']],
+    ["an opportunity's draft", { source: 'opportunity' }, ['Edit draft', 'Post entry']],
+    ["a workspace's draft", { source: 'bundle' }, ['Post entry']],
     ["payroll's draft", { kind: 'journal', source: 'payroll' }, []],
     ['an unpaid sale', { status: 'posted', outstanding: 1000 }, ['Reverse entry', 'Record a payment']],
+    [
+      'a paid sale',
+      {
+        status: 'posted',
+        relatedEntries: [createFakeLedgerEntry({ id: 'entry-2', kind: 'journal', settlesId: 'entry-1' })],
+      },
+      [],
+    ],
     ['a reversed sale', { status: 'posted', reversedAmount: 1000 }, []],
   ])('offers only the actions of %s', async (_, overrides, expectedNames) => {
     await renderEntry('EntryDetail', overrides);

@@ -19,10 +19,9 @@ import {
   SwitchField,
   TextField,
   toOptions,
-  useConfirm,
 } from '../../../components';
 import { FINANCE_PATHS } from '../../../constants/stalePaths';
-import { useApiAction, useApiForm } from '../../../hooks';
+import { buildDeletePrompt, useApiForm, useConfirmedAction } from '../../../hooks';
 import type { FinanceStackParamList } from '../../../navigation/FinanceStack';
 import type { DomainScreenProps } from '../../../navigation/types';
 import { requireText } from '../../../utils/fieldSchemas';
@@ -45,22 +44,15 @@ const schema = z
   .transform((values) => ({ ...values, isPaymentAccount: values.isPaymentAccount && allowsPayments(values.type) }));
 
 function DeleteAccountButton({ id, onDeleted }: { id: string; onDeleted: () => void }) {
-  const confirm = useConfirm();
-  const deletion = useApiAction({
+  const deletion = useConfirmedAction({
+    prompt: buildDeletePrompt('Delete this account?', 'Only an account without entries can be deleted.'),
     send: () => deleteAccount(id),
     invalidates: FINANCE_PATHS,
     successMessage: 'Account deleted',
     onSuccess: onDeleted,
   });
 
-  async function requestDeletion() {
-    const message = 'Only an account without entries can be deleted.';
-    if (await confirm({ title: 'Delete this account?', message, confirmLabel: 'Delete', isDestructive: true })) {
-      deletion.mutate();
-    }
-  }
-
-  return <Button variant="danger" label="Delete account" isLoading={deletion.isPending} onPress={requestDeletion} />;
+  return <Button variant="danger" label="Delete account" isLoading={deletion.isPending} onPress={deletion.request} />;
 }
 
 function AccountForm({ account, navigation }: { account?: Account; navigation: Props['navigation'] }) {
@@ -123,7 +115,7 @@ function AccountForm({ account, navigation }: { account?: Account; navigation: P
   );
 }
 
-function EditAccountScreen({ id, navigation }: { id: string; navigation: Props['navigation'] }) {
+function EditAccountForm({ id, navigation }: { id: string; navigation: Props['navigation'] }) {
   const query = useGetAccount(id);
   return (
     <QueryScreen title="Edit account" query={query} isForm>
@@ -133,9 +125,5 @@ function EditAccountScreen({ id, navigation }: { id: string; navigation: Props['
 }
 
 export function AccountFormScreen({ navigation, route: { params } }: Props) {
-  return params ? (
-    <EditAccountScreen id={params.id} navigation={navigation} />
-  ) : (
-    <AccountForm navigation={navigation} />
-  );
+  return params ? <EditAccountForm id={params.id} navigation={navigation} /> : <AccountForm navigation={navigation} />;
 }

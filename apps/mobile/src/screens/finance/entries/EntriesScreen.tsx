@@ -1,7 +1,15 @@
 import { getListLedgerEntriesQueryKey, listLedgerEntries, type ListLedgerEntriesParams } from '@crewfold/api-client';
 import { useState } from 'react';
 
-import { FilterChips, IconButton, PagedList, Screen, SearchField, toOptions } from '../../../components';
+import {
+  FilterChips,
+  IconButton,
+  PagedList,
+  Screen,
+  SearchField,
+  toOptions,
+  type EmptyStateProps,
+} from '../../../components';
 import { useDisclosure, useFormat, usePagedQuery } from '../../../hooks';
 import type { FinanceStackParamList } from '../../../navigation/FinanceStack';
 import type { DomainScreenProps } from '../../../navigation/types';
@@ -18,6 +26,17 @@ const FILTER_PARAMS: Record<EntryFilter, ListLedgerEntriesParams> = {
   draft: { status: 'draft' },
   unpaid: { isUnpaid: true },
   posted: { status: 'posted' },
+};
+
+/** An empty list of work to do is good news, not a failed search. */
+const FINISHED_STATES: Partial<Record<EntryFilter, EmptyStateProps>> = {
+  draft: { icon: 'check-all', accent: 'success', title: 'Nothing to post', message: 'New drafts appear here.' },
+  unpaid: {
+    icon: 'check-all',
+    accent: 'success',
+    title: 'Nothing is unpaid',
+    message: 'Posted entries on credit appear here until they are paid.',
+  },
 };
 
 export function EntriesScreen({ navigation, route }: DomainScreenProps<FinanceStackParamList, 'Entries'>) {
@@ -57,21 +76,23 @@ export function EntriesScreen({ navigation, route }: DomainScreenProps<FinanceSt
     >
       <PagedList
         query={query}
-        isFiltered={search !== '' || filter !== 'all'}
+        isFiltered={search !== '' || filter === 'posted'}
         getGroupTitle={(entry) => format.month(entry.date)}
         renderItem={(entry) => (
           <EntryRow entry={entry} onPress={() => navigation.navigate('EntryDetail', { id: entry.id })} />
         )}
-        empty={{
-          icon,
-          accent,
-          title: `No ${plural.toLowerCase()} yet`,
-          message:
-            kind === 'journal'
-              ? 'Start with your opening balances. Payments and payroll also appear here.'
-              : 'Record the first one, and Crewfold does the double entry for you.',
-          action: { ...addAction, icon: 'plus' },
-        }}
+        empty={
+          FINISHED_STATES[filter] ?? {
+            icon,
+            accent,
+            title: `No ${plural.toLowerCase()} yet`,
+            message:
+              kind === 'journal'
+                ? 'Start with your opening balances. Payments and payroll also appear here.'
+                : 'Record the first one, and Crewfold does the double entry for you.',
+            action: { ...addAction, icon: 'plus' },
+          }
+        }
       />
       <NewEntrySheet isOpen={newEntrySheet.isOpen} onClose={newEntrySheet.close} onChoose={openForm} />
     </Screen>

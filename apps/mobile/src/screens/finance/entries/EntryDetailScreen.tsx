@@ -1,13 +1,13 @@
 import { deleteLedgerEntry, postLedgerEntry, useGetLedgerEntry, type LedgerEntry } from '@crewfold/api-client';
 
-import { Button, IconButton, QueryView, Screen, useConfirm } from '../../../components';
+import { Button, IconButton, QueryView, Screen, Text } from '../../../components';
 import { FINANCE_PATHS } from '../../../constants/stalePaths';
-import { useApiAction, useDisclosure } from '../../../hooks';
+import { buildDeletePrompt, useConfirmedAction, useDisclosure } from '../../../hooks';
 import type { FinanceStackParamList } from '../../../navigation/FinanceStack';
 import type { DomainScreenProps } from '../../../navigation/types';
 import { isAccessRevoked } from '../../../utils/queries';
 import { EntryDetails } from './EntryDetails';
-import { getEntryTypeName, isFullyReversed } from './entryLabels';
+import { getEntryTypeName, hasPayments, isFullyReversed } from './entryLabels';
 import { PaymentSheet } from './PaymentSheet';
 import { ReversalSheet } from './ReversalSheet';
 
@@ -16,12 +16,6 @@ const POST_PROMPT = {
   message: 'It will count in your reports. After that it can be reversed, but not edited.',
   confirmLabel: 'Post',
 };
-const DELETE_PROMPT = {
-  title: 'Delete this draft?',
-  message: 'Any stock that it moved goes back to what it was.',
-  confirmLabel: 'Delete',
-  isDestructive: true,
-};
 
 function getAllowedActions(entry: LedgerEntry | undefined) {
   if (!entry || entry.source === 'payroll') {
@@ -29,7 +23,8 @@ function getAllowedActions(entry: LedgerEntry | undefined) {
   }
   const isDraft = entry.status === 'draft';
   return {
-    canEdit: isDraft && entry.source === 'manual',
+    canEdit: isDraft && entry.source !== 'bundle',
+    canDelete: isDraft && entry.source === 'manual',
     canPost: isDraft,
     canPay: entry.outstanding > 0,
     canReverse: !isDraft && !entry.reversesId && !isFullyReversed(entry),
@@ -39,34 +34,23 @@ function getAllowedActions(entry: LedgerEntry | undefined) {
 export function EntryDetailScreen({ navigation, route }: DomainScreenProps<FinanceStackParamList, 'EntryDetail'>) {
   const { id } = route.params;
   const query = useGetLedgerEntry(id);
-  const confirm = useConfirm();
   const paymentSheet = useDisclosure();
   const reversalSheet = useDisclosure();
-  const posting = useApiAction({
+  const posting = useConfirmedAction({
+    prompt: POST_PROMPT,
     send: () => postLedgerEntry(id),
     invalidates: FINANCE_PATHS,
     successMessage: 'Entry posted',
   });
-  const deletion = useApiAction({
+  const deletion = useConfirmedAction({
+    prompt: buildDeletePrompt('Delete this draft?', 'Any stock that it moved goes back to what it was.'),
     send: () => deleteLedgerEntry(id),
     invalidates: FINANCE_PATHS,
     successMessage: 'Draft deleted',
     onSuccess: () => navigation.goBack(),
   });
   const loadedEntry = isAccessRevoked(query.error) ? undefined : query.data;
-  const { canEdit, canPost, canPay, canReverse } = getAllowedActions(loadedEntry);
-
-  async function requestPosting() {
-    if (await confirm(POST_PROMPT)) {
-      posting.mutate();
-    }
-  }
-
-  async function requestDeletion() {
-    if (await confirm(DELETE_PROMPT)) {
-      deletion.mutate();
-    }
-  }
+  const { canEdit, canDelete, canPost, canPay, canReverse } = getAllowedActions(loadedEntry);
 
   return (
     <Screen
@@ -82,7 +66,7 @@ export function EntryDetailScreen({ navigation, route }: DomainScreenProps<Finan
         )
       }
       footer={
-        (canPost && <Button label="Post entry" isLoading={posting.isPending} onPress={requestPosting} />) ||
+        (canPost && <Button label="Post entry" isLoading={posting.isPending} onPress={posting.request} />) ||
         (canPay && <Button label="Record a payment" onPress={paymentSheet.open} />)
       }
     >
@@ -93,10 +77,17 @@ export function EntryDetailScreen({ navigation, route }: DomainScreenProps<Finan
               entry={entry}
               onOpenEntry={(relatedId) => navigation.push('EntryDetail', { id: relatedId })}
             />
-            {canEdit && (
-              <Button variant="danger" label="Delete draft" isLoading={deletion.isPending} onPress={requestDeletion} />
+            {canDelete && (
+              <Button variant="danger" label="Delete draft" isLoading={deletion.isPending} onPress={deletion.request} />
             )}
-            {canReverse && <Button variant="danger" icon="undo" label="Reverse entry" onPress={reversalSheet.open} />}
+            {canReverse && hasPayments(entry) && (
+              <Text variant="caption" isCentered>
+                To reverse this entry, open its payments and reverse them first.
+              </Text>
+            )}
+            {canReverse && !hasPayments(entry) && (
+              <Button variant="danger" icon="undo" label="Reverse entry" onPress={reversalSheet.open} />
+            )}
             <PaymentSheet entry={entry} isOpen={paymentSheet.isOpen} onClose={paymentSheet.close} />
             <ReversalSheet entry={entry} isOpen={reversalSheet.isOpen} onClose={reversalSheet.close} />
           </>

@@ -9,7 +9,8 @@ import { EntryRow } from './EntryRow';
 
 const SOURCE_NOTES: Record<LedgerEntryDetail['source'], string | null> = {
   manual: null,
-  opportunity: 'This sale comes from a won opportunity. Its items and value are changed in CRM.',
+  opportunity:
+    'This sale comes from a won deal. Edit it to add tax or an invoice number. Its items are changed in CRM.',
   payroll: 'This journal belongs to a payroll run. HR posts it, and corrections go in the next run.',
   bundle: 'This entry comes from a closed record in a workspace, so it cannot be edited.',
 };
@@ -22,7 +23,8 @@ interface EntryDetailsProps {
 export function EntryDetails({ entry, onOpenEntry }: EntryDetailsProps) {
   const format = useFormat();
   const { icon, accent } = ENTRY_KINDS[entry.kind];
-  const sourceNote = SOURCE_NOTES[entry.source];
+  // A posted entry is never edited, so only payroll's, which cannot be reversed either, still needs its note.
+  const sourceNote = entry.status === 'draft' || entry.source === 'payroll' ? SOURCE_NOTES[entry.source] : null;
   const hasTax = entry.taxAmount > 0;
   const isPartPaid = entry.outstanding > 0 && entry.outstanding < entry.total;
   return (
@@ -55,7 +57,7 @@ export function EntryDetails({ entry, onOpenEntry }: EntryDetailsProps) {
         <Section title="Related entries">
           <RowGroup>
             {entry.relatedEntries.map((related) => (
-              <EntryRow key={related.id} entry={related} onPress={() => onOpenEntry(related.id)} />
+              <EntryRow key={related.id} isRelated entry={related} onPress={() => onOpenEntry(related.id)} />
             ))}
           </RowGroup>
         </Section>

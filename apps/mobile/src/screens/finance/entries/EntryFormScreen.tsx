@@ -5,6 +5,7 @@ import type { FinanceStackParamList } from '../../../navigation/FinanceStack';
 import type { DomainScreenProps } from '../../../navigation/types';
 import type { EntryKind } from './entryLabels';
 import { JournalForm } from './JournalForm';
+import { OpportunitySaleForm } from './OpportunitySaleForm';
 import { TradeEntryForm } from './TradeEntryForm';
 
 interface EntryFormProps {
@@ -17,11 +18,17 @@ function EntryForm({ kind, ...props }: EntryFormProps) {
   return kind === 'journal' ? <JournalForm {...props} /> : <TradeEntryForm kind={kind} {...props} />;
 }
 
-function EditEntryScreen({ id, onSaved }: { id: string; onSaved: () => void }) {
+function EditEntryForm({ id, onSaved }: { id: string; onSaved: () => void }) {
   const query = useGetLedgerEntry(id);
   return (
     <QueryScreen title="Edit entry" query={query} isForm>
-      {(draft) => <EntryForm kind={draft.kind} draft={draft} onSaved={onSaved} />}
+      {(draft) =>
+        draft.source === 'opportunity' ? (
+          <OpportunitySaleForm draft={draft} onSaved={onSaved} />
+        ) : (
+          <EntryForm kind={draft.kind} draft={draft} onSaved={onSaved} />
+        )
+      }
     </QueryScreen>
   );
 }
@@ -31,7 +38,7 @@ export function EntryFormScreen({
   route: { params },
 }: DomainScreenProps<FinanceStackParamList, 'EntryForm'>) {
   return 'id' in params ? (
-    <EditEntryScreen id={params.id} onSaved={() => navigation.goBack()} />
+    <EditEntryForm id={params.id} onSaved={() => navigation.goBack()} />
   ) : (
     <EntryForm kind={params.kind} onSaved={({ id }) => navigation.replace('EntryDetail', { id })} />
   );

@@ -9,7 +9,7 @@ import {
   DateField,
   FieldShell,
   FormScreen,
-  NumberField,
+  MoneyField,
   Panel,
   RecordField,
   SwitchField,
@@ -18,9 +18,9 @@ import {
 import { FINANCE_PATHS } from '../../../constants/stalePaths';
 import { useApiForm, useFormat } from '../../../hooks';
 import { allowNumber, requireRecord, requireText } from '../../../utils/fieldSchemas';
-import { parseDecimal, roundMoney } from '../../../utils/numbers';
 import { createAccountSource, toPickedAccount } from '../accounts/accountSource';
 import { COMMON_FIELD_SCHEMAS, getCommonDefaults, getSubmitLabel, POST_NOW_PROPS, saveEntry } from './entrySaving';
+import { calculateJournalBalance, type JournalBalance } from './journalBalance';
 
 const MIN_LINE_COUNT = 2;
 const ACCOUNT_SOURCE = createAccountSource('journal');
@@ -41,21 +41,19 @@ function toLineValue(line?: JournalLine): z.input<typeof lineSchema> {
   return { account: toPickedAccount(line), debit: String(line?.debit || ''), credit: String(line?.credit || '') };
 }
 
-function BalancePanel({ control }: { control: JournalControl }) {
+function BalancePanel({ control, balance }: { control: JournalControl; balance: JournalBalance }) {
   const format = useFormat();
-  const lines = useWatch({ control, name: 'journalLines' });
   const error = useFormState({ control, name: 'journalLines' }).errors.journalLines;
-  const sumSide = (side: 'debit' | 'credit') =>
-    lines.reduce((sum, line) => sum + roundMoney(parseDecimal(line[side]) ?? 0, format.currency), 0);
-  const [debit, credit] = [sumSide('debit'), sumSide('credit')];
-  const difference = roundMoney(Math.abs(debit - credit), format.currency);
-  const title = debit > credit ? 'Still to credit' : 'Still to debit';
+  const { debit, credit, difference, shortSide } = balance;
+  if (debit + credit === 0) {
+    return null;
+  }
   return (
     <FieldShell error={error?.message ?? error?.root?.message}>
       <Panel
-        title={difference > 0 ? title : 'Balanced'}
+        title={shortSide ? `Still to ${shortSide}` : 'Balanced'}
         value={format.money(difference || debit)}
-        accent={difference > 0 ? 'warning' : 'success'}
+        accent={shortSide ? 'warning' : 'success'}
         caption={`Debits ${format.amount(debit)} · Credits ${format.amount(credit)}`}
       />
     </FieldShell>
@@ -83,9 +81,20 @@ export function JournalForm({ draft, onSaved }: JournalFormProps) {
   const { control } = form;
   const { fields, append, remove } = useFieldArray({ control, name: 'journalLines' });
   const shouldPost = useWatch({ control, name: 'shouldPost' });
+  const balance = calculateJournalBalance(useWatch({ control, name: 'journalLines' }), format.currency);
+  const { difference, shortSide } = balance;
+
+  function addBalancingLine() {
+    append({ ...toLineValue(), ...(shortSide && { [shortSide]: String(difference) }) }, { shouldFocus: false });
+  }
 
   return (
-    <FormScreen title={draft ? 'Edit journal' : 'New journal'} form={form} submitLabel={getSubmitLabel(shouldPost)}>
+    <FormScreen
+      title={draft ? 'Edit journal' : 'New journal'}
+      subtitle={shortSide ? `${format.money(difference)} still to ${shortSide}` : undefined}
+      form={form}
+      submitLabel={getSubmitLabel(shouldPost)}
+    >
       <Card>
         <TextField control={control} name="description" label="Description" placeholder="Opening balances" />
         <Columns>
@@ -102,21 +111,16 @@ export function JournalForm({ draft, onSaved }: JournalFormProps) {
             source={ACCOUNT_SOURCE}
           />
           <Columns>
-            <NumberField control={control} name={`journalLines.${index}.debit`} label="Debit" />
-            <NumberField control={control} name={`journalLines.${index}.credit`} label="Credit" />
+            <MoneyField control={control} name={`journalLines.${index}.debit`} label="Debit" unit="" />
+            <MoneyField control={control} name={`journalLines.${index}.credit`} label="Credit" unit="" />
           </Columns>
           {fields.length > MIN_LINE_COUNT && (
             <Button variant="text" label={`Remove line ${index + 1}`} onPress={() => remove(index)} />
           )}
         </Card>
       ))}
-      <Button
-        variant="outline"
-        icon="plus"
-        label="Add a line"
-        onPress={() => append(toLineValue(), { shouldFocus: false })}
-      />
-      <BalancePanel control={control} />
+      <Button variant="outline" icon="plus" label="Add a line" onPress={addBalancingLine} />
+      <BalancePanel control={control} balance={balance} />
       <Card>
         <SwitchField control={control} {...POST_NOW_PROPS} />
       </Card>

@@ -1,7 +1,7 @@
 import { reverseLedgerEntry } from '@crewfold/api-client';
 import { z } from 'zod';
 
-import { DateField, FormSheet, TextField } from '../../../components';
+import { DateField, FormSheet, Notice, TextField } from '../../../components';
 import { FINANCE_PATHS } from '../../../constants/stalePaths';
 import { useApiForm, useFormat } from '../../../hooks';
 import { requireChoice, requireText } from '../../../utils/fieldSchemas';
@@ -28,6 +28,9 @@ export function ReversalSheet({ entry, ...sheetProps }: EntrySheetProps) {
       submitLabel="Post reversal"
       submitVariant="danger"
     >
+      {entry.source === 'opportunity' && (
+        <Notice message="Its deal goes back to Negotiation, where Sales can read your reason." />
+      )}
       <TextField control={form.control} name="reason" label="Reason" />
       <DateField control={form.control} name="date" label="Date" minDate={entry.date} />
     </FormSheet>

@@ -10,24 +10,24 @@ import {
   ItemLinesField,
   MoneyField,
   NumberField,
-  Panel,
-  RecordField,
-  SwitchField,
   TextField,
 } from '../../../components';
 import { FINANCE_PATHS } from '../../../constants/stalePaths';
 import { useApiForm, useFormat } from '../../../hooks';
-import { allowChoice, allowNumber, allowRecord, allowText } from '../../../utils/fieldSchemas';
+import { allowNumber, allowText } from '../../../utils/fieldSchemas';
 import { calculateLinesTotal, listItemLines, toItemLineValues } from '../../../utils/itemLines';
 import { parseDecimal, roundMoney } from '../../../utils/numbers';
-import { createAccountSource, toPickedAccount } from '../accounts/accountSource';
-import { PaymentAccountField } from '../accounts/PaymentAccountField';
-import { ENTRY_KINDS, getPartyLabel, type EntryKind } from './entryLabels';
-import { COMMON_FIELD_SCHEMAS, getCommonDefaults, getSubmitLabel, POST_NOW_PROPS, saveEntry } from './entrySaving';
-
-type TradeKind = Exclude<EntryKind, 'journal'>;
-
-const DEFAULT_ACCOUNT_NAMES = { sale: 'Sales', purchase: 'Purchases', expense: 'General expenses' };
+import { ENTRY_KINDS, getPartyLabel, type TradeKind } from './entryLabels';
+import {
+  BOOKKEEPING_FIELD_SCHEMAS,
+  COMMON_FIELD_SCHEMAS,
+  getBookkeepingDefaults,
+  getCommonDefaults,
+  getSubmitLabel,
+  saveEntry,
+} from './entrySaving';
+import { PostingFields } from './PostingFields';
+import { TaxedTotal } from './TaxedTotal';
 
 const schema = z
   .object({
@@ -35,9 +35,7 @@ const schema = z
     party: allowText(200),
     lines: listItemLines(),
     amount: allowNumber({ min: 0 }).transform((amount) => amount ?? undefined),
-    taxRate: allowNumber({ min: 0, max: 100, maxDecimals: 3 }).transform((rate) => rate ?? 0),
-    account: allowRecord(),
-    paymentAccount: allowChoice(),
+    ...BOOKKEEPING_FIELD_SCHEMAS,
   })
   .refine(({ amount, lines }) => amount !== undefined || lines.length > 0, {
     path: ['amount'],
@@ -49,7 +47,6 @@ function AmountFields({ control }: { control: Control<z.input<typeof schema>, un
   const [lines, amountText, taxRateText] = useWatch({ control, name: ['lines', 'amount', 'taxRate'] });
   const linesTotal = calculateLinesTotal(lines, format.currency);
   const amount = roundMoney(parseDecimal(amountText) ?? linesTotal, format.currency);
-  const tax = roundMoney((amount * (parseDecimal(taxRateText) ?? 0)) / 100, format.currency);
   return (
     <>
       <MoneyField
@@ -60,11 +57,7 @@ function AmountFields({ control }: { control: Control<z.input<typeof schema>, un
         hint={lines.length > 0 ? "Leave it empty to use the items' total." : undefined}
       />
       <NumberField control={control} name="taxRate" label="Tax rate" unit="%" placeholder="0" />
-      <Panel
-        title="Total"
-        value={format.money(amount + tax)}
-        caption={tax > 0 ? `${format.amount(amount)} + ${format.amount(tax)} tax` : undefined}
-      />
+      <TaxedTotal amount={amount} taxRateText={taxRateText} />
     </>
   );
 }
@@ -89,9 +82,7 @@ export function TradeEntryForm({ kind, draft, onSaved }: TradeEntryFormProps) {
       party: draft?.party ?? '',
       lines: savedLines,
       amount: hasOwnAmount ? String(draft.amount) : '',
-      taxRate: String(draft?.taxRate || ''),
-      account: toPickedAccount(draft),
-      paymentAccount: draft?.paymentAccount ?? '',
+      ...getBookkeepingDefaults(draft),
     },
     send: (values, { id }) => saveEntry(draft, { id, kind, ...values }),
     invalidates: FINANCE_PATHS,
@@ -135,6 +126,7 @@ export function TradeEntryForm({ kind, draft, onSaved }: TradeEntryFormProps) {
             label="Stock items"
             hint={`Saving ${kind === 'sale' ? 'takes these out of' : 'adds these to'} stock, even as a draft.`}
             removesStock={kind === 'sale'}
+            fillsPrices={kind === 'sale'}
             hasTotal={false}
           />
         </Card>
@@ -142,22 +134,7 @@ export function TradeEntryForm({ kind, draft, onSaved }: TradeEntryFormProps) {
       <Card>
         <AmountFields control={control} />
       </Card>
-      <Card>
-        <PaymentAccountField
-          control={control}
-          name="paymentAccount"
-          label={kind === 'sale' ? 'Paid into' : 'Paid from'}
-          unpaidLabel="Not paid yet"
-        />
-        <RecordField
-          control={control}
-          name="account"
-          label="Account"
-          placeholder={DEFAULT_ACCOUNT_NAMES[kind]}
-          source={createAccountSource(kind)}
-        />
-        <SwitchField control={control} {...POST_NOW_PROPS} />
-      </Card>
+      <PostingFields control={control} kind={kind} />
     </FormScreen>
   );
 }

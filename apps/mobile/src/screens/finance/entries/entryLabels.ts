@@ -1,9 +1,10 @@
-import type { LedgerEntry } from '@crewfold/api-client';
+import type { LedgerEntry, LedgerEntryDetail } from '@crewfold/api-client';
 
 import type { IconName, StatusPillProps } from '../../../components';
 import type { Accent } from '../../../constants/theme';
 
 export type EntryKind = LedgerEntry['kind'];
+export type TradeKind = Exclude<EntryKind, 'journal'>;
 
 interface KindDescription {
   name: string;
@@ -56,6 +57,11 @@ export function getEntryTitle(entry: LedgerEntry): string {
 
 export function isFullyReversed({ amount, reversedAmount }: LedgerEntry): boolean {
   return reversedAmount > 0 && reversedAmount >= amount;
+}
+
+/** The server reverses an entry only after its payments. */
+export function hasPayments({ id, relatedEntries }: LedgerEntryDetail): boolean {
+  return relatedEntries.some((related) => related.settlesId === id && !related.reversesId && !isFullyReversed(related));
 }
 
 export function getEntryStatus(entry: LedgerEntry): StatusPillProps {

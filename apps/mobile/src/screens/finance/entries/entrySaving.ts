@@ -1,8 +1,9 @@
-/** What the two entry forms share: posting on save, and the request itself. */
+/** What the entry forms share: posting on save, and the request itself. */
 import { createLedgerEntry, updateLedgerEntry, type LedgerEntry, type NewEntryRequest } from '@crewfold/api-client';
 import { z } from 'zod';
 
-import { allowText, requireChoice } from '../../../utils/fieldSchemas';
+import { allowChoice, allowNumber, allowRecord, allowText, requireChoice } from '../../../utils/fieldSchemas';
+import { toPickedAccount } from '../accounts/accountSource';
 
 export const POST_NOW_PROPS = {
   name: 'shouldPost',
@@ -23,6 +24,21 @@ export function getCommonDefaults(entry: LedgerEntry | undefined, today: string)
     description: entry?.description ?? '',
     reference: entry?.reference ?? '',
     shouldPost: false,
+  };
+}
+
+/** The tax and the accounts of a sale, purchase or expense. */
+export const BOOKKEEPING_FIELD_SCHEMAS = {
+  taxRate: allowNumber({ min: 0, max: 100, maxDecimals: 3 }).transform((rate) => rate ?? 0),
+  account: allowRecord(),
+  paymentAccount: allowChoice(),
+};
+
+export function getBookkeepingDefaults(entry: LedgerEntry | undefined) {
+  return {
+    taxRate: String(entry?.taxRate || ''),
+    account: toPickedAccount(entry),
+    paymentAccount: entry?.paymentAccount ?? '',
   };
 }
 

@@ -1,17 +1,15 @@
 import type { MonthFigures } from '@crewfold/api-client';
 import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import Svg, { Line, Rect, Text as SvgText } from 'react-native-svg';
+import Svg, { Rect } from 'react-native-svg';
 
-import { Card, Text, Touchable } from '../../../components';
-import { fonts, MIN_TARGET_SIZE, radius, spacing } from '../../../constants/theme';
+import { Card, createValueScale, Text, Touchable, VALUE_AXIS_WIDTH, ValueAxis } from '../../../components';
+import { MIN_TARGET_SIZE, radius, spacing } from '../../../constants/theme';
 import { useFormat, useTheme } from '../../../hooks';
-import { formatAxisValue, listAxisTicks, listBarGroups } from './chartData';
+import { listBarGroups } from './chartData';
 import { LegendItem } from './LegendItem';
 
 const HEIGHT = 150;
-const PADDING = 8;
-const AXIS_WIDTH = 40;
 const BAR_WIDTH = 13;
 const MIN_VISIBLE_COUNT = 4;
 const SERIES = [
@@ -30,9 +28,8 @@ export function MonthlyChart({ months }: { months: readonly MonthFigures[] }) {
     groups.find(({ title }) => title === selectedTitle) ?? groups.findLast(({ income, costs }) => income || costs);
   // Keeps the selected month, and the ones just before it, in view when the period is wider than the screen.
   const scrollOffset = (groups.findIndex((group) => group === selected) - MIN_VISIBLE_COUNT + 1) * MIN_TARGET_SIZE;
-  const ticks = listAxisTicks(groups.flatMap(({ income, costs }) => [income, costs]));
-  const [min, max] = [Math.min(...ticks), Math.max(...ticks)];
-  const getY = (value: number) => PADDING + ((max - value) / (max - min)) * (HEIGHT - 2 * PADDING);
+  const scale = createValueScale([0, 1, ...groups.flatMap(({ income, costs }) => [income, costs])], HEIGHT);
+  const { getY } = scale;
 
   return (
     <Card>
@@ -41,29 +38,7 @@ export function MonthlyChart({ months }: { months: readonly MonthFigures[] }) {
       </Text>
       <View>
         <Svg aria-hidden width="100%" height={HEIGHT} style={styles.grid}>
-          {ticks.map((tick) => (
-            <Line
-              key={tick}
-              x1={AXIS_WIDTH}
-              x2="100%"
-              y1={getY(tick)}
-              y2={getY(tick)}
-              stroke={tick ? colors.border : colors.fieldBorder}
-            />
-          ))}
-          {ticks.map((tick) => (
-            <SvgText
-              key={tick}
-              x={AXIS_WIDTH - 6}
-              y={getY(tick) + 4}
-              textAnchor="end"
-              fontSize={11}
-              fontFamily={fonts.medium}
-              fill={colors.textSecondary}
-            >
-              {formatAxisValue(tick)}
-            </SvgText>
-          ))}
+          <ValueAxis scale={scale} />
         </Svg>
         <ScrollView
           ref={plotRef}
@@ -118,7 +93,7 @@ export function MonthlyChart({ months }: { months: readonly MonthFigures[] }) {
 
 const styles = StyleSheet.create({
   grid: { position: 'absolute' },
-  plot: { marginStart: AXIS_WIDTH },
+  plot: { marginStart: VALUE_AXIS_WIDTH },
   groups: { flexGrow: 1 },
   group: { flexGrow: 1, alignItems: 'center' },
   axisLabel: { paddingHorizontal: 6, paddingVertical: 3, borderRadius: radius.field, overflow: 'hidden' },

@@ -2,11 +2,9 @@ import type { MonthFigures, ReportRow } from '@crewfold/api-client';
 import { format, parseISO } from 'date-fns';
 
 import { formatMonth } from '../../../utils/dates';
-import { formatNumber } from '../../../utils/numbers';
 
 const MAX_MONTH_COUNT = 24;
 const MAX_SLICE_COUNT = 5;
-const TARGET_TICK_COUNT = 4;
 
 export interface BarGroup {
   title: string;
@@ -32,24 +30,6 @@ export function listBarGroups(months: readonly MonthFigures[]): BarGroup[] {
     years.set(year, { title: year, axisLabel: year, income: sums.income + income, costs: sums.costs + costs });
   }
   return [...years.values()];
-}
-
-/** Returns ascending round values that include 0 and span `values`. */
-export function listAxisTicks(values: readonly number[]): number[] {
-  const [min, max] = [Math.min(0, ...values), Math.max(1, ...values)];
-  const roughStep = (max - min) / TARGET_TICK_COUNT;
-  const magnitude = 10 ** Math.floor(Math.log10(roughStep));
-  const step = magnitude * ([1, 2, 2.5, 5].find((factor) => factor * magnitude >= roughStep) ?? 10);
-  const firstIndex = Math.floor(min / step);
-  return Array.from({ length: Math.ceil(max / step) - firstIndex + 1 }, (_, index) => (firstIndex + index) * step);
-}
-
-/** "250", "40k", "1.5M". */
-export function formatAxisValue(value: number): string {
-  if (Math.abs(value) >= 1e6) {
-    return `${formatNumber(value / 1e6)}M`;
-  }
-  return Math.abs(value) >= 1e3 ? `${formatNumber(value / 1e3)}k` : formatNumber(value);
 }
 
 export interface CostSlice {
