@@ -1,7 +1,7 @@
 /** Previews the server's arithmetic: each line is rounded once, and overhead lines add nothing. */
 import type { EstimationLineKind, EstimationLineRequest } from '@crewfold/api-client';
 
-import { roundMoney } from '../../utils/numbers';
+import { calculatePercentage, roundMoney } from '../../utils/numbers';
 
 export const MAX_OVERHEAD_PCT = 999;
 
@@ -28,7 +28,7 @@ export function calculateTotals(
     amountByKind[line.kind] = roundMoney(amountByKind[line.kind] + calculateLineAmount(line, currency), currency);
   }
   const subtotal = amountByKind.material + amountByKind.labour;
-  const overheadAmount = roundMoney((subtotal * overheadPct) / 100, currency);
+  const overheadAmount = calculatePercentage(subtotal, overheadPct, currency);
   const isOverheadExceeded = amountByKind.overhead > overheadAmount;
   // toPrecision drops the binary error that would otherwise round an exact percentage up.
   const coveringPct = Math.ceil(Number(((amountByKind.overhead / subtotal) * 10_000).toPrecision(12))) / 100;

@@ -1,7 +1,7 @@
 import { deleteEstimation, getEstimationDocument, sendEstimation, updateEstimation } from '@crewfold/api-client';
 
 import { useConfirm } from '../../components';
-import { useApiAction, useSharePdf } from '../../hooks';
+import { buildDeletePrompt, useApiAction, useConfirmedAction, useSharePdf } from '../../hooks';
 
 const invalidates = ['/estimations'];
 
@@ -17,7 +17,8 @@ export function useEstimationActions(estimationId: string, onDeleted: () => void
     send: (overheadPct: number) => updateEstimation(estimationId, { overheadPct }),
     invalidates,
   });
-  const remove = useApiAction({
+  const deletion = useConfirmedAction({
+    prompt: buildDeletePrompt('Delete this draft?'),
     send: () => deleteEstimation(estimationId),
     invalidates,
     successMessage: 'Draft deleted',
@@ -37,20 +38,13 @@ export function useEstimationActions(estimationId: string, onDeleted: () => void
     }
   }
 
-  async function confirmDeletion() {
-    const message = 'This cannot be undone.';
-    if (await confirm({ title: 'Delete this draft?', message, confirmLabel: 'Delete', isDestructive: true })) {
-      remove.mutate();
-    }
-  }
-
   const shareDraft = useSharePdf({ getDocument, onShared: () => void confirmSent() });
   const shareSent = useSharePdf({ getDocument });
   return {
     isBusy: [shareDraft, shareSent, markSent, setOverheadPct].some((action) => action.isPending),
     sendDraft: () => shareDraft.mutate(),
     shareAgain: () => shareSent.mutate(),
-    deleteDraft: () => void confirmDeletion(),
+    deleteDraft: deletion.request,
     setOverheadPct: setOverheadPct.mutate,
   };
 }

@@ -1,13 +1,14 @@
 import { useState } from 'react';
 
-import { IconButton, Screen, SearchField, SegmentedControl, toOptions } from '../../components';
+import { IconButton, RecordPickerSheet, Screen, SearchField, SegmentedControl, toOptions } from '../../components';
 import { ACCESS } from '../../constants/access';
-import { useAccess } from '../../hooks';
+import { useAccess, useDisclosure } from '../../hooks';
 import type { ProjectsStackParamList } from '../../navigation/ProjectsStack';
 import type { DomainScreenProps } from '../../navigation/types';
 import { EstimationList } from '../estimations/components/EstimationList';
 import { OwnTaskList } from './components/OwnTaskList';
 import { ProjectList } from './components/ProjectList';
+import { createTaskSource } from './projectSources';
 
 const SEGMENT_LABELS = { projects: 'Projects', tasks: 'My tasks', estimations: 'Estimations' };
 
@@ -18,6 +19,7 @@ export function ProjectsScreen({ navigation }: DomainScreenProps<ProjectsStackPa
   const [search, setSearch] = useState('');
   const segment = canPlan ? chosenSegment : 'tasks';
   const segments = toOptions(SEGMENT_LABELS).filter(({ value }) => value !== 'estimations' || canEstimate);
+  const taskPicker = useDisclosure();
   const addProject = () => navigation.navigate('ProjectForm');
 
   return (
@@ -25,7 +27,14 @@ export function ProjectsScreen({ navigation }: DomainScreenProps<ProjectsStackPa
       title={canPlan ? 'Projects' : 'My tasks'}
       isScrollable={false}
       actions={
-        segment === 'projects' && <IconButton icon="plus" label="Add a project" variant="solid" onPress={addProject} />
+        <>
+          {segment === 'projects' && (
+            <IconButton icon="plus" label="Add a project" variant="solid" onPress={addProject} />
+          )}
+          {segment === 'estimations' && (
+            <IconButton icon="plus" label="New estimation" variant="solid" onPress={taskPicker.open} />
+          )}
+        </>
       }
       toolbar={
         <>
@@ -47,9 +56,17 @@ export function ProjectsScreen({ navigation }: DomainScreenProps<ProjectsStackPa
       {segment === 'estimations' && (
         <EstimationList
           search={search}
+          onAdd={taskPicker.open}
           onOpen={(estimationId) => navigation.navigate('EstimationDetail', { estimationId })}
         />
       )}
+      <RecordPickerSheet
+        title="Which task is it for?"
+        isOpen={taskPicker.isOpen}
+        onClose={taskPicker.close}
+        source={createTaskSource()}
+        onPick={({ id }) => navigation.navigate('EstimationForm', { taskId: id })}
+      />
     </Screen>
   );
 }

@@ -10,11 +10,10 @@ import {
   Screen,
   SegmentedControl,
   Text,
-  useConfirm,
 } from '../../components';
 import { ACCESS } from '../../constants/access';
 import { TASK_PATHS } from '../../constants/stalePaths';
-import { useAccess, useApiAction, useFormat } from '../../hooks';
+import { buildDeletePrompt, useAccess, useApiAction, useConfirmedAction, useFormat } from '../../hooks';
 import type { ProjectsStackParamList } from '../../navigation/ProjectsStack';
 import type { DomainScreenProps } from '../../navigation/types';
 import { invalidatePaths } from '../../utils/queries';
@@ -58,25 +57,18 @@ function TaskOverview({ task }: { task: Task }) {
 export function TaskDetailScreen({ navigation, route }: DomainScreenProps<ProjectsStackParamList, 'TaskDetail'>) {
   const { taskId } = route.params;
   const queryClient = useQueryClient();
-  const confirm = useConfirm();
   const canPlan = useAccess(ACCESS.manageProjects);
   const canEstimate = useAccess(ACCESS.estimations);
   const canLogHours = useAccess(ACCESS.timesheets);
   const query = useGetTask(taskId);
-  const remove = useApiAction({
+  const deletion = useConfirmedAction({
+    prompt: buildDeletePrompt('Delete this task?'),
     send: () => deleteTask(taskId),
     invalidates: TASK_PATHS,
     successMessage: 'Task deleted',
     onSuccess: () => navigation.goBack(),
   });
   const task = query.data;
-
-  async function confirmDeletion() {
-    const message = 'This cannot be undone.';
-    if (await confirm({ title: 'Delete this task?', message, confirmLabel: 'Delete', isDestructive: true })) {
-      remove.mutate();
-    }
-  }
 
   function logHours({ projectId, projectName, title }: Task) {
     const work = { projectId, projectName, taskId, taskTitle: title };
@@ -91,7 +83,7 @@ export function TaskDetailScreen({ navigation, route }: DomainScreenProps<Projec
         task &&
         canPlan && (
           <>
-            <IconButton icon="trash-can-outline" label="Delete task" onPress={() => void confirmDeletion()} />
+            <IconButton icon="trash-can-outline" label="Delete task" onPress={deletion.request} />
             <IconButton
               icon="pencil-outline"
               label="Edit task"

@@ -14,6 +14,7 @@ export const PROJECT_SOURCE: RecordSource<ProjectOption> = {
   getQueryKey: getListProjectOptionsQueryKey,
   list: listProjectOptions,
   toOption: (project) => project,
+  emptyMessage: 'A manager or a salesperson adds projects, under Projects.',
 };
 
 /** The unfinished tasks that the user may see, optionally of one project. */
@@ -23,5 +24,6 @@ export function createTaskSource(projectId?: string): RecordSource<Task> {
     getQueryKey: (params) => getListTasksQueryKey({ ...filter, ...params }),
     list: (params, signal) => listTasks({ ...filter, ...params }, signal),
     toOption: ({ id, title, projectName }) => ({ id, name: title, description: projectName }),
+    emptyMessage: 'Unfinished project tasks appear here.',
   };
 }

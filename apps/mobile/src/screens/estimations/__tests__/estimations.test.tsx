@@ -66,6 +66,17 @@ describe('Estimation', () => {
     expect(await screen.findByRole('button', { name: /^Glass \(m²\), 1 × 210.00/ })).toBeOnTheScreen();
   });
 
+  it('starts from the list, by choosing a task', async () => {
+    fakeServer.use(replyWithPage('/projects/summaries', []));
+    const { user } = await renderRoute('Projects', { screen: 'ProjectsHome' }, asSales);
+
+    await user.press(await screen.findByRole('tab', { name: 'Estimations' }));
+    await user.press(screen.getAllByRole('button', { name: 'New estimation' })[0]!);
+    await user.press(await screen.findByRole('radio', { name: /^Fix brackets/ }));
+
+    expect(await screen.findByRole('button', { name: 'Save draft' })).toBeOnTheScreen();
+  });
+
   it('refuses to save without a line', async () => {
     const { user } = await renderForm();
 

@@ -7,7 +7,13 @@ import { ESTIMATION_STATUS } from '../estimationText';
 
 const FILTER_OPTIONS = [{ value: undefined, label: 'All' }, ...toOptions({ draft: 'Draft', sent: 'Sent' })];
 
-export function EstimationList({ search, onOpen }: { search: string; onOpen: (estimationId: string) => void }) {
+interface EstimationListProps {
+  search: string;
+  onOpen: (estimationId: string) => void;
+  onAdd: () => void;
+}
+
+export function EstimationList({ search, onOpen, onAdd }: EstimationListProps) {
   const format = useFormat();
   const [status, setStatus] = useState<EstimationStatus>();
   const params = { search, status };
@@ -31,7 +37,8 @@ export function EstimationList({ search, onOpen }: { search: string; onOpen: (es
       empty={{
         icon: 'calculator-variant-outline',
         title: 'No estimations yet',
-        message: 'Open a task in a project to estimate its materials, labour and overheads.',
+        message: "Price a project task's materials, labour and overheads, and send it to the customer.",
+        action: { label: 'New estimation', icon: 'plus', onPress: onAdd },
       }}
     />
   );
