@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 import { getDate, type Company, type Person } from './support/Company';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
-import { findText, pickDateTime, pressButton, signInAs } from './support/preview';
+import { findText, pickDateTime, pressButton, pressButtons, signInAs } from './support/preview';
 
 type BundleKey = api.BundleItem['bundle'];
 
@@ -15,12 +15,6 @@ async function addOperator(company: Company, bundle: BundleKey): Promise<Person>
 
 async function getQty(operator: Person, item: { id: string }): Promise<number> {
   return (await operator.get<api.InventoryItem>(`/inventory/${item.id}`)).qty;
-}
-
-async function openPath(page: Page, ...names: RegExp[]): Promise<void> {
-  for (const name of names) {
-    await pressButton(page, name);
-  }
 }
 
 async function pickOption(page: Page, fieldName: RegExp, optionName: RegExp): Promise<void> {
@@ -47,7 +41,7 @@ test('manufacturing: completing a work order turns materials into products', asy
   await signInAs(page, operator);
   await expect(page.getByRole('button', { name: /^Retail/ })).toHaveCount(0);
 
-  await openPath(page, /^Manufacturing/, /^Work orders/, /^Villa windows/);
+  await pressButtons(page, /^Manufacturing/, /^Work orders/, /^Villa windows/);
   await closeItem(page, 'Complete');
 
   await expect(findText(page, 'WO-0001: completed')).toBeVisible();
@@ -57,7 +51,7 @@ test('manufacturing: completing a work order turns materials into products', asy
 test('devices: a registered device shows its readings without a refresh', async ({ page, company, request }) => {
   await company.admin.patch('/organisation', { enabledModules: ['factory'] });
   await signInAs(page, company.admin);
-  await openPath(page, /^Devices/, /^Register a device/);
+  await pressButtons(page, /^Devices/, /^Register a device/);
   await page.getByRole('textbox', { name: 'Name' }).fill('Curing oven');
   await pressButton(page, 'Register device');
   const key = await findText(page, /^cfd_/).innerText();
@@ -70,6 +64,8 @@ test('devices: a registered device shows its readings without a refresh', async 
   });
 
   await expect(findText(page, '188.5')).toBeVisible({ timeout: 15_000 });
+  await pressButton(page, /^History/);
+  await expect(findText(page, 'Average')).toBeVisible();
 });
 
 test('retail: a counter bill reduces stock and offers a receipt', async ({ page, company }) => {
@@ -84,7 +80,7 @@ test('retail: a counter bill reduces stock and offers a receipt', async ({ page,
   await operator.post('/inventory', { sku: 'C', name: 'Cement', qty: 5, unitPrice: 17.5 });
   await signInAs(page, operator);
 
-  await openPath(page, /^Retail/, /^New bill/, /^Cement/, /^Scan a barcode/);
+  await pressButtons(page, /^Retail/, /^New bill/, /^Cement/, /^Scan a barcode/);
   await page.getByLabel('Barcode', { exact: true }).fill('6291');
   await page.keyboard.press('Enter');
   await pressButton(page, 'One more Helmet');
@@ -101,7 +97,7 @@ test('hospitality: check-out bills the nights and opens a housekeeping job', asy
   await operator.post('/bundle-items', { bundle: 'hospitality', kind: 'room', title: 'Room 101', data: { rate: 450 } });
   await signInAs(page, operator);
 
-  await openPath(page, /^Hospitality/, /^Bookings/, /^Add a booking/);
+  await pressButtons(page, /^Hospitality/, /^Bookings/, /^Add a booking/);
   await page.getByRole('textbox', { name: 'Guest' }).fill('Amira Said');
   await pickOption(page, /^Room\b/, /^Room 101/);
   await pickDateTime(page, /^Check-out/, getDate(3));
@@ -122,7 +118,7 @@ test('education: ticking off a lesson moves the progress of an enrolment', async
   await addItem('lesson', 'Seams', { course: course.id });
   await signInAs(page, operator);
 
-  await openPath(page, /^Education/, /^Courses/, /^Welding/, /^Add an enrolment/);
+  await pressButtons(page, /^Education/, /^Courses/, /^Welding/, /^Add an enrolment/);
   await pickOption(page, /^Student\b/, /^Hana Ito/);
   await pressButton(page, 'Add enrolment');
   await page.getByRole('checkbox', { name: 'Safety' }).click();
@@ -137,7 +133,7 @@ test('construction: a failed inspection opens a snag', async ({ page, company })
   await operator.post('/bundle-items', { bundle: 'construction', kind: 'inspection', title: 'Brackets', data });
   await signInAs(page, operator);
 
-  await openPath(page, /^Construction/, /^Inspections/, /^Brackets/, /^Sign off/);
+  await pressButtons(page, /^Construction/, /^Inspections/, /^Brackets/, /^Sign off/);
   await page.getByRole('radio', { name: 'Failed' }).click();
   await pressButton(page, 'Sign off');
 

@@ -7095,6 +7095,9 @@ components:
         isMultiline:
           type: boolean
           default: false
+        isPhone:
+          type: boolean
+          default: false
         maxLength:
           type: integer
           nullable: true
@@ -7156,6 +7159,7 @@ components:
       - isFixed
       - defaultFrom
       - isMultiline
+      - isPhone
       - maxLength
       - minValue
       - maxValue

@@ -23,6 +23,8 @@ defineOperatorScreen('education', ['Education']);
 defineOperatorScreen('construction', ['Construction']);
 defineOperatorScreen('bookings', ['Hospitality', 'Bookings'], '/bundle-items');
 defineOperatorScreen('booking', ['Hospitality', 'Bookings', 'Amira Said']);
+defineOperatorScreen('check-out', ['Hospitality', 'Bookings', 'Amira Said', 'Check out']);
+defineOperatorScreen('rooms', ['Hospitality', 'Rooms']);
 defineOperatorScreen('booking-form', ['Hospitality', 'Bookings', 'Add a booking']);
 defineOperatorScreen('work-order', ['Manufacturing', 'Work orders', 'Windows for the site']);
 defineOperatorScreen('course', ['Education', 'Courses', 'Working at height']);
@@ -33,5 +35,10 @@ defineOperatorScreen('counter', ['Retail', 'New bill', 'Cement OPC', 'One more',
 
 defineScreen('devices', { username: 'noor', open: followPath('Devices'), apiPath: '/devices' });
 defineScreen('device', { username: 'noor', open: followPath('Devices', 'Air compressor') });
+defineScreen('device-history', {
+  username: 'noor',
+  open: followPath('Devices', 'Air compressor', 'History'),
+  apiPath: '/devices/*/readings',
+});
 defineScreen('device-limits', { username: 'noor', open: followPath('Devices', 'Air compressor', 'Limits') });
 defineScreen('device-form', { username: 'noor', open: followPath('Devices', 'Register a device') });

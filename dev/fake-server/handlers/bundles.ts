@@ -11,6 +11,7 @@ function createField(field: Pick<BundleField, 'key' | 'label' | 'type'> & Partia
     isFixed: false,
     defaultFrom: null,
     isMultiline: false,
+    isPhone: false,
     maxLength: null,
     minValue: null,
     maxValue: null,
@@ -60,6 +61,8 @@ const RENTAL_KIND: BundleKind = {
   dataFields: [
     createField({ key: 'deposit', label: 'Deposit', type: 'money', isRequired: true }),
     createField({ key: 'dueDate', label: 'Due', type: 'date', isSummary: true }),
+    createField({ key: 'phone', label: 'Phone', type: 'text', isPhone: true }),
+    createField({ key: 'taxRate', label: 'Tax rate', type: 'number' }),
     createField({ key: 'manualUrl', label: 'Manual', type: 'url' }),
   ],
   closing: { warning: 'The deposit is returned.', hasReceipt: false },

@@ -79,6 +79,8 @@ class Field:
 class TextField(Field):
     type = FieldType.TEXT
     is_multiline: bool = False
+    # The app shows a phone keypad, and dials the value on a tap.
+    is_phone: bool = False
 
     @property
     def max_length(self) -> int:

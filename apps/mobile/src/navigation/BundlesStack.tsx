@@ -4,7 +4,7 @@ import type { BundleKey } from '../constants/bundles';
 import { BundleHubScreen } from '../screens/bundles/BundleHubScreen';
 import { BundleItemFormScreen } from '../screens/bundles/BundleItemFormScreen';
 import { BundleItemListScreen } from '../screens/bundles/BundleItemListScreen';
-import { BundleItemScreen } from '../screens/bundles/BundleItemScreen';
+import { BundleItemDetailScreen } from '../screens/bundles/BundleItemDetailScreen';
 import { CounterScreen } from '../screens/bundles/counter/CounterScreen';
 import { requireAccess } from './AccessGuard';
 import { STACK_OPTIONS } from './stackOptions';
@@ -26,7 +26,7 @@ export function BundlesStack() {
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="BundleHub" component={BundleHubScreen} />
       <Stack.Screen name="BundleItemList" component={BundleItemListScreen} />
-      <Stack.Screen name="BundleItem" component={BundleItemScreen} />
+      <Stack.Screen name="BundleItem" component={BundleItemDetailScreen} />
       <Stack.Screen name="BundleItemForm" component={BundleItemFormScreen} />
       <Stack.Screen name="Counter" component={CounterScreen} layout={requireAccess({ modules: ['retail'] })} />
     </Stack.Navigator>

@@ -21,8 +21,7 @@ from crewfold.bundles.kinds.education_rules import (
     measure_enrolments,
     reserve_lab,
 )
-from crewfold.bundles.kinds.shared_fields import DUE_DATE, NOTES
-from crewfold.bundles.models import ItemStatus
+from crewfold.bundles.kinds.shared_fields import DUE_DATE, NOTES, PHONE
 from crewfold.bundles.queries import count_items, count_overdue_items
 from crewfold.organisations.models import Module
 
@@ -53,7 +52,7 @@ STUDENT = Kind(
     start_label="Start studies",
     close_label="Mark as left",
     title_label="Name",
-    fields=[CAMPUS_FIELD, TextField("phone", "Phone"), TextField("guardian", "Parent or guardian"), NOTES],
+    fields=[CAMPUS_FIELD, PHONE, TextField("guardian", "Parent or guardian"), NOTES],
     ordering="title",
 )
 COURSE = Kind(
@@ -192,7 +191,7 @@ EDUCATION = Bundle(
     kinds=[COURSE, STUDENT, ENROLMENT, LESSON, LIBRARY_TITLE, LOAN, LAB_BOOKING, LAB, CAMPUS],
     figures=[
         Figure("Students", count_items(STUDENT.key)),
-        Figure("Courses running", count_items(COURSE.key, [ItemStatus.IN_PROGRESS])),
+        Figure("Courses", count_items(COURSE.key)),
         Figure("Enrolments", count_items(ENROLMENT.key)),
         Figure("Overdue loans", count_overdue_items(LOAN.key)),
     ],

@@ -1,11 +1,13 @@
 """Hotels and restaurants."""
 
-from datetime import datetime, time
+from collections.abc import Mapping, Sequence
+from datetime import date, datetime, time
 from decimal import Decimal
+from uuid import UUID
 
 from django.db.models.expressions import Combinable
 
-from crewfold.bundles.definitions import Bundle, Charge, Closing, Figure, ItemChange, Kind, build_field_error
+from crewfold.bundles.definitions import Bundle, Charge, Closing, Figure, ItemChange, Kind, Progress, build_field_error
 from crewfold.bundles.fields import (
     ChoiceField,
     DateField,
@@ -14,15 +16,14 @@ from crewfold.bundles.fields import (
     LinesField,
     MoneyField,
     NumberField,
-    TextField,
 )
-from crewfold.bundles.kinds.shared_fields import ASSIGNEE, DUE_DATE, NOTES, PAYMENT, TAX_RATE
-from crewfold.bundles.models import ItemStatus
+from crewfold.bundles.kinds.shared_fields import ASSIGNEE, DUE_DATE, NOTES, PAYMENT, PHONE, TAX_RATE
+from crewfold.bundles.models import BundleItem, ItemStatus, Reservation
 from crewfold.bundles.queries import count_items, filter_kind, sum_billed_today
 from crewfold.bundles.services.effects import charge_lines, record_sale
 from crewfold.bundles.services.reservations import reserve_period
 from crewfold.bundles.services.storage import open_follow_up
-from crewfold.core.formatting import format_count, format_date_range
+from crewfold.core.formatting import format_count, format_date, format_date_range
 from crewfold.core.money import format_money
 from crewfold.core.queries import build_count_subquery
 from crewfold.organisations.models import Module, Organisation
@@ -61,6 +62,16 @@ def check_out_booking(change: ItemChange) -> None:
     )
 
 
+def measure_occupancy(rooms: Sequence[BundleItem]) -> Mapping[UUID, Progress]:
+    stays = Reservation.objects.filter(resource__in=rooms, item__status=ItemStatus.IN_PROGRESS).select_related("item")
+    return {
+        stay.resource_id: Progress(
+            1, f"Occupied by {stay.item.title} until {format_date(date.fromisoformat(stay.item.data['checkOut']))}"
+        )
+        for stay in stays.order_by("period")
+    }
+
+
 def count_arrivals(organisation: Organisation) -> Combinable:
     bookings = filter_kind(organisation, BOOKING.key).filter(status=ItemStatus.OPEN)
     return build_count_subquery(bookings.filter(data__checkIn=organisation.get_today().isoformat()))
@@ -89,6 +100,7 @@ ROOM = Kind(
         NOTES,
     ],
     ordering="title",
+    measure_progress=measure_occupancy,
 )
 BOOKING = Kind(
     key="booking",
@@ -105,7 +117,7 @@ BOOKING = Kind(
         DateField("checkIn", "Check-in", default_day_offset=0, is_required=True, is_summary=True),
         DateField("checkOut", "Check-out", default_day_offset=1, is_required=True, is_summary=True),
         MoneyField("rate", "Nightly rate", default_from="room", is_required=True),
-        TextField("phone", "Phone"),
+        PHONE,
         PAYMENT,
         TAX_RATE,
         NOTES,

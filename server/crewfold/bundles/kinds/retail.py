@@ -4,10 +4,10 @@ from dataclasses import replace
 
 from crewfold.bundles.definitions import Bundle, Closing, Figure, ItemChange, Kind, build_field_error
 from crewfold.bundles.fields import EmployeeField, ItemField, LinesField, TextField
-from crewfold.bundles.kinds.shared_fields import DUE_DATE, NOTES, PAYMENT, TAX_RATE
+from crewfold.bundles.kinds.shared_fields import DUE_DATE, NOTES, PAYMENT, PHONE, TAX_RATE
 from crewfold.bundles.models import ItemStatus
 from crewfold.bundles.queries import count_billed_today, count_items, sum_billed_today
-from crewfold.bundles.services.effects import charge_lines, describe_item, record_sale
+from crewfold.bundles.services.effects import charge_lines, describe_entry, record_sale
 from crewfold.core.errors import RuleError
 from crewfold.finance.models import EntrySource
 from crewfold.finance.services.reversals import check_lines_remain, reverse_entry_part
@@ -33,7 +33,7 @@ def refund_return(change: ItemChange) -> None:
         entry=change.values["bill"].entry,
         date=change.actor.organisation.get_today(),
         lines=change.values["lines"],
-        description=describe_item(change),
+        description=describe_entry(change),
         source=EntrySource.BUNDLE,
         ref_id=item.id,
     )
@@ -101,7 +101,7 @@ DELIVERY_ORDER = Kind(
     fields=[
         ItemField("bill", "Bill", kind=BILL.key, statuses=list(ItemStatus), is_required=True),
         TextField("address", "Address", is_required=True, is_summary=True),
-        TextField("phone", "Phone"),
+        PHONE,
         EmployeeField("driver", "Driver"),
         DUE_DATE,
         NOTES,

@@ -15,6 +15,7 @@ PAYMENT = ChoiceField(
     default_choice="cash",
     is_required=True,
 )
+PHONE = TextField("phone", "Phone", is_phone=True)
 PRIORITY = ChoiceField(
     "priority",
     "Priority",

@@ -24,6 +24,7 @@ class BundleFieldSerializer(Serializer):
     is_fixed = serializers.BooleanField()
     default_from = serializers.CharField(allow_null=True)
     is_multiline = serializers.BooleanField(default=False)
+    is_phone = serializers.BooleanField(default=False)
     max_length = serializers.IntegerField(allow_null=True)
     min_value = serializers.FloatField(allow_null=True)
     max_value = serializers.FloatField(allow_null=True)

@@ -19,6 +19,11 @@ def describe_item(change: ItemChange) -> str:
     return f"{change.item.code}: {change.item.title}"
 
 
+def describe_entry(change: ItemChange) -> str:
+    """For an entry whose party is already the item's title: Table order TO-0004."""
+    return f"{change.item.kind.replace('_', ' ').capitalize()} {change.item.code}"
+
+
 def move_item_stock(change: ItemChange, *, added: Sequence[ItemLine] = (), removed: Sequence[ItemLine] = ()) -> None:
     source = StockSource(MovementKind.BUNDLE, describe_item(change), change.item.id)
     move_stock(actor=change.actor, source=source, changes=sum_quantities(added=added, removed=removed))
@@ -54,7 +59,7 @@ def record_sale(change: ItemChange, *, party: str | None = None, status: EntrySt
         tax_rate=change.values.get("taxRate", Decimal(0)),
         payment_account=get_payment_account(change),
         party=party or item.title,
-        description=describe_item(change),
+        description=describe_item(change) if party else describe_entry(change),
         reference=item.code,
         source=EntrySource.BUNDLE,
         ref_id=item.id,

@@ -85,3 +85,13 @@ def test_closing_a_table_order_records_the_sale(workspace, glass):
     sale = LedgerEntry.objects.get()
 
     assert (sale.kind, sale.status, sale.amount) == ("sale", "posted", 100)
+
+
+@pytest.mark.parametrize(
+    ("status", "expected_label"),
+    [("open", None), ("in_progress", "Occupied by Amira Said until 12 March"), ("closed", None)],
+)
+def test_room_names_its_guest_only_between_check_in_and_check_out(workspace, room, status, expected_label):
+    workspace.create("booking", "Amira Said", status, room=room["id"], checkIn="2027-03-10", checkOut="2027-03-12")
+
+    assert (workspace.get(room)["progress"] or {}).get("label") == expected_label

@@ -28,6 +28,11 @@ def test_closing_a_bill_posts_its_sale(bill):
     assert (str(sale.ref_id), sale.party, bill["total"]) == (bill["id"], "Walk-in customer", 157.5)
 
 
+@pytest.mark.usefixtures("bill")
+def test_sale_is_described_by_its_bill_without_repeating_the_customer():
+    assert LedgerEntry.objects.get().description == "Bill B-0001"
+
+
 def test_closing_a_bill_reduces_stock(bill, glass):
     assert get_qty(glass) == 7
 

@@ -1,6 +1,6 @@
 import { useGetBundleSummary, type BundleKind, type BundleSummary } from '@crewfold/api-client';
 
-import { Button, IconButton, QueryView, Screen, Tile, TileGrid, type HeroProps } from '../../components';
+import { Button, IconButton, QueryView, RetryNotice, Screen, Tile, TileGrid, type HeroProps } from '../../components';
 import { BUNDLES } from '../../constants/bundles';
 import { useFormat, type Format } from '../../hooks';
 import type { BundlesStackParamList } from '../../navigation/BundlesStack';
@@ -48,12 +48,13 @@ export function BundleHubScreen({ route, navigation }: DomainScreenProps<Bundles
   const format = useFormat();
   const kindsQuery = useBundleKinds(bundle);
   const summaryQuery = useGetBundleSummary({ bundle });
+  const summary = summaryQuery.data;
   const openInventory = () => navigation.navigate('Inventory', { screen: 'InventoryHome' });
 
   return (
     <Screen
       title={title}
-      hero={buildHero(summaryQuery.data, description, format)}
+      hero={buildHero(summary, description, format)}
       actions={
         bundle !== 'education' && (
           <IconButton icon="package-variant-closed" label="Inventory" variant="onGradient" onPress={openInventory} />
@@ -68,30 +69,27 @@ export function BundleHubScreen({ route, navigation }: DomainScreenProps<Bundles
     >
       <QueryView query={kindsQuery}>
         {(kinds) => (
-          <QueryView query={summaryQuery}>
-            {(summary) => (
-              <>
-                <TileGrid>
-                  {kinds.map((kind) => (
-                    <Tile
-                      key={kind.key}
-                      title={kind.pluralName}
-                      icon={kind.icon}
-                      accent={accent}
-                      caption={describeCounts(kind, summary)}
-                      onPress={() => navigation.navigate('BundleItemList', { bundle, kind: kind.key })}
-                    />
-                  ))}
-                </TileGrid>
-                {bundle === 'factory' && <LatestReadingsSection />}
-                <RecentSection
-                  bundle={bundle}
-                  kinds={kinds}
-                  onOpen={(id) => navigation.navigate('BundleItem', { bundle, id })}
+          <>
+            <RetryNotice query={summaryQuery} subject="The figures" />
+            <TileGrid>
+              {kinds.map((kind) => (
+                <Tile
+                  key={kind.key}
+                  title={kind.pluralName}
+                  icon={kind.icon}
+                  accent={accent}
+                  caption={summary ? describeCounts(kind, summary) : '–'}
+                  onPress={() => navigation.navigate('BundleItemList', { bundle, kind: kind.key })}
                 />
-              </>
-            )}
-          </QueryView>
+              ))}
+            </TileGrid>
+            {bundle === 'factory' && <LatestReadingsSection />}
+            <RecentSection
+              bundle={bundle}
+              kinds={kinds}
+              onOpen={(id) => navigation.navigate('BundleItem', { bundle, id })}
+            />
+          </>
         )}
       </QueryView>
     </Screen>

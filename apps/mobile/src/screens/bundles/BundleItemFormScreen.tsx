@@ -13,7 +13,8 @@ import { BUNDLE_ITEM_PATHS } from '../../constants/stalePaths';
 import { useApiForm, useFormat } from '../../hooks';
 import type { BundlesStackParamList } from '../../navigation/BundlesStack';
 import type { DomainScreenProps } from '../../navigation/types';
-import { getKind, useBundleKinds } from './bundleData';
+import { getKind, useBundleKinds, useLastTaxRate } from './bundleData';
+import { ChargeSection } from './components/ChargeSection';
 import { DataField } from './components/DataField';
 import {
   buildItemSchema,
@@ -21,9 +22,12 @@ import {
   buildSavedValues,
   getDependentValues,
   groupIntoRows,
+  listClosingFields,
+  listMissingFields,
   pickChangedData,
   type ItemData,
 } from './itemForm';
+import { describeClosing } from './itemText';
 
 type ScreenProps = DomainScreenProps<BundlesStackParamList, 'BundleItemForm'>;
 
@@ -31,14 +35,16 @@ interface ItemFormProps extends ScreenProps {
   kinds: readonly BundleKind[];
   item?: BundleItem;
   linkedItem?: BundleItem;
+  /** What a new item's `taxRate` starts with. */
+  taxRate?: string;
 }
 
-function ItemForm({ kinds, item, linkedItem, route, navigation }: ItemFormProps) {
+function ItemForm({ kinds, item, linkedItem, taxRate, route, navigation }: ItemFormProps) {
   const { bundle, isClosing = false } = route.params;
   const kind = getKind(kinds, route.params.kind);
   const format = useFormat();
   const [initialValues] = useState(() =>
-    item ? buildSavedValues(kind, item) : buildNewValues(kind, format.today(), linkedItem),
+    item ? buildSavedValues(kind, item) : buildNewValues(kind, { today: format.today(), linkedItem, taxRate }),
   );
 
   function saveItem({ title, data }: { title: string; data: ItemData }, id: string): Promise<BundleItem> {
@@ -58,7 +64,16 @@ function ItemForm({ kinds, item, linkedItem, route, navigation }: ItemFormProps)
     onSuccess: ({ id }) => (item ? navigation.goBack() : navigation.replace('BundleItem', { bundle, id })),
   });
 
-  const fields = kind.dataFields.filter((field) => field.type !== 'items');
+  const closingItem = isClosing ? item : undefined;
+  const fields = closingItem
+    ? listClosingFields(kind, closingItem)
+    : kind.dataFields.filter(({ type }) => type !== 'items');
+  const shortFields = fields.filter(({ type, isMultiline }) => type !== 'lines' && !isMultiline);
+  const longFields = [
+    ...fields.filter(({ type }) => type === 'lines'),
+    ...fields.filter(({ isMultiline }) => isMultiline),
+  ];
+  const hasTitle = !kind.titleFrom && !closingItem;
   const renderField = (field: (typeof fields)[number]) => (
     <DataField
       key={field.key}
@@ -79,25 +94,40 @@ function ItemForm({ kinds, item, linkedItem, route, navigation }: ItemFormProps)
 
   return (
     <FormScreen
-      title={`${item ? 'Edit' : 'New'} ${name}`}
+      title={closingItem ? `${kind.closeLabel} ${closingItem.code}` : `${item ? 'Edit' : 'New'} ${name}`}
+      subtitle={closingItem?.title}
       form={form}
       submitLabel={isClosing ? kind.closeLabel : saveLabel}
     >
-      {isClosing && kind.closing && <Notice tone="info" message={kind.closing.warning} />}
-      <Card>
-        {!kind.titleFrom && (
-          <TextField control={form.control} name="title" label={kind.titleLabel} placeholder={kind.defaultTitle} />
-        )}
-        {groupIntoRows(fields.filter((field) => field.type !== 'lines')).map((row) => (
-          <Columns key={row[0]?.key}>{row.map(renderField)}</Columns>
-        ))}
-      </Card>
-      {fields
-        .filter((field) => field.type === 'lines')
-        .map((field) => (
-          <Card key={field.key}>{renderField(field)}</Card>
-        ))}
+      {closingItem && kind.closing && <Notice tone="info" message={describeClosing(kind.closing)} />}
+      {closingItem && listMissingFields(kind, closingItem).length === 0 && <ChargeSection item={closingItem} />}
+      {(hasTitle || shortFields.length > 0) && (
+        <Card>
+          {hasTitle && (
+            <TextField control={form.control} name="title" label={kind.titleLabel} placeholder={kind.defaultTitle} />
+          )}
+          {groupIntoRows(shortFields).map((row) => (
+            <Columns key={row[0]?.key}>{row.map(renderField)}</Columns>
+          ))}
+        </Card>
+      )}
+      {longFields.map((field) => (
+        <Card key={field.key}>{renderField(field)}</Card>
+      ))}
     </FormScreen>
+  );
+}
+
+function NewItemForm(props: ItemFormProps) {
+  const { bundle, kind } = props.route.params;
+  const isTaxed = getKind(props.kinds, kind).dataFields.some(({ key }) => key === 'taxRate');
+  const taxRateQuery = useLastTaxRate(bundle, kind, { enabled: isTaxed });
+  return isTaxed ? (
+    <QueryScreen title={BUNDLES[bundle].title} query={taxRateQuery} isForm>
+      {(taxRate) => <ItemForm {...props} taxRate={taxRate} />}
+    </QueryScreen>
+  ) : (
+    <ItemForm {...props} />
   );
 }
 
@@ -113,10 +143,16 @@ export function BundleItemFormScreen(props: ScreenProps) {
       {(kinds) =>
         sourceId ? (
           <QueryScreen title={title} query={sourceQuery} isForm>
-            {(source) => <ItemForm {...props} {...(id ? { item: source } : { linkedItem: source })} kinds={kinds} />}
+            {(source) =>
+              id ? (
+                <ItemForm {...props} item={source} kinds={kinds} />
+              ) : (
+                <NewItemForm {...props} linkedItem={source} kinds={kinds} />
+              )
+            }
           </QueryScreen>
         ) : (
-          <ItemForm {...props} kinds={kinds} />
+          <NewItemForm {...props} kinds={kinds} />
         )
       }
     </QueryScreen>

@@ -2,6 +2,7 @@ import {
   getListBundleItemsQueryKey,
   listBundleItems,
   useGetBundle,
+  useListBundleItems,
   type BundleField,
   type BundleKind,
   type ListBundleItemsParams,
@@ -20,6 +21,14 @@ export function useBundleKinds(bundle: BundleKey) {
 export function useBundleItems(params: ListBundleItemsParams) {
   return usePagedQuery(getListBundleItemsQueryKey(params), (cursor, signal) =>
     listBundleItems({ ...params, cursor }, signal),
+  );
+}
+
+/** The tax rate of the latest item of `kind` as an input's text, which a new one starts with. */
+export function useLastTaxRate(bundle: BundleKey, kind: string, { enabled = true } = {}) {
+  return useListBundleItems(
+    { bundle, kind },
+    { query: { enabled, select: ({ results: [item] }) => String(item?.data.taxRate ?? '') } },
   );
 }
 

@@ -85,7 +85,16 @@ function toFormValue(field: BundleField, item?: BundleItem): unknown {
   }
 }
 
-function getInitialValue(field: BundleField, today: string): unknown {
+interface NewItemContext {
+  today: string;
+  linkedItem?: BundleItem;
+  taxRate?: string;
+}
+
+function getInitialValue(field: BundleField, { today, taxRate = '' }: NewItemContext): unknown {
+  if (field.key === 'taxRate') {
+    return taxRate;
+  }
   if (field.defaultDayOffset !== null) {
     return addDaysToDate(today, field.defaultDayOffset);
   }
@@ -103,14 +112,27 @@ export function buildSavedValues(kind: BundleKind, item: BundleItem): ItemFormVa
   return { title: item.title, data };
 }
 
-export function buildNewValues(kind: BundleKind, today: string, linkedItem?: BundleItem): ItemFormValues {
-  const data = Object.fromEntries(kind.dataFields.map((field) => [field.key, getInitialValue(field, today)]));
+export function buildNewValues(kind: BundleKind, context: NewItemContext): ItemFormValues {
+  const { linkedItem } = context;
+  const data = Object.fromEntries(kind.dataFields.map((field) => [field.key, getInitialValue(field, context)]));
   const linkField = linkedItem && findLinkField(kind, linkedItem.kind);
   if (!linkField) {
     return { title: '', data };
   }
   const link = { [linkField.key]: { id: linkedItem.id, name: linkedItem.title } };
   return { title: '', data: { ...data, ...link, ...getDependentValues(kind, linkField, linkedItem) } };
+}
+
+export function listMissingFields(kind: BundleKind, item: BundleItem): BundleField[] {
+  return kind.dataFields.filter((field) => field.isRequiredToClose && !(field.key in item.data));
+}
+
+/** The fields that closing asks for: the missing ones, how the charge is paid, and the notes. */
+export function listClosingFields(kind: BundleKind, item: BundleItem): BundleField[] {
+  return [
+    ...listMissingFields(kind, item),
+    ...kind.dataFields.filter(({ key }) => key === 'payment' || key === 'notes'),
+  ];
 }
 
 /** Keeps the keys of `data` whose input differs from `initial`, so that an edit overwrites nothing else. */

@@ -18,6 +18,10 @@ export function getStatusPill(kind: BundleKind, item: BundleItem): StatusPillPro
   return { label: kind.statusLabels[item.status], accent: accents[item.status] };
 }
 
+export function describeClosing({ warning }: NonNullable<BundleKind['closing']>): string {
+  return `${warning} It cannot be changed afterwards.`;
+}
+
 export function getRecord(item: BundleItem, id: unknown): PickedRecord {
   return { id: String(id), name: item.references.find((reference) => reference.id === id)?.name ?? '' };
 }
@@ -68,9 +72,11 @@ export function isRangeEnd(fields: readonly BundleField[], index: number): boole
   return (type === 'date' || type === 'time') && fields[index - 1]?.type === type;
 }
 
-/** Joins the item's code and its summary fields. */
-export function summariseItem(kind: BundleKind, item: BundleItem, format: Format): string {
-  const fields = kind.dataFields.filter((field) => field.isSummary && field.key in item.data);
+/** Joins the item's code and its summary fields, less the link to `parentId`, on whose screen it is listed. */
+export function summariseItem(kind: BundleKind, item: BundleItem, format: Format, parentId?: string): string {
+  const fields = kind.dataFields.filter(
+    ({ key, isSummary }) => isSummary && key in item.data && item.data[key] !== parentId,
+  );
   const texts = fields.map((field, index) => {
     const value = formatFieldValue(item, field, format);
     const text = field.type === 'date' ? value?.replaceAll(' ', NO_BREAK_SPACE) : value;

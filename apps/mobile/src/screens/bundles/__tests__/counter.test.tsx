@@ -77,3 +77,13 @@ it('keeps the bill when stock is short', async () => {
   expect(await screen.findByText('Not enough Cement.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Quantity of Cement')).toHaveDisplayValue('1');
 });
+
+it('adds to a started bill without a search', async () => {
+  const { user } = await renderCounter();
+  await user.press(await screen.findByRole('button', { name: /^Cement/ }));
+
+  await user.press(screen.getByRole('button', { name: 'Add an item' }));
+  await user.press(await screen.findByRole('radio', { name: /^Cement/ }));
+
+  expect(screen.getByLabelText('Quantity of Cement')).toHaveDisplayValue('2');
+});

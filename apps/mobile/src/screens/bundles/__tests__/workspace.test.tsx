@@ -84,7 +84,7 @@ it("shows the server's refusal and keeps the input", async () => {
   await user.press(screen.getByRole('button', { name: 'Save changes' }));
 
   expect(await screen.findByText('Too low.')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Deposit')).toHaveDisplayValue('1');
+  expect(screen.getByLabelText('Deposit')).toHaveDisplayValue('1.00');
 });
 
 it('asks before closing an item that has effects', async () => {
@@ -113,4 +113,57 @@ it("opens an item's linked material", async () => {
   await user.press(await screen.findByRole('button', { name: /^Open manual/ }));
 
   await waitFor(() => expect(openUrl).toHaveBeenCalledWith('https://manuals.example/drill'));
+});
+
+it('keeps the tiles when the figures fail', async () => {
+  fakeServer.use(replyWithError('get', '/bundle-items/summary', 422));
+
+  await renderRoute('Bundles', { screen: 'BundleHub', params: { bundle: 'retail' } }, OPERATOR);
+
+  expect(await screen.findByText('The figures could not be loaded.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Rentals/ })).toBeOnTheScreen();
+});
+
+it("starts a new item with the last one's tax rate", async () => {
+  fakeServer.use(replyWithPage('/bundle-items', [createFakeBundleItem({ data: { taxRate: 5 } })]));
+
+  await renderRoute('Bundles', { screen: 'BundleItemForm', params: RENTALS }, OPERATOR);
+
+  expect(await screen.findByLabelText('Tax rate')).toHaveDisplayValue('5');
+});
+
+it('states the total before it is charged', async () => {
+  fakeServer.use(replyWith('get', '/bundle-items/:id', createFakeBundleItem({ amount: 90, total: 90 })));
+  const { user } = await renderItem();
+
+  await user.press(await screen.findByRole('button', { name: 'Take back' }));
+
+  expect(await screen.findByText(/^The total is AED.90\.00\./)).toBeOnTheScreen();
+});
+
+it("dials an item's phone number", async () => {
+  fakeServer.use(replyWith('get', '/bundle-items/:id', createFakeBundleItem({ data: { phone: '050 555 0101' } })));
+  const { user, services } = await renderItem();
+  const dialPhoneNumber = jest.spyOn(services.system, 'dialPhoneNumber');
+
+  await user.press(await screen.findByRole('button', { name: /^Call/ }));
+
+  expect(dialPhoneNumber).toHaveBeenCalledWith('050 555 0101');
+});
+
+it('asks how a charge is paid, and for nothing else, when it closes the item', async () => {
+  const lines = [{ inventoryItemId: 'item-1', qty: 2, unitPrice: 45 }];
+  const bill = createFakeBundleItem({ kind: 'bill', data: { lines, payment: 'cash' }, amount: 90, total: 90 });
+  fakeServer.use(replyWith('get', '/bundle-items/:id', bill));
+  const requests = recordRequests('patch', '/bundle-items/:id');
+  const { user } = await renderItem();
+
+  await user.press(await screen.findByRole('button', { name: 'Charge' }));
+  await user.press(await screen.findByRole('radio', { name: 'Card' }));
+  expect(screen.queryByLabelText('Quantity')).toBeNull();
+  await user.press(screen.getByRole('button', { name: 'Charge' }));
+
+  await waitFor(() =>
+    expect(requests[0]?.body).toEqual({ title: bill.title, status: 'closed', data: { payment: 'card' } }),
+  );
 });

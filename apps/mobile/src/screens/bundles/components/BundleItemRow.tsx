@@ -10,17 +10,19 @@ interface BundleItemRowProps {
   item: BundleItem;
   /** For a list that mixes kinds. */
   hasIcon?: boolean;
+  /** The item on whose screen the row is. */
+  parentId?: string;
   onPress: () => void;
 }
 
-export function BundleItemRow({ kind, item, hasIcon, onPress }: BundleItemRowProps) {
+export function BundleItemRow({ kind, item, hasIcon, parentId, onPress }: BundleItemRowProps) {
   const format = useFormat();
   return (
     <Row
       icon={hasIcon ? kind.icon : undefined}
       accent={BUNDLES[item.bundle].accent}
       title={item.title}
-      subtitle={[summariseItem(kind, item, format), item.progress?.label].filter(Boolean).join('\n')}
+      subtitle={[summariseItem(kind, item, format, parentId), item.progress?.label].filter(Boolean).join('\n')}
       value={item.total === null ? undefined : format.amount(item.total)}
       status={item.isOverdue ? { label: 'Overdue', accent: 'error' } : getStatusPill(kind, item)}
       onPress={onPress}

@@ -48,6 +48,7 @@ function createItemSource(
   return {
     getQueryKey: (params) => getListBundleItemsQueryKey({ ...filter, ...params }),
     list: (params, signal) => listBundleItems({ ...filter, ...params }, signal),
+    emptyMessage: `Add one under ${kind.pluralName} first.`,
     toOption: (item) => ({
       id: item.id,
       name: item.title,
@@ -65,7 +66,9 @@ export function DataField<Output>({ control, field, bundle, kinds, isDisabled, o
   const isClearable = !field.isRequired;
   switch (field.type) {
     case 'text':
-      return <TextField {...props} multiline={field.isMultiline} />;
+      return (
+        <TextField {...props} multiline={field.isMultiline} keyboardType={field.isPhone ? 'phone-pad' : 'default'} />
+      );
     case 'url':
       return (
         <TextField {...props} placeholder="https://" keyboardType="url" autoCapitalize="none" autoCorrect={false} />

@@ -2,7 +2,7 @@ import type { BundleField, BundleKind } from '@crewfold/api-client';
 
 import { DetailSection, Icon, Row, RowGroup, TextSection, useToast } from '../../../components';
 import { BUNDLES } from '../../../constants/bundles';
-import { useFormat } from '../../../hooks';
+import { useDialler, useFormat } from '../../../hooks';
 import { useServices } from '../../../services';
 import { getKind } from '../bundleData';
 import { formatFieldValue } from '../itemText';
@@ -14,6 +14,7 @@ const SHORT_VALUE_TYPES = ['text', 'number', 'money', 'date', 'time', 'choice', 
 export function FieldSections({ kinds, kind, item, navigation }: ItemPartProps & { kinds: readonly BundleKind[] }) {
   const format = useFormat();
   const showToast = useToast();
+  const dialPhoneNumber = useDialler();
   const { system } = useServices();
   const { accent } = BUNDLES[item.bundle];
   const fields = kind.dataFields.filter((field) => field.key in item.data);
@@ -27,6 +28,18 @@ export function FieldSections({ kinds, kind, item, navigation }: ItemPartProps &
 
   function renderLink(field: BundleField) {
     const value = String(item.data[field.key]);
+    if (field.isPhone) {
+      return (
+        <Row
+          key={field.key}
+          icon="phone-outline"
+          accent="success"
+          title="Call"
+          subtitle={value}
+          onPress={() => dialPhoneNumber(value)}
+        />
+      );
+    }
     if (field.type === 'url') {
       return (
         <Row
@@ -60,7 +73,7 @@ export function FieldSections({ kinds, kind, item, navigation }: ItemPartProps &
       <RowGroup>{fields.map(renderLink)}</RowGroup>
       <DetailSection
         items={fields
-          .filter((field) => SHORT_VALUE_TYPES.includes(field.type) && !field.isMultiline)
+          .filter((field) => SHORT_VALUE_TYPES.includes(field.type) && !field.isMultiline && !field.isPhone)
           .map((field) => ({ label: field.label, value: getText(field) }))}
       />
       {fields

@@ -1,29 +1,22 @@
 import { deleteBundleItem } from '@crewfold/api-client';
 
-import { ActionSheet, IconButton, useConfirm, type SheetAction } from '../../../components';
+import { ActionSheet, IconButton, type SheetAction } from '../../../components';
 import { BUNDLE_ITEM_PATHS } from '../../../constants/stalePaths';
-import { useApiAction, useDisclosure } from '../../../hooks';
+import { buildDeletePrompt, useConfirmedAction, useDisclosure } from '../../../hooks';
 import type { ItemPartProps } from './types';
 import { useStatusChange } from './useStatusChange';
 
 export function ItemMenu(props: ItemPartProps) {
   const { kind, item, navigation } = props;
   const sheet = useDisclosure();
-  const confirm = useConfirm();
   const { changeStatus } = useStatusChange(props);
-  const deletion = useApiAction({
+  const deletion = useConfirmedAction({
+    prompt: buildDeletePrompt(`Delete ${item.code}?`, `${item.title} will be removed for everyone.`),
     send: () => deleteBundleItem(item.id),
     invalidates: BUNDLE_ITEM_PATHS,
     successMessage: `${kind.name} deleted`,
     onSuccess: () => navigation.goBack(),
   });
-
-  async function confirmDeletion() {
-    const message = `${item.title} will be removed for everyone.`;
-    if (await confirm({ title: `Delete ${item.code}?`, message, confirmLabel: 'Delete', isDestructive: true })) {
-      deletion.mutate();
-    }
-  }
 
   const statusActions = [
     { status: 'open', icon: 'restore' },
@@ -38,7 +31,7 @@ export function ItemMenu(props: ItemPartProps) {
         icon,
         onPress: () => changeStatus(status),
       })),
-    { label: 'Delete', icon: 'trash-can-outline', isDestructive: true, onPress: () => void confirmDeletion() },
+    { label: 'Delete', icon: 'trash-can-outline', isDestructive: true, onPress: deletion.request },
   ];
 
   return (

@@ -31,6 +31,7 @@ export function RelatedSection({ kind, target, canAdd, navigation }: RelatedSect
             key={item.id}
             kind={kind}
             item={item}
+            parentId={target.id}
             onPress={() => navigation.push('BundleItem', { bundle, id: item.id })}
           />
         ))}

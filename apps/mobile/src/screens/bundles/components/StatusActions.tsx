@@ -30,12 +30,14 @@ export function StatusActions(props: ItemPartProps) {
     isDisabled: pendingStatus !== null && pendingStatus !== status,
     onPress: () => changeStatus(status),
   });
+  if (item.status === 'in_progress') {
+    return <Button label={kind.closeLabel} {...getButtonProps('closed')} />;
+  }
+  // The next step is the primary action: a guest who is only booked is checked in, not out.
   return (
     <Columns>
-      {item.status === 'open' && (
-        <Button variant="outline" label={kind.startLabel} {...getButtonProps('in_progress')} />
-      )}
-      <Button label={kind.closeLabel} {...getButtonProps('closed')} />
+      <Button variant="outline" label={kind.closeLabel} {...getButtonProps('closed')} />
+      <Button variant="solid" label={kind.startLabel} {...getButtonProps('in_progress')} />
     </Columns>
   );
 }

@@ -1,4 +1,4 @@
-import { createBundleItem, useListBundleItems, type BundleItem, type InventoryItem } from '@crewfold/api-client';
+import { createBundleItem, type BundleItem, type InventoryItem } from '@crewfold/api-client';
 import { useState } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -9,9 +9,12 @@ import {
   Columns,
   FormScreen,
   IconButton,
+  INVENTORY_SOURCE,
   NumberField,
   Panel,
   QueryScreen,
+  RecordPickerSheet,
+  Row,
   RowGroup,
   SearchField,
   TextField,
@@ -21,7 +24,7 @@ import { BUNDLE_ITEM_PATHS } from '../../../constants/stalePaths';
 import { useApiForm, useDisclosure, useFormat } from '../../../hooks';
 import { useServices } from '../../../services';
 import { createItemLine } from '../../../utils/itemLines';
-import { getKind, useBundleKinds } from '../bundleData';
+import { getKind, useBundleKinds, useLastTaxRate } from '../bundleData';
 import { BarcodeScanner } from './BarcodeScanner';
 import { BilledSheet } from './BilledSheet';
 import { CartLine } from './CartLine';
@@ -39,6 +42,7 @@ function Counter({ paymentLabels, initialTaxRate }: CounterProps) {
   const format = useFormat();
   const { haptics } = useServices();
   const scanner = useDisclosure();
+  const itemPicker = useDisclosure();
   const billedSheet = useDisclosure();
   const [bill, setBill] = useState<BundleItem | null>(null);
   // A new key empties the search field.
@@ -108,6 +112,7 @@ function Counter({ paymentLabels, initialTaxRate }: CounterProps) {
             {fields.map((line, index) => (
               <CartLine key={line.id} control={control} index={index} line={line} onRemove={() => remove(index)} />
             ))}
+            <Row icon="plus" title="Add an item" titleColor="primary" trailing={null} onPress={itemPicker.open} />
           </RowGroup>
           <Panel
             title="Total"
@@ -123,6 +128,13 @@ function Counter({ paymentLabels, initialTaxRate }: CounterProps) {
           </Card>
         </>
       )}
+      <RecordPickerSheet
+        title="Choose an item"
+        isOpen={itemPicker.isOpen}
+        onClose={itemPicker.close}
+        source={INVENTORY_SOURCE}
+        onPick={(_, item) => addItem(item)}
+      />
       {bill && <BilledSheet bill={bill} isOpen={billedSheet.isOpen} onClose={billedSheet.close} />}
     </FormScreen>
   );
@@ -131,15 +143,15 @@ function Counter({ paymentLabels, initialTaxRate }: CounterProps) {
 /** A quick bill that closes as it is saved. It starts with the tax rate of the shop's last bill. */
 export function CounterScreen() {
   const kindsQuery = useBundleKinds('retail');
-  const billsQuery = useListBundleItems({ bundle: 'retail', kind: 'bill', status: 'closed' });
+  const taxRateQuery = useLastTaxRate('retail', 'bill');
   return (
     <QueryScreen title={TITLE} query={kindsQuery}>
       {(kinds) => (
-        <QueryScreen title={TITLE} query={billsQuery} isForm>
-          {({ results: [lastBill] }) => (
+        <QueryScreen title={TITLE} query={taxRateQuery} isForm>
+          {(taxRate) => (
             <Counter
               paymentLabels={getKind(kinds, 'bill').dataFields.find(({ key }) => key === 'payment')?.choices ?? {}}
-              initialTaxRate={String(lastBill?.data.taxRate ?? '')}
+              initialTaxRate={taxRate}
             />
           )}
         </QueryScreen>

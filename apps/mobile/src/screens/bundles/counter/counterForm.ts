@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { allowNumber, allowText } from '../../../utils/fieldSchemas';
 import { calculateLinesTotal, listItemLines } from '../../../utils/itemLines';
-import { parseDecimal, roundMoney } from '../../../utils/numbers';
+import { calculatePercentage, parseDecimal } from '../../../utils/numbers';
 
 export const counterSchema = z.object({
   title: allowText(),
@@ -24,7 +24,7 @@ export function buildEmptyBill(taxRate: string): CounterValues {
 /** Previews the server's amounts. */
 export function calculateBill({ lines, taxRate }: CounterValues['data'], currency: string) {
   const amount = calculateLinesTotal(lines, currency);
-  const tax = roundMoney((amount * (parseDecimal(taxRate) ?? 0)) / 100, currency);
+  const tax = calculatePercentage(amount, parseDecimal(taxRate) ?? 0, currency);
   return { amount, tax, total: amount + tax };
 }
 

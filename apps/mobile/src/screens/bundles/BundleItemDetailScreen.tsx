@@ -80,7 +80,7 @@ function ItemDetail({ kinds, item, navigation, onRefresh }: ItemDetailProps) {
   );
 }
 
-export function BundleItemScreen({ route, navigation }: ScreenProps) {
+export function BundleItemDetailScreen({ route, navigation }: ScreenProps) {
   const { bundle, id } = route.params;
   const kindsQuery = useBundleKinds(bundle);
   const itemQuery = useGetBundleItem(id);
