@@ -19,7 +19,8 @@ RESNET_FILE_NAME = "dlib_face_recognition_resnet_model_v1.dat"
 def get_weights_path(file_name: str) -> str:
     # Importing face_recognition_models needs pkg_resources, so the package is only located.
     spec = find_spec("face_recognition_models")
-    assert spec and spec.origin, "face_recognition_models is not installed"
+    if spec is None or spec.origin is None:
+        raise ModuleNotFoundError("face_recognition_models is not installed")
     return str(Path(spec.origin).with_name("models") / file_name)
 
 

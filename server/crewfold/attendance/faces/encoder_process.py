@@ -40,7 +40,8 @@ class EncoderProcess:
         if self.child is None or self.child.poll() is not None:
             self.stop()
             self.child = start_child()
-        assert self.child.stdin and self.child.stdout
+        assert self.child.stdin
+        assert self.child.stdout
         try:
             pickle.dump((image.size, image.tobytes()), self.child.stdin)
             self.child.stdin.flush()
