@@ -5,7 +5,7 @@ from datetime import date, datetime, timedelta
 from typing import NamedTuple
 from uuid import UUID
 
-from django.db.models import F, QuerySet, Value
+from django.db.models import QuerySet
 from django.utils.timezone import now
 
 from crewfold.attendance.models import AttendanceEvent, EventStatus, EventType
@@ -48,15 +48,10 @@ def get_check_ins_between(organisation: Organisation, *, start_date: date, end_d
 
 def load_shifts(check_ins: QuerySet[AttendanceEvent], organisation: Organisation) -> defaultdict[UUID, list[Shift]]:
     """Return the shifts that `check_ins` start, by employee id and oldest first."""
-    current_time = now()
-    earliest_open_start = current_time - organisation.max_shift_duration
-    # Durations, because psycopg parses them in C, while Django parses timestamps in Python.
-    durations = [Value(current_time) - F("at"), F("check_out__at") - F("at")]
-    rows = check_ins.order_by("at").values_list("employee_id", "id", "shift_date", *durations)
+    earliest_open_start = now() - organisation.max_shift_duration
+    rows = check_ins.order_by("at").values_list("employee_id", "id", "shift_date", "at", "check_out__at")
     shifts: defaultdict[UUID, list[Shift]] = defaultdict(list)
-    for employee_id, check_in_id, shift_date, age, duration in rows:
-        started_at = current_time - age
-        ended_at = None if duration is None else started_at + duration
+    for employee_id, check_in_id, shift_date, started_at, ended_at in rows:
         is_missing_check_out = ended_at is None and started_at < earliest_open_start
         shifts[employee_id].append(Shift(check_in_id, shift_date, started_at, ended_at, is_missing_check_out))
     return shifts
