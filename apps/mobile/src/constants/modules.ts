@@ -62,8 +62,7 @@ export const MODULE_TILES: readonly ModuleTile[] = [
     accent: 'cyan',
     access: ACCESS.teamAttendance,
     description: 'Who is in today',
-    getCaption: ({ figures }) =>
-      figures.teamSize ? `${figures.teamCheckedInCount} of ${figures.teamSize} checked in` : null,
+    getCaption: ({ figures }) => (figures.teamSize ? `${figures.teamCheckedInCount} present today` : null),
     open: (navigation) => navigation.navigate('Attendance', { screen: 'Team' }),
   },
   {

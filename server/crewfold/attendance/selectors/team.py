@@ -9,7 +9,7 @@ from django.utils.timezone import now
 
 from crewfold.attendance.models import AttendanceEvent, DayState
 from crewfold.attendance.selectors.months import get_day_state, load_leave_dates
-from crewfold.attendance.shifts import get_check_ins, get_check_ins_between, load_shifts
+from crewfold.attendance.shifts import get_check_ins_between, load_shifts
 from crewfold.core.queries import Figures, build_count_subquery
 from crewfold.leave.selectors import get_approved_leave
 from crewfold.organisations.models import Module, Organisation, Role
@@ -33,9 +33,15 @@ def get_day_check_ins(organisation: Organisation, day: date) -> QuerySet[Attenda
     return check_ins.filter(Q(shift_date=day) | Q(check_out=None))
 
 
+def exclude_missing_check_outs(
+    check_ins: QuerySet[AttendanceEvent], organisation: Organisation
+) -> QuerySet[AttendanceEvent]:
+    return check_ins.filter(Q(check_out__isnull=False) | Q(at__gte=now() - organisation.max_shift_duration))
+
+
 def annotate_day_state(employees: QuerySet[Employee], *, organisation: Organisation, day: date) -> QuerySet[Any]:
     check_ins = get_day_check_ins(organisation, day).filter(employee__in=employees)
-    valid_check_ins = check_ins.filter(Q(check_out__isnull=False) | Q(at__gte=now() - organisation.max_shift_duration))
+    valid_check_ins = exclude_missing_check_outs(check_ins, organisation)
     leave = get_approved_leave(organisation_id=organisation.id, start_date=day, end_date=day).filter(
         employee__in=employees
     )
@@ -83,7 +89,9 @@ def build_team_figures(actor: User) -> Figures:
         return {}
     today = organisation.get_today()
     team = get_team(actor, start_date=today, end_date=today)
-    checked_in_ids = get_check_ins(organisation).filter(shift_date=today).values("employee_id")
+    checked_in_ids = exclude_missing_check_outs(get_day_check_ins(organisation, today), organisation).values(
+        "employee_id"
+    )
     return {
         "team_size": build_count_subquery(team),
         "team_checked_in_count": build_count_subquery(team.filter(id__in=checked_in_ids)),

@@ -115,10 +115,10 @@ def test_team_view_searches_like_the_directory(worker, manager):
     assert list(fetch_states(manager, search=worker.employee.employee_number)) == [worker.employee.name]
 
 
-def test_home_counts_the_checked_in_reports(team, manager):
+def test_home_counts_the_reports_that_the_team_view_shows_as_present(team, manager):
     figures = create_client(manager).get("/home").json()["figures"]
 
-    assert (figures["teamCheckedInCount"], figures["teamSize"]) == (1, 6)
+    assert (figures["teamCheckedInCount"], figures["teamSize"]) == (2, 6)
 
 
 def test_team_view_for_500_reports_takes_at_most_6_queries(organisation, manager, django_assert_max_num_queries):
