@@ -51,6 +51,7 @@ class EmployeeRequest(OrganisationRecord):
         indexes = [
             models.Index(fields=["employee", "-created_at"]),
             models.Index(fields=["organisation", "-created_at"]),
+            models.Index(name="request_by_kind", fields=["organisation", "kind", "-created_at"]),
             # Finds the requests that cover a recent date without reading the past ones.
             models.Index(name="request_by_end_date", fields=["organisation", "end_date", "start_date"]),
             models.Index(

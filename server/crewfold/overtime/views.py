@@ -2,6 +2,7 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from crewfold.approvals.models import RequestKind
 from crewfold.approvals.viewsets import RequestViewSet, build_request_access
 from crewfold.core.serializers import ReasonSerializer
 from crewfold.organisations.access import Access
@@ -23,7 +24,8 @@ from crewfold.overtime.services import (
 
 
 class OvertimeRequestViewSet(RequestViewSet[OvertimeRequest]):
-    queryset = OvertimeRequest.objects.order_by("-created_at")
+    # The redundant filter lets PostgreSQL skip the other kinds in the shared table.
+    queryset = OvertimeRequest.objects.filter(kind=RequestKind.OVERTIME).order_by("-created_at")
     serializer_class = OvertimeRequestSerializer
     input_serializers = {"create": NewOvertimeSerializer, "refuse": ReasonSerializer}
     access = build_request_access(Module.HR)

@@ -42,6 +42,8 @@ def is_in_reporting_line(*, employee: Employee, head: Employee) -> bool:
 def get_active_users(organisation: Organisation) -> QuerySet[User]:
     """Return the users who can sign in today."""
     users = User.objects.filter(organisation=organisation, is_active=True, employee__status=EmployeeStatus.ACTIVE)
+    # Redundant as a scope, but it keeps the join from reading other organisations' employees.
+    users = users.filter(employee__organisation=organisation)
     return users.exclude(employee__exit_date__lt=organisation.get_today())
 
 

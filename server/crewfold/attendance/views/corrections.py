@@ -1,5 +1,6 @@
 from django.db import transaction
 
+from crewfold.approvals.models import RequestKind
 from crewfold.approvals.services import cancel_request
 from crewfold.approvals.viewsets import RequestViewSet, build_request_access
 from crewfold.attendance.models import AttendanceCorrection
@@ -11,7 +12,8 @@ from crewfold.organisations.viewsets import Values
 
 
 class AttendanceCorrectionViewSet(RequestViewSet[AttendanceCorrection]):
-    queryset = AttendanceCorrection.objects.order_by("-created_at")
+    # The redundant filter lets PostgreSQL skip the other kinds in the shared table.
+    queryset = AttendanceCorrection.objects.filter(kind=RequestKind.CORRECTION).order_by("-created_at")
     serializer_class = AttendanceCorrectionSerializer
     input_serializers = {"create": NewCorrectionSerializer, "refuse": ReasonSerializer}
     access = build_request_access(Module.ATTENDANCE)
