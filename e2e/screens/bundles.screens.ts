@@ -1,15 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import { defineScreen } from '../support/defineScreen';
-import { pressButton } from '../support/preview';
+import { pressButtons } from '../support/preview';
 
 /** Returns a function that presses, in turn, the buttons whose names start with `names`. */
 function followPath(...names: string[]) {
-  return async (page: Page) => {
-    for (const name of names) {
-      await pressButton(page, new RegExp(`^${name}`));
-    }
-  };
+  return (page: Page) => pressButtons(page, ...names.map((name) => new RegExp(`^${name}`)));
 }
 
 function defineOperatorScreen(name: string, path: string[], apiPath?: string): void {

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { defineScreen } from '../support/defineScreen';
-import { pressButton } from '../support/preview';
+import { pressButtons } from '../support/preview';
 
 function defineFinanceScreen(
   name: string,
@@ -12,9 +12,7 @@ function defineFinanceScreen(
     username: 'meera',
     apiPath: options.apiPath,
     async open(page) {
-      for (const button of [/^Finance/, ...buttons]) {
-        await pressButton(page, button);
-      }
+      await pressButtons(page, /^Finance/, ...buttons);
       await options.finish?.(page);
     },
   });

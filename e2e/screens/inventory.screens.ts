@@ -1,14 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { defineScreen } from '../support/defineScreen';
-import { pressButton } from '../support/preview';
+import { pressButtons } from '../support/preview';
 
 function openInventory(...buttons: RegExp[]) {
-  return async (page: Page) => {
-    for (const button of [/^Inventory/, ...buttons]) {
-      await pressButton(page, button);
-    }
-  };
+  return (page: Page) => pressButtons(page, /^Inventory/, ...buttons);
 }
 
 defineScreen('inventory', { username: 'meera', apiPath: '/inventory', open: openInventory() });

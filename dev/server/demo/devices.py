@@ -54,7 +54,7 @@ def load_device(company: DemoCompany, demo: DemoDevice, *, last_at: datetime) ->
     )
     for signal in demo.signals:
         set_thresholds(device=device, metric=signal.metric, unit=signal.unit, max_value=signal.max_value)
-    times = [last_at - timedelta(minutes=15 * index) for index in range(96)]
+    times = [last_at - timedelta(minutes=15 * index) for index in range(7 * 96)]
     ingest_readings(device=device, readings=[signal.build_reading(at) for signal in demo.signals for at in times])
 
 

@@ -3,12 +3,10 @@ from typing import Any
 from django.db.models import Count, Sum
 
 from crewfold.core.queries import Figures, build_count_subquery
+from crewfold.crm.access import SALES_TEAM
 from crewfold.crm.models import OPEN_STAGES, Lead, LeadStatus, Opportunity, Stage
-from crewfold.organisations.access import Access
-from crewfold.organisations.models import Module, Organisation, Role
+from crewfold.organisations.models import Organisation
 from crewfold.people.models import User
-
-SALES_TEAM = Access(roles=[Role.SALES], modules=[Module.CRM])
 
 
 def summarise_pipeline(organisation: Organisation) -> list[dict[str, Any]]:

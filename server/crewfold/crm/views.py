@@ -11,8 +11,9 @@ from rest_framework.response import Response
 
 from crewfold.core.filters import FilterSet
 from crewfold.crm import serializers, services
+from crewfold.crm.access import SALES_TEAM
 from crewfold.crm.models import Lead, LeadStatus, Opportunity, Stage
-from crewfold.crm.selectors import SALES_TEAM, count_leads, summarise_pipeline
+from crewfold.crm.selectors import count_leads, summarise_pipeline
 from crewfold.organisations.viewsets import CreateMixin, ListMixin, RetrieveMixin, SerializerClass, UpdateMixin, Values
 
 

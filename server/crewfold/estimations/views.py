@@ -7,6 +7,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from crewfold.core.filters import FilterSet
+from crewfold.estimations.access import ESTIMATORS
 from crewfold.estimations.documents import get_estimation_document
 from crewfold.estimations.models import Estimation, EstimationLine, EstimationStatus
 from crewfold.estimations.serializers import (
@@ -16,9 +17,7 @@ from crewfold.estimations.serializers import (
     NewEstimationSerializer,
 )
 from crewfold.estimations.services import create_estimation, delete_estimation, mark_estimation_sent, update_estimation
-from crewfold.organisations.access import Access
 from crewfold.organisations.documents import PrintableDocumentSerializer
-from crewfold.organisations.models import Module, Role
 from crewfold.organisations.viewsets import CreateMixin, DestroyMixin, ListMixin, RetrieveMixin, UpdateMixin, Values
 
 
@@ -48,7 +47,7 @@ class EstimationViewSet(
     search_fields = ["task__title", "task__project__name", "task__project__customer"]
     access = dict.fromkeys(
         ["list", "retrieve", "create", "partial_update", "destroy", "send", "get_estimation_document"],
-        Access(roles=[Role.SALES], modules=[Module.PROJECTS]),
+        ESTIMATORS,
     )
 
     def create_record(self, values: Values) -> Estimation:

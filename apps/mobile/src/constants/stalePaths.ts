@@ -5,8 +5,8 @@ export const INVENTORY_PATHS = ['/inventory', '/home'];
 /** Everything that reads the books. */
 const LEDGER_PATHS = ['/ledger', '/accounts', '/reports'];
 
-/** An entry may move stock, and posting a sale makes its opportunity final. */
-export const FINANCE_PATHS = [...LEDGER_PATHS, ...INVENTORY_PATHS, '/opportunities'];
+/** An entry may move stock, and posting or reversing a sale changes its opportunity or its bundle's figures. */
+export const FINANCE_PATHS = [...LEDGER_PATHS, ...INVENTORY_PATHS, '/opportunities', '/bundle-items'];
 
 /** Winning an opportunity, or undoing a win, also moves stock and drafts a sale. */
 export const OPPORTUNITY_PATHS = ['/opportunities', ...LEDGER_PATHS, ...INVENTORY_PATHS];

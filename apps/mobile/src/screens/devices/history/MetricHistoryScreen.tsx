@@ -42,6 +42,7 @@ function MetricHistory({ device, reading }: { device: Device; reading: LatestRea
 
   const chart = (
     <Card>
+      <SegmentedControl options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />
       <QueryView query={history} skeleton={<Skeleton height={CHART_HEIGHT} />}>
         {(loadedHistory) =>
           loadedHistory.intervals.length === 0 ? (
@@ -61,12 +62,7 @@ function MetricHistory({ device, reading }: { device: Device; reading: LatestRea
   );
 
   return (
-    <Screen
-      title={formatMetricName(metric)}
-      subtitle={device.name}
-      isScrollable={false}
-      toolbar={<SegmentedControl options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />}
-    >
+    <Screen title={formatMetricName(metric)} subtitle={device.name} isScrollable={false}>
       <PagedList
         query={{ ...readings, refetch: () => Promise.all([readings.refetch(), history.refetch()]) }}
         header={readings.items.length > 0 && chart}

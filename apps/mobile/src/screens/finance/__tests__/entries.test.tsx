@@ -51,6 +51,15 @@ describe('the sale form', () => {
     expect(screen.getByLabelText('Amount before tax')).toHaveDisplayValue('12.5');
   });
 
+  it('says where items are added while there are none', async () => {
+    fakeServer.use(replyWithPage('/inventory', []));
+    const { user } = await renderRoute('Finance', { screen: 'EntryForm', params: { kind: 'sale' } }, ACCOUNTANT);
+
+    await user.press(await screen.findByRole('button', { name: 'Add an item' }));
+
+    expect(await screen.findByText(/under Inventory/)).toBeOnTheScreen();
+  });
+
   it('warns when a quantity exceeds the stock', async () => {
     const user = await renderSaleOfCement();
 
