@@ -25,6 +25,7 @@ REQUIRED_QUERIES = {
     "/attendance/month": {"month": "2027-02"},
     "/bundle-items/summary": {"bundle": "factory"},
     "/calendar": {"month": "2027-03"},
+    "/devices/{id}/history": {"metric": "pressure"},
     "/devices/{id}/readings": {"metric": "pressure"},
     "/overtime/preview": {"date": "2027-03-25", "unit": "hours", "amount": 2, "compensation": "cash"},
     "/timesheets/team": {"from": "2027-02-22", "to": "2027-02-28"},
