@@ -9,7 +9,7 @@ from django.db import migrations, models
 class Migration(migrations.Migration):
 
     dependencies = [
-        ('crm', '0003_reopen_reversed_deals'),
+        ('crm', '0002_stage_change_note'),
         ('organisations', '0002_trigram_extension'),
     ]
 
