@@ -1,11 +1,16 @@
 """Who sees, decides and cancels a request."""
 
+from datetime import date
+from typing import Any, NamedTuple
+from uuid import UUID
+
 from django.db.models import QuerySet
 
 from crewfold.approvals.models import MODULE_BY_KIND, EmployeeRequest, RequestKind, RequestStatus, RequestT
+from crewfold.core.compiled_queries import CompiledQuery
 from crewfold.organisations.models import Organisation, Role
 from crewfold.people.models import Employee, User
-from crewfold.people.selectors import build_visibility_condition, can_supervise, get_active_users
+from crewfold.people.selectors import build_visibility_condition, can_supervise, filter_active_users, get_active_users
 
 # A list reads nothing else of a request's employee and decider, and their other columns are half of a page's cost.
 LISTED_EMPLOYEE_FIELDS = {"id", "name", "job_title", "manager"}
@@ -49,11 +54,28 @@ def get_requests_to_decide(actor: User) -> QuerySet[EmployeeRequest]:
     return get_visible_requests(actor).filter(status=RequestStatus.PENDING).exclude(employee_id=actor.employee_id)
 
 
-def get_approvers(*, employee: Employee, organisation: Organisation) -> list[User]:
+class Approver(NamedTuple):
+    user_id: UUID
+    employee_id: UUID
+    name: str
+
+
+APPROVER_COLUMNS = ("id", "employee_id", "employee__name")
+
+
+@CompiledQuery
+def select_deciding_manager(*, organisation_id: UUID, today: date, manager_id: UUID) -> QuerySet[User, Any]:
+    users = filter_active_users(organisation_id=organisation_id, on_date=today)
+    return users.filter(employee_id=manager_id, roles__overlap=[Role.MANAGER, Role.HR]).values_list(*APPROVER_COLUMNS)
+
+
+def get_approvers(*, employee: Employee, organisation: Organisation) -> list[Approver]:
     """Return who is asked to decide: the employee's manager, or HR when the manager cannot."""
-    users = get_active_users(organisation).exclude(employee=employee).select_related("employee").only("employee__name")
     if employee.manager_id:
-        managers = list(users.filter(employee_id=employee.manager_id, roles__overlap=[Role.MANAGER, Role.HR]))
+        managers = select_deciding_manager.fetch_rows(
+            organisation_id=organisation.id, today=organisation.get_today(), manager_id=employee.manager_id
+        )
         if managers:
-            return managers
-    return list(users.filter(roles__contains=[Role.HR]))
+            return [Approver(*row) for row in managers]
+    hr_users = get_active_users(organisation).filter(roles__contains=[Role.HR]).exclude(employee=employee)
+    return [Approver(*row) for row in hr_users.values_list(*APPROVER_COLUMNS)]

@@ -5,6 +5,7 @@ applies its effects, such as a balance movement.
 """
 
 from datetime import date
+from uuid import UUID
 
 from django.utils.timezone import now
 
@@ -26,9 +27,9 @@ from crewfold.people.selectors import can_supervise
 REQUEST_PATHS = ("/requests", "/leave", "/overtime", "/attendance", "/calendar", "/home")
 
 
-def announce_request(request: EmployeeRequest, *, recipients: list[User], title: str) -> None:
+def announce_request(request: EmployeeRequest, *, recipient_ids: list[UUID], title: str) -> None:
     notify_users(
-        [user.id for user in recipients],
+        recipient_ids,
         organisation_id=request.organisation_id,
         title=title,
         body=request.refuse_reason or format_date_range(request.start_date, request.end_date),
@@ -56,9 +57,13 @@ def insert_request(request: EmployeeRequest) -> None:
         request.save(force_insert=(EmployeeRequest,))
 
 
+def list_approver_ids(*, actor: User, request: EmployeeRequest) -> list[UUID]:
+    return [approver.user_id for approver in get_approvers(employee=request.employee, organisation=actor.organisation)]
+
+
 def notify_approvers(*, actor: User, request: EmployeeRequest) -> None:
-    approvers = get_approvers(employee=request.employee, organisation=actor.organisation)
-    announce_request(request, recipients=approvers, title=f"{request.employee.name} sent a new {request.kind} request")
+    title = f"{request.employee.name} sent a new {request.kind} request"
+    announce_request(request, recipient_ids=list_approver_ids(actor=actor, request=request), title=title)
 
 
 def lock_request(request: EmployeeRequest) -> None:
@@ -92,16 +97,17 @@ def change_status(request: EmployeeRequest, *, actor: User, status: RequestStatu
         after={**before, "status": status},
     )
     if request.employee_id == actor.employee_id:
-        recipients = get_approvers(employee=request.employee, organisation=actor.organisation)
+        recipient_ids = list_approver_ids(actor=actor, request=request)
         title = f"{request.employee.name} cancelled their {request.kind} request"
     else:
         users = User.objects.filter(employee_id__in=[request.employee_id, request.employee.manager_id])
-        recipients = [user for user in users if user.employee_id == request.employee_id]
+        rows = list(users.values_list("id", "employee_id"))
+        recipient_ids = [user_id for user_id, employee_id in rows if employee_id == request.employee_id]
         # The manager gets no notice, but their list of approvals is stale when HR acts.
-        manager_ids = [user.id for user in users if user not in recipients]
+        manager_ids = [user_id for user_id, employee_id in rows if employee_id != request.employee_id]
         publish_stale_paths(REQUEST_PATHS, organisation_id=request.organisation_id, user_ids=manager_ids)
         title = f"{actor.employee.name} {status} your {request.kind} request"
-    announce_request(request, recipients=recipients, title=title)
+    announce_request(request, recipient_ids=recipient_ids, title=title)
 
 
 def decide_request(*, actor: User, request: EmployeeRequest, status: RequestStatus, reason: str | None = None) -> None:

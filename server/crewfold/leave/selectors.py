@@ -1,13 +1,14 @@
-from collections.abc import Collection
+from collections.abc import Collection, Iterable
 from datetime import date
 from decimal import Decimal
-from typing import Any, TypedDict, TypeVar
+from typing import Any, TypeAlias, TypedDict, TypeVar
 from uuid import UUID
 
-from django.db.models import OuterRef, Q, QuerySet, Sum
+from django.db.models import OuterRef, Q, QuerySet
 from django_stubs_ext import WithAnnotations
 
 from crewfold.approvals.models import RequestStatus
+from crewfold.core.compiled_queries import CompiledQuery
 from crewfold.core.dates import list_working_dates
 from crewfold.core.errors import NotAllowedError, RuleError
 from crewfold.core.queries import Figures, build_sum_subquery
@@ -25,6 +26,9 @@ class BalanceAnnotations(TypedDict):
     pending_days: Decimal
 
 
+Balance: TypeAlias = "WithAnnotations[LeaveType, BalanceAnnotations]"
+
+
 def count_leave_days(
     *, start_date: date, end_date: date, half_day: bool, working_days: Collection[int], holidays: Collection[date]
 ) -> Decimal:
@@ -33,7 +37,7 @@ def count_leave_days(
 
 
 def annotate_balance(
-    queryset: QuerySet[Any], *, employee: Employee | OuterRef, leave_type: LeaveType | OuterRef
+    queryset: QuerySet[Any], *, employee: UUID | OuterRef, leave_type: LeaveType | OuterRef
 ) -> QuerySet[Any]:
     """Add `days`, the sum of the movements, and `pending_days`, which pending requests reserve."""
     owner = Q(employee=employee, leave_type=leave_type)
@@ -45,28 +49,29 @@ def annotate_balance(
     return balances
 
 
-def get_balances(employee: Employee) -> "QuerySet[WithAnnotations[LeaveType, BalanceAnnotations]]":
+def get_balances(*, organisation_id: UUID, employee_id: UUID) -> "QuerySet[Balance]":
     """Return the organisation's leave types with the employee's `days` and `pending_days`."""
-    leave_types = LeaveType.objects.filter(organisation_id=employee.organisation_id).order_by("created_at")
-    return annotate_balance(leave_types, employee=employee, leave_type=OuterRef("pk"))
+    leave_types = LeaveType.objects.filter(organisation_id=organisation_id).order_by("created_at")
+    return annotate_balance(leave_types, employee=employee_id, leave_type=OuterRef("pk"))
 
 
-def get_leave_type(leave_types: QuerySet[LeaveTypeT], *, code: str) -> LeaveTypeT:
-    try:
-        return leave_types.get(code=code)
-    except LeaveType.DoesNotExist as error:
-        detail = f"no leave type has code {code!r}"
-        raise RuleError("unknown_leave_type", detail=detail, message="Choose a leave type.", field="type") from error
+@CompiledQuery
+def select_balance(*, organisation_id: UUID, employee_id: UUID, type_code: str) -> "QuerySet[Balance]":
+    return get_balances(organisation_id=organisation_id, employee_id=employee_id).filter(code=type_code)
 
 
-def get_balance(*, employee: Employee, type_code: str) -> "WithAnnotations[LeaveType, BalanceAnnotations]":
-    return get_leave_type(get_balances(employee), code=type_code)
+def require_leave_type(matches: Iterable[LeaveTypeT], *, code: str) -> LeaveTypeT:
+    for leave_type in matches:
+        return leave_type
+    detail = f"no leave type has code {code!r}"
+    raise RuleError("unknown_leave_type", detail=detail, message="Choose a leave type.", field="type")
 
 
-def sum_movements(*, employee: Employee, leave_type: LeaveType) -> Decimal:
-    """Return the balance without its pending days, which take a second subquery."""
-    movements = LeaveMovement.objects.filter(employee=employee, leave_type=leave_type)
-    return Decimal(movements.aggregate(days=Sum("days", default=0))["days"])
+def get_balance(*, employee: Employee, type_code: str) -> Balance:
+    balances = select_balance.fetch_records(
+        organisation_id=employee.organisation_id, employee_id=employee.id, type_code=type_code
+    )
+    return require_leave_type(balances, code=type_code)
 
 
 def annotate_taken_days(leave_types: QuerySet[LeaveType], *, employee: Employee, year: int) -> QuerySet[LeaveType]:

@@ -1,15 +1,24 @@
 from datetime import date
+from typing import Any
+from uuid import UUID
 
 from django.apps import apps
-from django.db.models import Q
+from django.db.models import Q, QuerySet
 
+from crewfold.core.compiled_queries import CompiledQuery
 from crewfold.core.model_fields import MoneyField
 from crewfold.organisations.models import Holiday, Organisation, OrganisationRecord
 
 
+@CompiledQuery
+def select_holiday_dates(*, organisation_id: UUID, start_date: date, end_date: date) -> QuerySet[Holiday, Any]:
+    holidays = Holiday.objects.filter(organisation_id=organisation_id, date__range=(start_date, end_date))
+    return holidays.values_list("date")
+
+
 def get_holiday_dates(*, organisation: Organisation, start_date: date, end_date: date) -> set[date]:
-    holidays = Holiday.objects.filter(organisation=organisation, date__range=(start_date, end_date))
-    return set(holidays.values_list("date", flat=True))
+    rows = select_holiday_dates.fetch_rows(organisation_id=organisation.id, start_date=start_date, end_date=end_date)
+    return {day for (day,) in rows}
 
 
 def has_recorded_money(organisation: Organisation) -> bool:

@@ -1,5 +1,6 @@
 from datetime import date
 from decimal import Decimal
+from uuid import UUID
 
 from django.db.models import Count, OuterRef, Q, QuerySet, Subquery, Value
 from django.db.models.functions import Coalesce, Greatest
@@ -39,12 +40,16 @@ def is_in_reporting_line(*, employee: Employee, head: Employee) -> bool:
     return ancestor is not None
 
 
-def get_active_users(organisation: Organisation) -> QuerySet[User]:
-    """Return the users who can sign in today."""
-    users = User.objects.filter(organisation=organisation, is_active=True, employee__status=EmployeeStatus.ACTIVE)
+def filter_active_users(*, organisation_id: UUID, on_date: date) -> QuerySet[User]:
+    """Return the users who can sign in on `on_date`."""
+    users = User.objects.filter(organisation_id=organisation_id, is_active=True, employee__status=EmployeeStatus.ACTIVE)
     # Redundant as a scope, but it keeps the join from reading other organisations' employees.
-    users = users.filter(employee__organisation=organisation)
-    return users.exclude(employee__exit_date__lt=organisation.get_today())
+    users = users.filter(employee__organisation_id=organisation_id)
+    return users.exclude(employee__exit_date__lt=on_date)
+
+
+def get_active_users(organisation: Organisation) -> QuerySet[User]:
+    return filter_active_users(organisation_id=organisation.id, on_date=organisation.get_today())
 
 
 def get_working_days(*, employee: Employee, organisation: Organisation) -> list[int]:

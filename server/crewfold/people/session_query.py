@@ -1,16 +1,12 @@
-"""Loads a session with its user, organisation and employee.
-
-Every request does this, and compiling the query takes the ORM longer than PostgreSQL takes to run it. So the ORM
-compiles it once.
-"""
+"""Loads a session with its user, organisation and employee, as every request does."""
 
 from functools import cache
 from itertools import islice
-from typing import TypeVar
-from uuid import uuid4
+from typing import Any, TypeVar
 
-from django.db import DEFAULT_DB_ALIAS, connection, models
+from django.db import DEFAULT_DB_ALIAS, models
 
+from crewfold.core.compiled_queries import CompiledQuery
 from crewfold.organisations.models import Organisation
 from crewfold.people.models import Employee, LoginSession, User
 
@@ -29,20 +25,17 @@ def list_field_names(model: type[models.Model]) -> list[str]:
     return [field.attname for field in model._meta.concrete_fields]
 
 
-@cache
-def compile_session_query() -> str:
-    """Return SQL whose one parameter is the session's id."""
+@CompiledQuery
+def select_session(*, session_id: str) -> models.QuerySet[LoginSession, Any]:
     paths = [prefix + name for model, prefix in PREFIX_BY_MODEL.items() for name in list_field_names(model)]
-    return LoginSession.objects.filter(id=uuid4()).values_list(*paths).query.sql_with_params()[0]
+    return LoginSession.objects.filter(id=session_id).values_list(*paths)
 
 
 def find_session(session_id: str) -> LoginSession | None:
-    with connection.cursor() as cursor:
-        cursor.execute(compile_session_query(), [session_id])
-        row = cursor.fetchone()
-    if row is None:
+    rows = select_session.fetch_rows(session_id=session_id)
+    if not rows:
         return None
-    values = iter(row)
+    values = iter(rows[0])
 
     def build_record(model: type[ModelT]) -> ModelT:
         names = list_field_names(model)

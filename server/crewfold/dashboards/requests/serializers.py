@@ -99,7 +99,7 @@ class RequestDetailSerializer(RequestSummarySerializer):
         if request.status != RequestStatus.PENDING:
             return []
         approvers = get_approvers(employee=request.employee, organisation=self.context["request"].user.organisation)
-        return sorted(user.employee.name for user in approvers)
+        return sorted(approver.name for approver in approvers)
 
     @extend_schema_field(TeamAbsenceSerializer(many=True, allow_null=True))
     def get_team_absences(self, request: EmployeeRequest) -> Any:

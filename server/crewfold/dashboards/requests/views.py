@@ -58,4 +58,5 @@ class ApproverViewSet(ScopedViewSet[Employee]):
     def list(self, request: Request) -> Response:
         """Who is asked to decide the caller's requests."""
         approvers = get_approvers(employee=self.actor.employee, organisation=self.organisation)
-        return self.build_page_response(self.get_queryset().filter(id__in=[user.employee_id for user in approvers]))
+        employee_ids = [approver.employee_id for approver in approvers]
+        return self.build_page_response(self.get_queryset().filter(id__in=employee_ids))

@@ -15,7 +15,7 @@ from crewfold.core.bulk import copy_records, copy_rows
 from crewfold.core.errors import NotFoundError, RuleError
 from crewfold.core.formatting import format_count
 from crewfold.leave.models import ANNUAL_CODE, LeaveAllocation, LeaveGrant, LeaveMovement, LeaveType, MovementKind
-from crewfold.leave.selectors import annotate_balance, get_granted_days, get_leave_type
+from crewfold.leave.selectors import annotate_balance, get_granted_days, require_leave_type
 from crewfold.leave.services.balances import BALANCE_PATHS, check_has_balance
 from crewfold.notifications.live import publish_stale_paths
 from crewfold.organisations.models import Organisation, Role
@@ -74,18 +74,21 @@ def save_grants(grants: list[LeaveGrant], *, previous_days: Mapping[UUID, Decima
     return {grant.employee_id: grant.days - previous_days.get(grant.employee_id, 0) for grant in grants}
 
 
+def filter_current_employees(organisation_id: UUID, *, year: int) -> QuerySet[Employee]:
+    employees = Employee.objects.filter(organisation_id=organisation_id, status=EmployeeStatus.ACTIVE)
+    return employees.exclude(exit_date__year__lt=year)
+
+
 def get_employees_due(leave_type: LeaveType, *, year: int) -> QuerySet[Employee]:
     """Return the employees whose grant is missing, or was calculated from other yearly days or another join date."""
     # Uncorrelated subqueries are hashed once. An anti-join is quadratic until PostgreSQL has analysed new grants.
     granted_ids = LeaveGrant.objects.filter(leave_type=leave_type, year=year).values("employee_id")
     is_current = Q(yearly_days=None) | Q(yearly_days=leave_type.yearly_days, join_date=F("employee__join_date"))
-    employees = Employee.objects.filter(
+    employees = filter_current_employees(leave_type.organisation_id, year=year).filter(
         ~Q(id__in=granted_ids.filter(is_current)),
         # A join date that moves into next year withdraws this year's grant.
         Q(join_date__year__lte=year) | Q(id__in=granted_ids),
-        organisation_id=leave_type.organisation_id,
-        status=EmployeeStatus.ACTIVE,
-    ).exclude(exit_date__year__lt=year)
+    )
     return employees if leave_type.yearly_days else employees.filter(id__in=granted_ids)
 
 
@@ -93,11 +96,15 @@ def get_allocated_types(organisation: Organisation) -> list[LeaveType]:
     return [leave_type for leave_type in LeaveType.objects.filter(organisation=organisation) if leave_type.is_allocated]
 
 
+def is_year_open(leave_type: LeaveType, *, year: int) -> bool:
+    return (leave_type.allocation_year or 0) >= year
+
+
 def is_allocation_due(organisation: Organisation) -> bool:
     """Check without locks whether `allocate_yearly_leave` has anything to do."""
     year = organisation.get_today().year
     return any(
-        (leave_type.allocation_year or 0) < year or get_employees_due(leave_type, year=year).exists()
+        not is_year_open(leave_type, year=year) or get_employees_due(leave_type, year=year).exists()
         for leave_type in get_allocated_types(organisation)
     )
 
@@ -119,7 +126,7 @@ def open_leave_year(organisation: Organisation) -> int:
     lock_all_employees(organisation)
     year = organisation.get_today().year
     for leave_type in get_allocated_types(organisation):
-        if (leave_type.allocation_year or 0) >= year:
+        if is_year_open(leave_type, year=year):
             continue
         if leave_type.allocation_year and leave_type.carry_forward_cap is not None:
             expire_excess_days(leave_type, cap=leave_type.carry_forward_cap, year=year)
@@ -128,7 +135,14 @@ def open_leave_year(organisation: Organisation) -> int:
     return year
 
 
-def grant_yearly_days(leave_type: LeaveType, *, actor: User | None, year: int) -> int:
+def grant_yearly_days(
+    leave_type: LeaveType,
+    employees: QuerySet[Employee],
+    *,
+    previous_days: Mapping[UUID, Decimal],
+    actor: User | None,
+    year: int,
+) -> int:
     grants = [
         LeaveGrant(
             organisation_id=leave_type.organisation_id,
@@ -139,10 +153,10 @@ def grant_yearly_days(leave_type: LeaveType, *, actor: User | None, year: int) -
             yearly_days=leave_type.yearly_days,
             join_date=join_date,
         )
-        for employee_id, join_date in get_employees_due(leave_type, year=year).values_list("id", "join_date")
+        for employee_id, join_date in employees.values_list("id", "join_date")
         if join_date
     ]
-    changes = save_grants(grants, previous_days=get_granted_days(leave_type, year=year))
+    changes = save_grants(grants, previous_days=previous_days)
     reason = f"Allowance for {year}, at {format_count(leave_type.yearly_days, 'day')} a year"
     return post_movements(changes, leave_type=leave_type, actor=actor, action="Granted yearly leave", reason=reason)
 
@@ -155,8 +169,27 @@ def allocate_yearly_leave(*, organisation: Organisation, actor: User | None) -> 
     opening balance is left as it is.
     """
     year = open_leave_year(organisation)
-    leave_types = get_allocated_types(organisation)
-    return sum(grant_yearly_days(leave_type, actor=actor, year=year) for leave_type in leave_types)
+    changed_count = 0
+    for leave_type in get_allocated_types(organisation):
+        employees, previous_days = get_employees_due(leave_type, year=year), get_granted_days(leave_type, year=year)
+        changed_count += grant_yearly_days(leave_type, employees, previous_days=previous_days, actor=actor, year=year)
+    return changed_count
+
+
+@transaction.atomic
+def allocate_new_employee_leave(*, actor: User, employee: Employee) -> None:
+    """Grant this year's days to an employee created in this transaction, without locking or reading the others."""
+    organisation = actor.organisation
+    lock_organisation(organisation)
+    year, leave_types = organisation.get_today().year, get_allocated_types(organisation)
+    if not all(is_year_open(leave_type, year=year) for leave_type in leave_types):
+        # Otherwise the carry-forward cap would later remove part of the new grant.
+        allocate_yearly_leave(organisation=organisation, actor=actor)
+        return
+    joiners = filter_current_employees(organisation.id, year=year).filter(id=employee.id, join_date__year__lte=year)
+    for leave_type in leave_types:
+        if leave_type.yearly_days:
+            grant_yearly_days(leave_type, joiners, previous_days={}, actor=actor, year=year)
 
 
 @transaction.atomic
@@ -196,7 +229,9 @@ def allocate_extra_days(
     id: UUID | None = None,
 ) -> LeaveAllocation:
     """Add `days` to the balance of each current employee, or of those in `employee_ids` and `department`."""
-    leave_type = get_leave_type(LeaveType.objects.filter(organisation=actor.organisation), code=type_code)
+    leave_type = require_leave_type(
+        LeaveType.objects.filter(organisation=actor.organisation, code=type_code), code=type_code
+    )
     check_has_balance(leave_type)
     open_leave_year(actor.organisation)
     employees = Employee.objects.filter(organisation=actor.organisation, status=EmployeeStatus.ACTIVE)

@@ -17,7 +17,7 @@ from crewfold.approvals.services import (
 from crewfold.core.errors import RuleError
 from crewfold.core.formatting import format_count, format_number
 from crewfold.leave.models import LeaveMovement, LeaveRequest, MovementKind
-from crewfold.leave.selectors import count_leave_days, get_balance, sum_movements
+from crewfold.leave.selectors import count_leave_days, get_balance
 from crewfold.organisations.selectors import get_holiday_dates
 from crewfold.people.locks import lock_employee
 from crewfold.people.models import Employee, User
@@ -113,10 +113,10 @@ def approve_leave_request(*, actor: User, leave_request: LeaveRequest) -> None:
     decide_request(actor=actor, request=leave_request, status=RequestStatus.APPROVED)
     if not leave_request.leave_type.is_paid:
         return
-    balance_days = sum_movements(employee=leave_request.employee, leave_type=leave_request.leave_type)
-    if leave_request.days > balance_days:
+    balance = get_balance(employee=leave_request.employee, type_code=leave_request.leave_type.code)
+    if leave_request.days > balance.days:
         holder = f"{leave_request.employee.name} has"
-        raise build_balance_error(available_days=balance_days, requested_days=leave_request.days, holder=holder)
+        raise build_balance_error(available_days=balance.days, requested_days=leave_request.days, holder=holder)
     build_leave_movement(leave_request, actor=actor, days=-leave_request.days, reason=str(leave_request)).save()
 
 

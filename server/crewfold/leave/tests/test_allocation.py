@@ -8,7 +8,7 @@ from crewfold.leave.services.allocation import allocate_yearly_leave, is_allocat
 from crewfold.leave.tasks import allocate_due_leave
 from crewfold.leave.tests.factories import create_approved_leave, create_pending_leave, fetch_balance, grant_days
 from crewfold.people.models import Employee, EmployeeStatus
-from tests.api import run_concurrently
+from tests.api import create_client, run_concurrently
 from tests.factories import EmployeeFactory, UserFactory
 
 NEW_YEAR_IN_DUBAI = datetime(2027, 12, 31, 20, 1, tzinfo=UTC)
@@ -106,6 +106,33 @@ def test_cap_removes_the_excess_once_before_the_new_grant(worker, organisation, 
         allocate_yearly_leave(organisation=organisation, actor=None)
 
     assert fetch_balance(worker)["days"] == 35
+
+
+def add_employee(hr, join_date):
+    body = {"name": "Omar Saleh", "department": "Civil", "joinDate": join_date, "monthlyBasic": 3000}
+    return Employee.objects.get(id=create_client(hr).post("/employees", body).json()["id"])
+
+
+@pytest.mark.parametrize(
+    ("join_date", "expected_days"), [("2025-01-01", [30]), ("2027-07-02", [15]), ("2028-02-01", [])]
+)
+def test_new_employee_gets_the_grant_that_a_full_allocation_would_give(hr, organisation, join_date, expected_days):
+    configure_type(organisation, yearly_days=30)
+
+    employee = add_employee(hr, join_date)
+
+    assert [movement.days for movement in employee.leave_movements.all()] == expected_days
+    assert not is_allocation_due(organisation)
+
+
+def test_cap_spares_an_employee_added_before_the_new_year_is_allocated(hr, organisation, clock):
+    configure_type(organisation, yearly_days=30, carry_forward_cap=0)
+    clock.move_to(NEW_YEAR_IN_DUBAI)
+    employee = add_employee(hr, "2028-01-01")
+
+    allocate_due_leave()
+
+    assert [movement.days for movement in employee.leave_movements.all()] == [30]
 
 
 def test_cap_set_mid_year_waits_for_the_new_year(worker, organisation):

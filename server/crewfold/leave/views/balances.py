@@ -32,7 +32,8 @@ class LeaveBalanceViewSet(ScopedViewSet[LeaveType]):
         """The caller's balance for each leave type. HR may name another employee."""
         employee = get_balance_holder(actor=self.actor, **self.validate_query(BalanceHolderSerializer))
         year = self.organisation.get_today().year
-        balances = annotate_taken_days(get_balances(employee), employee=employee, year=year)
+        leave_types = get_balances(organisation_id=employee.organisation_id, employee_id=employee.id)
+        balances = annotate_taken_days(leave_types, employee=employee, year=year)
         return self.build_page_response(balances.annotate(employee_id=Value(employee.id)))
 
 

@@ -6,7 +6,7 @@ from django.db import transaction
 from django.db.models import Q
 
 from crewfold.core.errors import ConflictError
-from crewfold.leave.services.allocation import allocate_yearly_leave
+from crewfold.leave.services.allocation import allocate_new_employee_leave, allocate_yearly_leave
 from crewfold.leave.services.recounts import apply_week_change
 from crewfold.people.locks import lock_all_employees, lock_organisation
 from crewfold.people.models import Employee, EmployeeStatus, RecruitStage, User
@@ -48,7 +48,7 @@ def add_employee(*, actor: User, **values: Any) -> Employee:
     values = resolve_status(actor=actor, employee=Employee(), values=values)
     employee = create_employee(actor=actor, organisation=actor.organisation, **values)
     if employee.status == EmployeeStatus.ACTIVE:
-        allocate_yearly_leave(organisation=actor.organisation, actor=actor)
+        allocate_new_employee_leave(actor=actor, employee=employee)
     return employee
 
 
