@@ -75,8 +75,8 @@ DATABASES["default"]["OPTIONS"] = {
     },
     # psycopg's default lets one attempt wait 130 s for a host that does not answer.
     "connect_timeout": 5,
-    # PostgreSQL's JIT compilation takes longer than any of these queries.
-    "options": "-c jit=off",
+    # JIT compilation and starting parallel workers each take longer than most of these queries.
+    "options": "-c jit=off -c max_parallel_workers_per_gather=0",
     **DATABASES["default"].get("OPTIONS", {}),
 }
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
