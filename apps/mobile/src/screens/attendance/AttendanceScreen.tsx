@@ -2,6 +2,7 @@ import { useGetHome } from '@crewfold/api-client';
 
 import {
   Button,
+  Columns,
   IconButton,
   NotAllowedState,
   Notice,
@@ -12,16 +13,18 @@ import {
   Section,
   SkeletonRows,
 } from '../../components';
+import { useFormat } from '../../hooks';
 import type { AttendanceStackParamList } from '../../navigation/AttendanceStack';
 import type { DomainScreenProps } from '../../navigation/types';
 import { useCurrentUser } from '../../store/sessionStore';
-import type { AttendanceState } from './attendanceState';
+import type { AttendanceState, QueuedShift } from './attendanceState';
 import { EVENT_TEXT } from './attendanceText';
 import { EventRow } from './components/EventRow';
 import { SiteCard } from './components/SiteCard';
 import { WeekCard } from './components/WeekCard';
 import { useAttendanceState } from './hooks/useAttendanceState';
 import { useGeofences } from './hooks/useGeofences';
+import { useQueuedShift } from './hooks/useQueuedShift';
 
 function TodaySection({ state }: { state: AttendanceState }) {
   const { openCheckIn, today } = state;
@@ -46,12 +49,31 @@ function TodaySection({ state }: { state: AttendanceState }) {
   );
 }
 
+function QueuedSection({ shift }: { shift: QueuedShift }) {
+  const today = useFormat().today();
+  return (
+    <RowGroup>
+      <Row
+        icon="cloud-off-outline"
+        accent="slate"
+        title="Your hours didn't load"
+        subtitle="You can still check in or out. It's verified when it syncs."
+      />
+      {shift.entries.map((entry) => (
+        <EventRow key={entry.id} entry={entry} headingDate={today} />
+      ))}
+    </RowGroup>
+  );
+}
+
 export function AttendanceScreen({ navigation }: DomainScreenProps<AttendanceStackParamList, 'AttendanceHome'>) {
   const { isFaceEnrolled } = useCurrentUser();
-  // Home's copy of the summary is always cached, so this screen opens offline and never disagrees with Home.
+  // Home's copy of the summary is the cached one, so this screen opens offline and never disagrees with Home.
   const home = useGetHome();
   const geofences = useGeofences();
   const state = useAttendanceState(home.data?.attendance);
+  const queuedShift = useQueuedShift(home);
+  const nextTypes = state ? [state.nextType] : queuedShift?.nextTypes;
 
   return (
     <Screen
@@ -64,12 +86,17 @@ export function AttendanceScreen({ navigation }: DomainScreenProps<AttendanceSta
       }
       onRefresh={() => Promise.all([home.refetch(), geofences.refetch()])}
       footer={
-        state && (
-          <Button
-            icon="face-recognition"
-            label={EVENT_TEXT[state.nextType].action}
-            onPress={() => navigation.navigate('CheckIn', { type: state.nextType })}
-          />
+        nextTypes && (
+          <Columns>
+            {nextTypes.map((type) => (
+              <Button
+                key={type}
+                icon={nextTypes.length === 1 ? 'face-recognition' : undefined}
+                label={EVENT_TEXT[type].action}
+                onPress={() => navigation.navigate('CheckIn', { type })}
+              />
+            ))}
+          </Columns>
         )
       }
     >
@@ -80,19 +107,23 @@ export function AttendanceScreen({ navigation }: DomainScreenProps<AttendanceSta
         />
       )}
       <SiteCard geofences={geofences} />
-      <QueryView query={home}>
-        {({ attendance }) => {
-          if (!state) {
-            return attendance ? <SkeletonRows rowCount={3} /> : <NotAllowedState />;
-          }
-          return (
-            <>
-              <WeekCard week={state.week} today={state.today} />
-              <TodaySection state={state} />
-            </>
-          );
-        }}
-      </QueryView>
+      {queuedShift ? (
+        <QueuedSection shift={queuedShift} />
+      ) : (
+        <QueryView query={home}>
+          {({ attendance }) => {
+            if (!state) {
+              return attendance ? <SkeletonRows rowCount={3} /> : <NotAllowedState />;
+            }
+            return (
+              <>
+                <WeekCard week={state.week} today={state.today} />
+                <TodaySection state={state} />
+              </>
+            );
+          }}
+        </QueryView>
+      )}
     </Screen>
   );
 }

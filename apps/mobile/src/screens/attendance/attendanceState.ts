@@ -79,6 +79,26 @@ export function deriveAttendanceState({ summary, queueItems, nowMs, organisation
   };
 }
 
+/** What the queue alone says about the shift, while the phone has no summary. */
+export interface QueuedShift {
+  /** Newest first. */
+  entries: AttendanceEntry[];
+  lastPendingEntry: AttendanceEntry | null;
+  /** Both types while no event is pending, since the shift may or may not be open. */
+  nextTypes: EventType[];
+}
+
+export function deriveQueuedShift({ queueItems, nowMs, organisation }: Omit<AttendanceInputs, 'summary'>): QueuedShift {
+  const entries = mergeEntries([], queueItems);
+  const lastPendingEntry = entries.find(({ status }) => status === 'pending_sync') ?? null;
+  if (!lastPendingEntry) {
+    return { entries, lastPendingEntry, nextTypes: ['in', 'out'] };
+  }
+  const isOpen =
+    lastPendingEntry.type === 'in' && countMinutes(lastPendingEntry, nowMs) <= organisation.maxShiftHours * 60;
+  return { entries, lastPendingEntry, nextTypes: [isOpen ? 'out' : 'in'] };
+}
+
 /** Returns `summary` after the accepted `event`, for use until it is refetched. */
 export function applyAcceptedEvent(summary: AttendanceSummary, event: AttendanceEvent): AttendanceSummary {
   if (summary.todayEvents.some(({ id }) => id === event.id)) {

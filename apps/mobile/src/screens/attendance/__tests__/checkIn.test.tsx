@@ -248,3 +248,60 @@ describe('without an enrolled face', () => {
     expect(await screen.findByRole('button', { name: 'Open camera' })).toBeDisabled();
   });
 });
+
+describe('without a cached Home', () => {
+  const offline = { device: { isOnline: false } };
+
+  async function recordOfflineFromHome(action: string) {
+    const phone = await renderApp(offline);
+    await pressButton(phone, action);
+    await pressButton(phone, 'Take selfie');
+    await screen.findByText(/^Check-(in|out) saved$/);
+    return phone;
+  }
+
+  it('offers both actions on Home', async () => {
+    await renderApp(offline);
+
+    expect(await screen.findByRole('button', { name: 'Check in' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Check out' })).toBeOnTheScreen();
+  });
+
+  it('offers both actions when the server fails', async () => {
+    fakeServer.use(replyWithError('get', '/home', 429));
+
+    await renderApp();
+
+    expect(await screen.findByRole('button', { name: 'Check out' })).toBeOnTheScreen();
+  });
+
+  it('saves a check-out from the Attendance screen', async () => {
+    const phone = await renderRoute('Attendance', { screen: 'AttendanceHome' }, offline);
+
+    await pressButton(phone, 'Check out');
+    await pressButton(phone, 'Take selfie');
+
+    expect(await screen.findByText('Check-out saved')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Check in', 'Check out'],
+    ['Check out', 'Check in'],
+  ])('replaces a queued "%s" with "%s"', async (queuedAction, expectedAction) => {
+    const phone = await recordOfflineFromHome(queuedAction);
+    screen.unmount();
+
+    await launchApp(phone);
+
+    expect(await screen.findByRole('button', { name: expectedAction })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: queuedAction })).toBeNull();
+  });
+
+  it('sends the check-in after reconnecting', async () => {
+    const { device } = await recordOfflineFromHome('Check in');
+
+    act(() => device.setState({ isOnline: true }));
+
+    expect(await screen.findByText('Accepted')).toBeOnTheScreen();
+  });
+});

@@ -13,7 +13,7 @@ import { useClockRecorder } from '../hooks/useClockRecorder';
 import { RejectionNotices } from './RejectionNotices';
 
 const CARD_HEIGHT = 92;
-const CARD_RADIUS = 20;
+export const CARD_RADIUS = 20;
 
 function describeShift(state: AttendanceState, format: Format): { caption: string; headline: string } {
   const entry = state.openCheckIn ?? state.entries.find(({ status }) => status !== 'rejected');
