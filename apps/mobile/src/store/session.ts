@@ -37,6 +37,11 @@ async function clearSession({ secureStore }: SessionServices): Promise<void> {
   await Promise.all([secureStore.deleteItem(TOKENS_KEY), AsyncStorage.removeItem(USER_KEY), deletePersistedQueries()]);
 }
 
+function expireSession(services: SessionServices): Promise<void> {
+  useSessionStore.setState({ isExpired: true });
+  return clearSession(services);
+}
+
 /** Configures the API client and reads the stored sign-in, without a request. It never rejects. */
 export async function restoreSession(services: SessionServices): Promise<void> {
   const { apiUrl, secureStore, crashReporter } = services;
@@ -44,7 +49,7 @@ export async function restoreSession(services: SessionServices): Promise<void> {
     apiUrl,
     isOnline: () => onlineManager.isOnline(),
     onTokensRefreshed: (tokens) => void storeTokens(services, tokens).catch(crashReporter.recordError),
-    onSessionExpired: () => void clearSession(services).catch(crashReporter.recordError),
+    onSessionExpired: () => void expireSession(services).catch(crashReporter.recordError),
   });
 
   let user: api.Me | null = null;
@@ -59,7 +64,7 @@ export async function restoreSession(services: SessionServices): Promise<void> {
     api.setTokens(null);
     crashReporter.recordError(error);
   }
-  useSessionStore.setState({ isRestored: true, user });
+  useSessionStore.setState({ isRestored: true, user, isExpired: false });
 }
 
 export async function signIn(services: SessionServices, credentials: api.CredentialsRequest): Promise<void> {
@@ -69,6 +74,7 @@ export async function signIn(services: SessionServices, credentials: api.Credent
     const user = await api.getMe();
     await storeTokens(services, tokens);
     await storeUser(user);
+    useSessionStore.setState({ isExpired: false });
   } catch (error) {
     await clearSession(services);
     throw error;

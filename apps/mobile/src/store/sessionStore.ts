@@ -5,10 +5,12 @@ interface SessionState {
   /** False until the stored sign-in has been read. */
   isRestored: boolean;
   user: Me | null;
+  /** True from the server's refusal of the refresh token until the next sign-in. */
+  isExpired: boolean;
 }
 
 /** Written only by the functions in `session.ts`. */
-export const useSessionStore = create<SessionState>(() => ({ isRestored: false, user: null }));
+export const useSessionStore = create<SessionState>(() => ({ isRestored: false, user: null, isExpired: false }));
 
 /** The signed-in user with their organisation. It is available offline. */
 export function useCurrentUser(): Me {

@@ -1,6 +1,8 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 
+import { Notice } from '../../components';
 import type { AuthStackParamList } from '../../navigation/AuthStack';
+import { useSessionStore } from '../../store/sessionStore';
 import { AuthLayout } from './AuthLayout';
 import { CredentialsForm } from './CredentialsForm';
 import { OrganisationForm } from './OrganisationForm';
@@ -8,8 +10,10 @@ import { useRememberedOrganisation } from './useRememberedOrganisation';
 
 export function SignInScreen({ navigation }: StackScreenProps<AuthStackParamList, 'SignIn'>) {
   const { organisation, rememberOrganisation } = useRememberedOrganisation();
+  const isExpired = useSessionStore((state) => state.isExpired);
   return (
     <AuthLayout>
+      {isExpired && <Notice message="You've been signed out. Sign in again to carry on." />}
       {organisation === null && <OrganisationForm onFound={rememberOrganisation} />}
       {organisation && (
         <CredentialsForm

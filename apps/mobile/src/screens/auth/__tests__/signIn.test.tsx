@@ -1,8 +1,9 @@
 import { createMe, fakeServer, getApiUrl, recordRequests, replyWith, replyWithError } from '@crewfold/fake-server';
-import { screen, waitFor, type userEvent } from '@testing-library/react-native';
+import { act, screen, waitFor, type userEvent } from '@testing-library/react-native';
 import { http } from 'msw';
 
 import { launchApp, renderApp } from '../../../__tests__/renderApp';
+import { signIn, signOut } from '../../../store/session';
 
 type UserEventInstance = ReturnType<typeof userEvent.setup>;
 
@@ -64,6 +65,26 @@ describe('sign-in', () => {
     fakeServer.use(replyWithError('get', '/home', 401), replyWithError('post', '/auth/refresh', 401));
     await renderApp();
     expect(await screen.findByLabelText('Organisation code')).toBeOnTheScreen();
+  });
+
+  it('says that the user was signed out when the session has ended on the server', async () => {
+    fakeServer.use(replyWithError('get', '/home', 401), replyWithError('post', '/auth/refresh', 401));
+    await renderApp();
+    expect(await screen.findByText(/^You've been signed out/)).toBeOnTheScreen();
+  });
+
+  it("shows no expiry message after the user's own sign-out, even if an earlier session expired", async () => {
+    fakeServer.use(replyWithError('get', '/home', 401), replyWithError('post', '/auth/refresh', 401));
+    const { services } = await renderApp();
+    await screen.findByLabelText('Organisation code');
+    fakeServer.resetHandlers();
+    await act(() => signIn(services, { organisationCode: 'alnoor', username: 'omar', password: 'password' }));
+    await screen.findByText('Not checked in');
+
+    await act(() => signOut(services));
+
+    await screen.findByLabelText('Organisation code');
+    expect(screen.queryByText(/^You've been signed out/)).toBeNull();
   });
 });
 
