@@ -133,6 +133,7 @@ export const peopleHandlers = [
   replyWithPage('/employees/:id/pay-rates', []),
   replyWithPage<User>('/users', [createLogin()]),
   replyWith<User>('post', '/users', createLogin()),
+  replyWithPage<Colleague>('/users/eligible-employees', [createColleague({ id: 'employee-3', name: 'Priya Nair' })]),
   replyWith<User>('get', '/users/:id', createLogin()),
   replyWith<Organisation>('patch', '/organisation', createOrganisation()),
   replyWithNoContent('post', '/auth/password-reset'),

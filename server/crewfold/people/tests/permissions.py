@@ -11,6 +11,7 @@ PERMISSIONS = {
     "GET /me": Allowed(EVERYONE),
     "GET /directory": Allowed(EVERYONE),
     "GET /users": Allowed("hr admin"),
+    "GET /users/eligible-employees": Allowed("hr admin"),
     "POST /users": Allowed("hr admin"),
     "GET /users/{id}": Allowed("hr admin"),
     "PATCH /users/{id}": Allowed("hr admin"),

@@ -115,3 +115,17 @@ def test_list_takes_two_queries(admin, worker, django_assert_num_queries):
 
     with django_assert_num_queries(2):
         assert len(client.get("/users").json()["results"]) == 3
+
+
+def test_eligible_employees_are_the_active_ones_without_a_login(hr, worker, organisation):
+    EmployeeFactory(organisation=organisation, status="candidate")
+    EmployeeFactory()
+    employee = EmployeeFactory(organisation=organisation)
+
+    results = create_client(hr).get("/users/eligible-employees").json()["results"]
+
+    assert [row["id"] for row in results] == [str(employee.id)]
+
+
+def test_employee_cannot_list_who_has_no_login(worker):
+    assert create_client(worker).get("/users/eligible-employees").status_code == 403

@@ -6,6 +6,7 @@ from crewfold.organisations.access import SIGNED_IN
 from crewfold.organisations.viewsets import ListMixin
 from crewfold.people.models import Employee, EmployeeStatus
 from crewfold.people.serializers.employees import ColleagueSerializer
+from crewfold.people.views.users import MANAGE_LOGINS
 
 
 class ColleagueFilterSet(FilterSet):
@@ -22,3 +23,11 @@ class DirectoryViewSet(ListMixin[Employee]):
     filterset_class = ColleagueFilterSet
     search_fields = ["search_text"]
     access = {"list": SIGNED_IN}
+
+
+@extend_schema_view(list=extend_schema(operation_id="listEmployeesWithoutLogin"))
+class EmployeeWithoutLoginViewSet(DirectoryViewSet):
+    """The active employees who can be issued a login."""
+
+    queryset = DirectoryViewSet.queryset.filter(user__isnull=True)
+    access = {"list": MANAGE_LOGINS}

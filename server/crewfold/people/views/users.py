@@ -9,6 +9,8 @@ from crewfold.people.models import User
 from crewfold.people.serializers.users import NewUserSerializer, UserChangeSerializer, UserSerializer
 from crewfold.people.services.users import create_user, update_user
 
+MANAGE_LOGINS = Access(roles=[Role.HR, Role.ADMIN])
+
 
 class UserFilterSet(FilterSet):
     employee_id = filters.UUIDFilter()
@@ -24,7 +26,7 @@ class UserViewSet(ListMixin[User], RetrieveMixin[User], CreateMixin[User], Updat
     input_serializers = {"create": NewUserSerializer, "partial_update": UserChangeSerializer}
     filterset_class = UserFilterSet
     search_fields = ["username", "employee__name"]
-    access = dict.fromkeys(["list", "retrieve", "create", "partial_update"], Access(roles=[Role.HR, Role.ADMIN]))
+    access = dict.fromkeys(["list", "retrieve", "create", "partial_update"], MANAGE_LOGINS)
 
     def restrict_queryset(self, queryset: QuerySet[User]) -> QuerySet[User]:
         # Redundant as a scope, but it lets PostgreSQL read the page from the index of employees by name.

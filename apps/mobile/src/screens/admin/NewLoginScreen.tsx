@@ -1,8 +1,24 @@
-import { createUser, type User } from '@crewfold/api-client';
+import {
+  createUser,
+  getListEmployeesWithoutLoginQueryKey,
+  listEmployeesWithoutLogin,
+  type Colleague,
+  type User,
+} from '@crewfold/api-client';
 import { useState } from 'react';
 import { z } from 'zod';
 
-import { Button, Card, EmployeeField, FormScreen, IdentityCard, Screen, TextField } from '../../components';
+import {
+  Button,
+  Card,
+  createColleagueSource,
+  FormScreen,
+  IdentityCard,
+  RecordField,
+  Screen,
+  TextField,
+  type RecordSource,
+} from '../../components';
 import { ACCESS, formatRoles } from '../../constants/access';
 import { LOGIN_PATHS } from '../../constants/stalePaths';
 import { useAccess, useApiForm } from '../../hooks';
@@ -13,6 +29,13 @@ import { newPasswordSchema } from '../auth/usePasswordForm';
 import { RolesField } from './components/RolesField';
 import { SignInDetails, type Credentials } from './components/SignInDetails';
 import { generatePassword, rolesSchema, suggestUsername } from './logins';
+
+const EMPLOYEES_WITHOUT_LOGIN: RecordSource<Colleague> = {
+  ...createColleagueSource(),
+  getQueryKey: getListEmployeesWithoutLoginQueryKey,
+  list: listEmployeesWithoutLogin,
+  emptyMessage: 'Everyone already has a login. HR adds new employees in People.',
+};
 
 const schema = z.object({
   employeeId: requireRecord('Choose an employee'),
@@ -50,7 +73,9 @@ export function NewLoginScreen({ navigation, route }: DomainScreenProps<AdminSta
   return (
     <FormScreen title="New login" form={form} submitLabel="Issue login">
       <Card>
-        <EmployeeField
+        <RecordField
+          icon="account-outline"
+          source={EMPLOYEES_WITHOUT_LOGIN}
           control={form.control}
           name="employeeId"
           label="Employee"

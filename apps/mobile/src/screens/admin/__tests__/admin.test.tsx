@@ -2,6 +2,7 @@ import {
   createAuditEntry,
   createHome,
   createHomeFigures,
+  createColleague,
   createLogin,
   fakeServer,
   recordRequests,
@@ -89,4 +90,14 @@ it.each([
   ['ليلى حداد', ''],
 ])('suggests a username for %s', (name, expectedUsername) => {
   expect(suggestUsername(name)).toBe(expectedUsername);
+});
+
+it('offers only employees without a login for a new login', async () => {
+  fakeServer.use(replyWithPage('/users/eligible-employees', [createColleague({ name: 'Bilal Khan' })]));
+  const { user } = await renderRoute('Admin', { screen: 'NewLogin' }, { user: { roles: ['admin'] } });
+
+  await user.press(await screen.findByRole('button', { name: /^Employee/ }));
+
+  expect(await screen.findByText('Bilal Khan')).toBeOnTheScreen();
+  expect(screen.queryByText('Priya Nair')).toBeNull();
 });
