@@ -9,10 +9,11 @@ import {
   replyWithNetworkError,
   replyWithPage,
 } from '@crewfold/fake-server';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 
 import { renderRoute } from '../../../__tests__/renderApp';
 import { getDateInTimezone } from '../../../utils/dates';
+import { RunPayslipList } from '../runs/RunPayslipList';
 
 function renderRun() {
   return renderRoute('Payroll', { screen: 'RunDetail', params: { id: 'run-1' } }, { user: { roles: ['hr'] } });
@@ -106,4 +107,13 @@ it('warns before posting a month that is not over', async () => {
   await user.press(await screen.findByRole('button', { name: 'Post draft entry' }));
 
   expect(await screen.findByText(/isn't over yet/)).toBeOnTheScreen();
+});
+
+it("scrolls a run's totals with its payslips", async () => {
+  await renderRun();
+  await screen.findByRole('button', { name: /^Omar Saleh/ });
+
+  const list = within(screen.UNSAFE_getByType(RunPayslipList));
+
+  expect(list.getByText(/^Net pay · /)).toBeOnTheScreen();
 });

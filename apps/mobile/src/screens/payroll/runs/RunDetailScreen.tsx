@@ -14,10 +14,9 @@ import {
 import { useDisclosure, useFormat, useShareDownload } from '../../../hooks';
 import type { PayrollStackParamList } from '../../../navigation/PayrollStack';
 import type { DomainScreenProps } from '../../../navigation/types';
-import { formatEmployeeCount, RUN_STATUS } from '../payrollText';
+import { RUN_STATUS } from '../payrollText';
 import { GratuitySheet } from './GratuitySheet';
 import { RunActionSheet, type RunExport } from './RunActionSheet';
-import { buildRunHero } from './runHero';
 import { RunPayslipList } from './RunPayslipList';
 import { useRunActions } from './useRunActions';
 
@@ -36,7 +35,7 @@ export function RunDetailScreen({ navigation, route }: DomainScreenProps<Payroll
 
   if (!run) {
     return (
-      <Screen title="Payroll" hero={buildRunHero('Net pay', undefined, format)}>
+      <Screen title="Payroll">
         <QueryView query={query}>{() => null}</QueryView>
       </Screen>
     );
@@ -58,12 +57,11 @@ export function RunDetailScreen({ navigation, route }: DomainScreenProps<Payroll
   return (
     <Screen
       title={format.month(run.month)}
-      hero={buildRunHero(`Net pay · ${formatEmployeeCount(run.payslipCount)}`, run, format)}
       isScrollable={false}
       actions={
         <>
           <StatusPill {...RUN_STATUS[run.status]} />
-          <IconButton icon="dots-horizontal" label="More actions" variant="onGradient" onPress={actionSheet.open} />
+          <IconButton icon="dots-horizontal" label="More actions" onPress={actionSheet.open} />
         </>
       }
       toolbar={

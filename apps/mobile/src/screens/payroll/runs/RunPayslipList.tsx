@@ -4,6 +4,7 @@ import { PagedList, Row, type EmptyStateProps } from '../../../components';
 import { useFormat, usePagedQuery } from '../../../hooks';
 import { describeReviewReasons, summarisePayslip } from '../payrollText';
 import { DraftNotices } from './DraftNotices';
+import { RunTotals } from './RunTotals';
 
 const NO_PAYSLIPS: EmptyStateProps = {
   icon: 'account-off-outline',
@@ -35,7 +36,14 @@ export function RunPayslipList({ run, search, needsReview, onOpenPayslip }: RunL
     <PagedList
       query={query}
       isFiltered={search !== ''}
-      header={run.status === 'draft' && <DraftNotices run={run} />}
+      header={
+        search === '' && (
+          <>
+            {!needsReview && <RunTotals run={run} />}
+            {run.status === 'draft' && <DraftNotices run={run} />}
+          </>
+        )
+      }
       renderItem={(payslip) => (
         <Row
           avatarName={payslip.employeeName}
