@@ -9,10 +9,12 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { FilterChips, IconButton, PagedList, Screen, type EmptyStateProps } from '../../components';
+import { FilterChips, IconButton, PagedList, Screen, useToast, type EmptyStateProps } from '../../components';
+import { isAllowed } from '../../constants/access';
 import { NOTICE_PATHS } from '../../constants/stalePaths';
 import { useApiAction, useFormat, usePagedQuery } from '../../hooks';
 import type { RootNavigation } from '../../navigation/types';
+import { useCurrentUser } from '../../store/sessionStore';
 import { NoticeRow } from './NoticeRow';
 import { NOTICE_TARGETS } from './noticeTargets';
 
@@ -28,6 +30,8 @@ const EMPTY_STATES = {
 export function InboxScreen() {
   const navigation = useNavigation<RootNavigation>();
   const format = useFormat();
+  const user = useCurrentUser();
+  const showToast = useToast();
   const [filter, setFilter] = useState<keyof typeof EMPTY_STATES>('all');
   const unreadCount = useGetHome().data?.figures.unreadNoticeCount ?? 0;
   const params = filter === 'unread' ? { isUnread: true } : {};
@@ -46,7 +50,12 @@ export function InboxScreen() {
     if (readAt === null) {
       markRead.mutate(id);
     }
-    NOTICE_TARGETS[target].open(navigation, targetId);
+    const { access, open } = NOTICE_TARGETS[target];
+    if (isAllowed(user, access)) {
+      open(navigation, targetId);
+    } else {
+      showToast("This can't be opened: your admin has turned its module off.", { isError: true });
+    }
   }
 
   return (

@@ -4,6 +4,7 @@ import {
   createLetterRecord,
   createMeeting,
   createNotice,
+  createOrganisation,
   createPayslipDetail,
   createProjectTask,
   createRequest,
@@ -89,4 +90,16 @@ it.each([
   const { user } = await renderRoute('Inbox', { screen: 'InboxHome' });
   await user.press(await screen.findByRole('button', { name: /A notice/ }));
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it.each([
+  { target: 'leave', enabledModule: 'attendance' },
+  { target: 'overtime', enabledModule: 'attendance' },
+  { target: 'correction', enabledModule: 'hr' },
+] as const)('explains a $target notice whose module is disabled', async ({ target, enabledModule }) => {
+  fakeServer.use(replyWithPage('/notices', [createNotice({ title: 'A notice', target })]));
+  const organisation = createOrganisation({ enabledModules: [enabledModule] });
+  const { user } = await renderRoute('Inbox', { screen: 'InboxHome' }, { user: { organisation } });
+  await user.press(await screen.findByRole('button', { name: /A notice/ }));
+  expect(await screen.findByText(/your admin has turned its module off/)).toBeOnTheScreen();
 });
