@@ -5,8 +5,8 @@ import { useImperativeHandle, useRef } from 'react';
 import type { BarcodeScannerViewProps, CameraService, LocalFile, SelfieViewProps } from '../types';
 import { files } from './files';
 
-/** The server matches faces at 640 px, so a larger upload only costs time on a slow connection. */
-const SELFIE_LONG_EDGE_PX = 960;
+/** The server stores and matches selfies at 640 px, so a larger upload only costs time on a slow connection. */
+const SELFIE_LONG_EDGE_PX = 640;
 const SELFIE_JPEG_QUALITY = 0.8;
 /** A barcode counts as presented again once it has been out of view for this long. */
 const RESCAN_INTERVAL_MS = 1_200;

@@ -44,7 +44,7 @@ it('uses the front camera for a selfie', () => {
 it('returns a downscaled selfie', async () => {
   const selfie = await renderSelfieView().current?.captureSelfie();
 
-  expect(mockResize).toHaveBeenCalledWith({ height: 960 });
+  expect(mockResize).toHaveBeenCalledWith({ height: 640 });
   expect(selfie).toEqual({ uri: 'file:///cache/small.jpg', name: 'selfie.jpg', mimeType: 'image/jpeg' });
 });
 
