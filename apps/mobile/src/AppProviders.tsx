@@ -7,13 +7,13 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CrashScreen } from './components/feedback/CrashScreen';
 import { ConfirmProvider } from './components/overlays/ConfirmDialog';
 import { ToastProvider } from './components/overlays/Toast';
-import { createNavigationTheme, createPaperTheme } from './constants/libraryThemes';
+import { PaperThemeProvider } from './components/PaperThemeProvider';
+import { createNavigationTheme } from './constants/libraryThemes';
 import { useTheme } from './hooks';
 import { ServicesProvider, type Services } from './services';
 import { DataProvider } from './store/DataProvider';
@@ -28,7 +28,6 @@ interface AppProvidersProps {
 
 export function AppProviders({ services, initialState, children }: AppProvidersProps) {
   const theme = useTheme();
-  const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const userId = useSessionStore((state) => state.user?.id ?? null);
   const { crashReporter } = services;
@@ -51,7 +50,7 @@ export function AppProviders({ services, initialState, children }: AppProvidersP
             {/* The key discards every screen, overlay and cached query when the user changes. */}
             <ErrorBoundary key={userId} FallbackComponent={CrashScreen} onError={reportCrash}>
               <DataProvider userId={userId}>
-                <PaperProvider theme={paperTheme}>
+                <PaperThemeProvider>
                   <NavigationContainer
                     theme={navigationTheme}
                     initialState={initialState}
@@ -64,7 +63,7 @@ export function AppProviders({ services, initialState, children }: AppProvidersP
                       </ConfirmProvider>
                     </ToastProvider>
                   </NavigationContainer>
-                </PaperProvider>
+                </PaperThemeProvider>
               </DataProvider>
             </ErrorBoundary>
           </ServicesProvider>

@@ -1,10 +1,9 @@
 import { DarkTheme, DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, type MD3Theme } from 'react-native-paper';
 
 import { fonts, type Theme } from './theme';
 
-export function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
-  const base = isDark ? MD3DarkTheme : MD3LightTheme;
+export function createPaperTheme(base: MD3Theme, { colors }: Theme): MD3Theme {
   return {
     ...base,
     fonts: configureFonts({ config: { fontFamily: fonts.medium, fontWeight: 'normal' } }),
