@@ -41,7 +41,7 @@ export { Section } from './layout/Section';
 export { Stepper } from './layout/Stepper';
 export { TextSection } from './layout/TextSection';
 export { Tile, TileGrid } from './layout/Tile';
-export { FieldList } from './lists/FieldList';
+export { FieldList, type FieldListHandle } from './lists/FieldList';
 export { ListFilters } from './lists/ListFilters';
 export { ListFooter, ListPlaceholder } from './lists/ListStates';
 export { MemoisedRow } from './lists/MemoisedRow';

@@ -12,6 +12,7 @@ import { IdentityCard } from '../layout/IdentityCard';
 import { Row } from '../layout/Row';
 import { Screen } from '../layout/Screen';
 import { Button } from '../primitives/Button';
+import { IconButton } from '../primitives/IconButton';
 import { ImportPreview } from './ImportPreview';
 
 const FILE_REFUSAL_STATUSES = [400, 413, 422];
@@ -108,10 +109,9 @@ export function ImportScreen<Report extends ImportReport>(props: ImportScreenPro
           title={file.name}
           subtitle={isChecking ? 'Checking…' : rowCount}
           action={
-            <Button
-              variant="text"
-              label="Change"
-              accessibilityLabel="Change the file"
+            <IconButton
+              icon="file-replace-outline"
+              label="Change the file"
               isDisabled={tableImport.isImporting}
               onPress={tableImport.pickFile}
             />

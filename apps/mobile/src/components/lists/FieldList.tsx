@@ -1,4 +1,4 @@
-import { use, type ReactElement, type ReactNode, type Ref } from 'react';
+import { use, useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
@@ -11,12 +11,17 @@ import { MemoisedRow } from './MemoisedRow';
 /** In screen heights, the visible one included. */
 const WINDOW_SIZE = 5;
 
+export interface FieldListHandle {
+  scrollToTop: () => void;
+  scrollToFirstRow: () => void;
+}
+
 interface FieldListProps<Item> {
   items: readonly Item[];
   renderItem: (item: Item) => ReactElement;
   /** The form's other fields, which scroll with the list. */
-  header?: ReactNode;
-  ref?: Ref<FlatList<Item>>;
+  header: ReactNode;
+  ref?: Ref<FieldListHandle>;
 }
 
 /**
@@ -25,9 +30,17 @@ interface FieldListProps<Item> {
  */
 export function FieldList<Item extends { id: string }>({ items, renderItem, header, ref }: FieldListProps<Item>) {
   const keyboardOffset = use(KeyboardOffsetContext);
+  const listRef = useRef<FlatList<Item>>(null);
+  const headerHeightRef = useRef(0);
+
+  useImperativeHandle(ref, () => ({
+    scrollToTop: () => listRef.current?.scrollToOffset({ offset: 0, animated: false }),
+    scrollToFirstRow: () => listRef.current?.scrollToOffset({ offset: headerHeightRef.current }),
+  }));
+
   return (
     <FlatList
-      ref={ref}
+      ref={listRef}
       data={items}
       renderItem={({ item, index }) => (
         <GroupedRow isFirst={index === 0} isLast={index === items.length - 1}>
@@ -35,7 +48,11 @@ export function FieldList<Item extends { id: string }>({ items, renderItem, head
         </GroupedRow>
       )}
       renderScrollComponent={(props) => <KeyboardAwareScrollView {...props} bottomOffset={keyboardOffset} />}
-      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      ListHeaderComponent={
+        <View style={styles.header} onLayout={(event) => (headerHeightRef.current = event.nativeEvent.layout.height)}>
+          {header}
+        </View>
+      }
       ListEmptyComponent={NoResultsState}
       windowSize={WINDOW_SIZE}
       // The return key cannot focus an input that Android has clipped.

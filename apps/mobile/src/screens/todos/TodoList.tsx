@@ -7,6 +7,7 @@ import ReorderableList from 'react-native-reorderable-list';
 import { MemoisedRow, Notice, Section } from '../../components';
 import { MIN_TARGET_SIZE, spacing } from '../../constants/theme';
 import { useIsOnline, usePullToRefresh } from '../../hooks';
+import { TodoCell } from './TodoCell';
 import { TodoRow } from './TodoRow';
 import { useReorderEvents } from './useReorderEvents';
 
@@ -50,11 +51,11 @@ export function TodoList({ openTodos, doneTodos, onMove, onClearDone, onRefresh,
         <Section title={`Done · ${doneTodos.length}`} action={{ label: 'Clear', onPress: onClearDone }} />
       </View>
     ) : (
-      <View style={styles.row}>
+      <TodoCell>
         <MemoisedRow>
           <TodoRow todo={item} isDraggable={isOnline && !item.done} {...rowProps} />
         </MemoisedRow>
-      </View>
+      </TodoCell>
     );
   }
 
@@ -68,13 +69,14 @@ export function TodoList({ openTodos, doneTodos, onMove, onClearDone, onRefresh,
       renderItem={renderItem}
       ListHeaderComponent={
         openTodos.length === 0 ? (
-          <View style={styles.row}>
+          <View style={styles.notice}>
             <Notice tone="success" message="Everything is done." />
           </View>
         ) : null
       }
       panGesture={panGesture}
       cellAnimations={DRAGGED_ROW_STYLE}
+      shouldUpdateActiveItem
       initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={WINDOW_SIZE}
       refreshControl={<RefreshControl {...refreshControlProps} enabled={!drag.isDragging} />}
@@ -85,6 +87,6 @@ export function TodoList({ openTodos, doneTodos, onMove, onClearDone, onRefresh,
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
-  row: { paddingBottom: spacing.sm },
+  notice: { paddingBottom: spacing.sm },
   heading: { paddingTop: spacing.sm, paddingBottom: spacing.md },
 });

@@ -1,7 +1,6 @@
 import type { Colleague } from '@crewfold/api-client';
 import { useRef, useState } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
-import type { FlatList } from 'react-native';
 import { z } from 'zod';
 
 import {
@@ -16,6 +15,7 @@ import {
   Notice,
   Panel,
   SearchField,
+  type FieldListHandle,
 } from '../../../components';
 import { useApiForm, useFormat } from '../../../hooks';
 import { allowNumber, requireChoice } from '../../../utils/fieldSchemas';
@@ -97,7 +97,7 @@ export function GroupForm({ roster, rejectedId, onSaved }: GroupFormProps) {
   const [sharedHours, setSharedHours] = useState('');
   const [search, setSearch] = useState('');
   const [invalidIds, setInvalidIds] = useState<ReadonlySet<string>>(new Set());
-  const listRef = useRef<FlatList<Colleague>>(null);
+  const listRef = useRef<FieldListHandle>(null);
   const logged = useLoggedHours(date);
   const isInTeam = (member: Colleague) => department === undefined || member.department === department;
   const initialHoursById = new Map(rejected?.entries.map(({ employeeId, hours }) => [employeeId, hours]));
@@ -112,7 +112,7 @@ export function GroupForm({ roster, rejectedId, onSaved }: GroupFormProps) {
     onSuccess: onSaved,
     onInvalid: (errors) => {
       setInvalidIds(new Set(Object.keys(errors.hoursById ?? {})));
-      listRef.current?.scrollToOffset({ offset: 0 });
+      listRef.current?.scrollToFirstRow();
     },
   });
   const { control } = form;
@@ -121,11 +121,12 @@ export function GroupForm({ roster, rejectedId, onSaved }: GroupFormProps) {
     control,
     compute: ({ hoursById }) => Object.values(hoursById).some((text) => text?.trim()),
   });
-  const isMatch = ({ name }: Colleague) => name.toLowerCase().includes(search.toLowerCase());
+  const isListed = (member: Colleague) =>
+    search === '' ? isInTeam(member) : member.name.toLowerCase().includes(search.toLowerCase());
   // The last submit's errors come first, so that no team, search or long roster hides one.
   const listedMembers = [
     ...roster.filter(({ id }) => invalidIds.has(id)),
-    ...roster.filter((member) => !invalidIds.has(member.id) && isInTeam(member) && isMatch(member)),
+    ...roster.filter((member) => !invalidIds.has(member.id) && isListed(member)),
   ];
   const teamOptions = listTeamOptions(roster);
 
@@ -141,17 +142,17 @@ export function GroupForm({ roster, rejectedId, onSaved }: GroupFormProps) {
     setSharedHours('');
   }
 
-  const isSearchable = roster.length >= MIN_SEARCHABLE_COUNT;
-  const hasTeams = teamOptions.length > 2;
-  const toolbar = (isSearchable || hasTeams) && (
-    <>
-      {isSearchable && <SearchField label="Search your team" onSearch={setSearch} />}
-      {hasTeams && <FilterChips label="Team" options={teamOptions} value={department} onChange={selectTeam} />}
-    </>
-  );
+  function searchMembers(text: string) {
+    setSearch(text);
+    listRef.current?.scrollToTop();
+  }
+
   const sharedFields = (
     <>
       {rejectedItem?.reason ? <Notice tone="error" message={rejectedItem.reason} /> : null}
+      {teamOptions.length > 2 && (
+        <FilterChips label="Team" options={teamOptions} value={department} onChange={selectTeam} />
+      )}
       <Card>
         <Columns>
           <DateField control={control} name="date" label="Date" onPicked={setDate} />
@@ -181,13 +182,17 @@ export function GroupForm({ roster, rejectedId, onSaved }: GroupFormProps) {
       submitLabel="Save team hours"
       isSubmitDisabled={!hasHours}
       isScrollable={false}
-      toolbar={toolbar}
     >
       <FieldList
         ref={listRef}
         items={listedMembers}
-        // Search results would otherwise be under the keyboard.
-        header={search === '' && sharedFields}
+        header={
+          <>
+            {/* Search results would otherwise be under the keyboard. */}
+            {search === '' && sharedFields}
+            {roster.length >= MIN_SEARCHABLE_COUNT && <SearchField label="Search your team" onSearch={searchMembers} />}
+          </>
+        }
         renderItem={(member) => (
           <MemberHoursRow
             control={control}
