@@ -70,6 +70,7 @@ export function PagedList<Item extends object>(props: PagedListProps<Item>) {
   if (items.length === 0) {
     return (
       <ScrollView
+        tabIndex={0}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, styles.placeholder]}
@@ -81,6 +82,8 @@ export function PagedList<Item extends object>(props: PagedListProps<Item>) {
   }
   return (
     <FlashList
+      // A hardware keyboard can then scroll rows that hold no control.
+      tabIndex={0}
       data={items}
       renderItem={renderCell}
       keyExtractor={getKey}
