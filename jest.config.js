@@ -30,6 +30,8 @@ module.exports = {
     '/node_modules/@react-native/babel-preset/',
   ],
   maxWorkers: 2,
+  // A worker keeps each test file's modules. At 2 GB it takes longer to exit than the half second that Jest allows.
+  workerIdleMemoryLimit: '256MB',
   // A test that first reaches a lazily loaded stack also pays for transforming it.
   testTimeout: 60_000,
 };
