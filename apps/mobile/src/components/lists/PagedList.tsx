@@ -96,7 +96,6 @@ export function PagedList<Item extends object>(props: PagedListProps<Item>) {
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      tabIndex={0}
       // Rows scroll under the home indicator instead of being cut off above it.
       style={{ marginBottom: -bottomInset }}
       contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.md }]}
