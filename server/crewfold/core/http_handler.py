@@ -4,8 +4,10 @@ Django's ASGI handler starts a thread for each request, and switches to it for e
 With only synchronous views, that costs more than a simple request does.
 """
 
+import asyncio
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import closing
+from contextvars import ContextVar
 from typing import IO, Any, cast
 
 from asgiref.sync import sync_to_async
@@ -17,6 +19,9 @@ from django.http import HttpResponse, HttpResponseBase, StreamingHttpResponse
 # Threads start on demand. The limit is far above the database pool's size, so requests that wait for a face match or
 # a connection do not keep others from starting.
 MAX_THREAD_COUNT = 256
+
+# The event loop that outlives the current request. None in a worker or a command.
+server_loop: ContextVar[asyncio.AbstractEventLoop | None] = ContextVar("server_loop", default=None)
 
 
 class ThreadedHttpHandler(ASGIHandler):
@@ -30,6 +35,7 @@ class ThreadedHttpHandler(ASGIHandler):
             body_file = await self.read_body(receive)
         except RequestAborted:
             return
+        server_loop.set(asyncio.get_running_loop())
         await self.send_response(await self.build_response_in_thread(scope, body_file), send)
 
     def build_response(self, scope: dict[str, Any], body_file: IO[bytes]) -> HttpResponseBase:

@@ -1,7 +1,9 @@
 """Tells connected apps which API paths are stale. A message carries paths, never records."""
 
 import asyncio
+import logging
 from collections.abc import Collection
+from concurrent.futures import Future
 from uuid import UUID
 
 from asgiref.sync import async_to_sync
@@ -9,7 +11,10 @@ from channels import DEFAULT_CHANNEL_LAYER
 from channels.layers import channel_layers
 from django.db import transaction
 
+from crewfold.core.http_handler import server_loop
 from crewfold.organisations.models import Role
+
+logger = logging.getLogger(__name__)
 
 # The layer's connections have no read timeout, so an unresponsive Redis would otherwise block the caller.
 PUBLISH_TIMEOUT_SECONDS = 1.0
@@ -30,15 +35,23 @@ async def send_to_groups(groups: Collection[str], message: dict[str, object]) ->
             await channel_layer.group_send(group, message)
 
 
+def log_failure(publication: Future[None]) -> None:
+    if not publication.cancelled() and (error := publication.exception()):
+        logger.error("live update was not published", exc_info=error)
+
+
 def publish_after_commit(groups: Collection[str], message: dict[str, object]) -> None:
     """A Redis failure is only logged.
 
-    Under Daphne this runs on the server's event loop and reuses its connection. In a worker or a command it runs on a
-    temporary loop, whose connection closes with it.
+    Under Daphne this runs on the server's event loop and reuses its connection, and the request does not wait for it.
+    In a worker or a command it runs on a temporary loop, whose connection closes with it.
     """
 
     def publish_message() -> None:
-        async_to_sync(send_to_groups)(groups, message)
+        if loop := server_loop.get():
+            asyncio.run_coroutine_threadsafe(send_to_groups(groups, message), loop).add_done_callback(log_failure)
+        else:
+            async_to_sync(send_to_groups)(groups, message)
 
     if groups:
         transaction.on_commit(publish_message, robust=True)

@@ -1,11 +1,12 @@
 import asyncio
+import json
 from datetime import timedelta
 from unittest.mock import AsyncMock
 
 import pytest
 from channels.db import database_sync_to_async
 from channels.layers import get_channel_layer
-from channels.testing import WebsocketCommunicator
+from channels.testing import HttpCommunicator, WebsocketCommunicator
 from django.db import OperationalError
 
 from config.asgi import application
@@ -122,6 +123,16 @@ async def test_closed_socket_sends_nothing_more(worker_socket, worker, tokens):
     await publish_path("/home", worker)
 
     assert await worker_socket.receive_nothing()
+
+
+async def test_request_served_on_the_event_loop_reaches_the_socket(worker_socket, tokens):
+    headers = [(b"host", b"testserver"), (b"content-type", b"application/json")]
+    body = json.dumps({"refresh": tokens.refresh}).encode()
+    headers.append((b"content-length", str(len(body)).encode()))
+
+    await HttpCommunicator(application, "POST", "/api/v1/auth/logout", body, headers).get_response(TIMEOUT_SECONDS)
+
+    assert await worker_socket.receive_output(TIMEOUT_SECONDS) == NOT_SIGNED_IN
 
 
 async def test_sign_out_on_another_phone_keeps_the_socket_open(worker_socket, worker):
