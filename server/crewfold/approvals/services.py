@@ -5,14 +5,17 @@ applies its effects, such as a balance movement.
 """
 
 from datetime import date
+from typing import Any
 from uuid import UUID
 
+from django.db.models import Q, QuerySet
 from django.utils.timezone import now
 
 from crewfold.approvals.models import ACTIVE_STATUSES, EmployeeRequest, RequestStatus
 from crewfold.approvals.selectors import can_cancel_request, get_approvers
 from crewfold.audit.models import AuditCategory
 from crewfold.audit.services import record_audit_entry
+from crewfold.core.compiled_queries import CompiledQuery
 from crewfold.core.constraints import translate_violation
 from crewfold.core.errors import ConflictError, NotAllowedError, RuleError
 from crewfold.core.formatting import format_date_range
@@ -83,6 +86,11 @@ def build_stale_status_error(request: EmployeeRequest) -> ConflictError:
     )
 
 
+@CompiledQuery
+def select_user_ids(*, employee_id: UUID, manager_id: UUID) -> QuerySet[User, Any]:
+    return User.objects.filter(Q(employee_id=employee_id) | Q(employee_id=manager_id)).values_list("id", "employee_id")
+
+
 def change_status(request: EmployeeRequest, *, actor: User, status: RequestStatus, **values: object) -> None:
     before = {"request": str(request), "status": request.status}
     for name, value in {"status": status, **values}.items():
@@ -100,8 +108,8 @@ def change_status(request: EmployeeRequest, *, actor: User, status: RequestStatu
         recipient_ids = list_approver_ids(actor=actor, request=request)
         title = f"{request.employee.name} cancelled their {request.kind} request"
     else:
-        users = User.objects.filter(employee_id__in=[request.employee_id, request.employee.manager_id])
-        rows = list(users.values_list("id", "employee_id"))
+        manager_id = request.employee.manager_id or request.employee_id
+        rows = select_user_ids.fetch_rows(employee_id=request.employee_id, manager_id=manager_id)
         recipient_ids = [user_id for user_id, employee_id in rows if employee_id == request.employee_id]
         # The manager gets no notice, but their list of approvals is stale when HR acts.
         manager_ids = [user_id for user_id, employee_id in rows if employee_id != request.employee_id]

@@ -42,7 +42,11 @@ class RequestViewSet(ListMixin[RequestT], RetrieveMixin[RequestT], CreateMixin[R
     def cancel_record(self, record: RequestT) -> None: ...
 
     def restrict_queryset(self, queryset: QuerySet[RequestT]) -> QuerySet[RequestT]:
-        return select_employees(queryset.filter(build_visibility_condition(self.actor)), is_list=self.action == "list")
+        requests = queryset.filter(build_visibility_condition(self.actor))
+        if self.action in ("approve", "refuse"):
+            # The decision sets `decided_by`.
+            return requests.select_related("employee")
+        return select_employees(requests, is_list=self.action == "list")
 
     @action(["post"], detail=True)
     def approve(self, request: Request, pk: UUID) -> Response:

@@ -50,3 +50,6 @@ class CompiledQuery(Generic[ArgumentsT, ModelT]):
         """Run a query for records, with their annotations but without `select_related`."""
         model, sql, params = self.bind_arguments(arguments)
         return list(model._default_manager.raw(sql, params))
+
+    def find_record(self, *args: ArgumentsT.args, **arguments: ArgumentsT.kwargs) -> ModelT | None:
+        return next(iter(self.fetch_records(*args, **arguments)), None)

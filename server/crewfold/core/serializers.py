@@ -4,8 +4,10 @@ Because fields are renamed, per-field `validate_<name>` hooks do not run. Use `v
 """
 
 from copy import copy, deepcopy
+from datetime import date, datetime
 from functools import cached_property
 from typing import Any, TypeVar
+from uuid import UUID
 
 from django.db import models
 from rest_framework import serializers
@@ -24,6 +26,16 @@ NESTING_FIELD_TYPES = (
     serializers.ListField,
     serializers.ManyRelatedField,
 )
+
+# The renderer writes values of these types exactly as the field would.
+UNCONVERTED_TYPE_BY_FIELD_CLASS: dict[type, type] = {
+    serializers.BooleanField: bool,
+    serializers.CharField: str,
+    serializers.UUIDField: UUID,
+    fields.DateField: date,
+    fields.DateTimeField: datetime,
+    fields.FloatField: float,
+}
 
 # Building a model serializer's fields takes longer than serialising a record, so each class does it once.
 unbound_fields_by_class: dict[type, FieldMap] = {}
@@ -53,16 +65,19 @@ class BaseSerializer(serializers.Serializer[InstanceT]):
         return rename_fields({name: copy_field(field) for name, field in unbound_fields_by_class[type(self)].items()})
 
     @cached_property
-    def output_fields(self) -> FieldMap:
-        return {name: field for name, field in self.fields.items() if not field.write_only}
+    def output_fields(self) -> list[tuple[str, Field, type | None]]:
+        """Each readable field, with its name and the type of value that it would return unchanged."""
+        readable_fields = [(name, field) for name, field in self.fields.items() if not field.write_only]
+        return [(name, field, UNCONVERTED_TYPE_BY_FIELD_CLASS.get(type(field))) for name, field in readable_fields]
 
     def to_representation(self, instance: InstanceT) -> dict[str, Any]:
         """Read stored attributes directly: DRF's general lookup is the main cost of serialising a page."""
         stored = getattr(instance, "__dict__", {})
         representation = {}
-        for name, field in self.output_fields.items():
+        for name, field, unconverted_type in self.output_fields:
             value = stored[field.source] if field.source in stored else field.get_attribute(instance)
-            representation[name] = None if value is None else field.to_representation(value)
+            is_ready = value is None or type(value) is unconverted_type
+            representation[name] = value if is_ready else field.to_representation(value)
         return representation
 
 

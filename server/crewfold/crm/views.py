@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import F
+from django.db.models import F, QuerySet
 from django_filters import rest_framework as filters
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
@@ -72,6 +72,10 @@ class OpportunityViewSet(ListMixin[Opportunity], RetrieveMixin[Opportunity], Cre
 
     def get_serializer_class(self) -> SerializerClass:
         return serializers.OpportunitySerializer if self.action == "list" else super().get_serializer_class()
+
+    def restrict_queryset(self, queryset: QuerySet[Opportunity]) -> QuerySet[Opportunity]:
+        is_list = self.action == "list"
+        return queryset.only("title", "value", "stage", "stage_changed_at", "lead__name") if is_list else queryset
 
     def create_record(self, values: Values) -> Opportunity:
         leads = Lead.objects.filter(organisation=self.organisation).select_for_update(no_key=True)

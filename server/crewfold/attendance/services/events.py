@@ -1,14 +1,16 @@
 """Accepts or rejects a check-in or check-out. A rejection is stored, never raised."""
 
 from datetime import datetime, timedelta
+from typing import Any, cast
 from uuid import UUID, uuid4
 
 from django.db import transaction
-from django.db.models import F
+from django.db.models import F, QuerySet
 from django.utils.timezone import now
 
 from crewfold.attendance.geometry import GeofenceMatch, match_geofence
 from crewfold.attendance.models import AttendanceEvent, EventStatus, EventType, FaceVerification, Geofence
+from crewfold.core.compiled_queries import CompiledQuery
 from crewfold.core.errors import ConflictError, NotFoundError
 from crewfold.people.locks import lock_employee
 from crewfold.people.models import User
@@ -20,20 +22,35 @@ OFFLINE_DELAY = timedelta(minutes=5)
 MAX_DELAY = timedelta(days=7)
 
 
+@CompiledQuery
+def select_verification(*, verification_id: UUID, user_id: UUID) -> QuerySet[Any]:
+    return FaceVerification.objects.filter(id=verification_id, user_id=user_id).annotate(event_id=F("event"))
+
+
+@CompiledQuery
+def select_geofences(*, organisation_id: UUID) -> QuerySet[Geofence]:
+    return Geofence.objects.filter(organisation_id=organisation_id)
+
+
+@CompiledQuery
+def select_last_accepted_event(*, employee_id: UUID) -> QuerySet[AttendanceEvent]:
+    events = AttendanceEvent.objects.filter(employee_id=employee_id, status=EventStatus.ACCEPTED)
+    return events.order_by("-at", "-created_at")[:1]
+
+
 def get_usable_verification(*, actor: User, verification_id: UUID) -> FaceVerification:
     message = "Take the selfie again."
-    try:
-        verification = FaceVerification.objects.annotate(event_id=F("event")).get(id=verification_id, user=actor)
-    except FaceVerification.DoesNotExist as error:
+    verification = select_verification.find_record(verification_id=verification_id, user_id=actor.id)
+    if verification is None:
         detail = f"user {actor.id} has no face verification {verification_id}"
-        raise NotFoundError("face_verification_not_found", detail=detail, message=message) from error
+        raise NotFoundError("face_verification_not_found", detail=detail, message=message)
     if verification.event_id:
         detail = f"face verification {verification_id} already served an event"
         raise ConflictError("face_verification_used", detail=detail, message=message)
     if now() - verification.created_at > VERIFICATION_LIFETIME:
         detail = f"face verification {verification_id} is older than {VERIFICATION_LIFETIME}"
         raise ConflictError("face_verification_expired", detail=detail, message=message)
-    return verification
+    return cast("FaceVerification", verification)
 
 
 def find_delay_failure(delay: timedelta) -> str | None:
@@ -87,9 +104,8 @@ def record_attendance_event(
     lock_employee(actor.employee_id)
     received_at = now()
     verification = get_usable_verification(actor=actor, verification_id=face_verification_id)
-    match = match_geofence(lat=lat, lng=lng, geofences=Geofence.objects.filter(organisation=organisation))
-    accepted_events = AttendanceEvent.objects.filter(employee_id=actor.employee_id, status=EventStatus.ACCEPTED)
-    previous = accepted_events.order_by("-at", "-created_at").first()
+    match = match_geofence(lat=lat, lng=lng, geofences=select_geofences.fetch_records(organisation_id=organisation.id))
+    previous = select_last_accepted_event.find_record(employee_id=actor.employee_id)
 
     # Both timestamps come from the phone, so its clock error cancels out.
     delay = sent_at - captured_at if sent_at and captured_at else timedelta(0)

@@ -7,8 +7,9 @@ from typing import Any, TypedDict
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import F
+from django.db.models import F, QuerySet
 
+from crewfold.core.compiled_queries import CompiledQuery
 from crewfold.core.errors import NotFoundError, RuleError
 from crewfold.core.formatting import format_count, format_date
 from crewfold.notifications.live import publish_stale_paths
@@ -45,9 +46,14 @@ def describe_excess(*, logged_hours: Decimal, hours: Decimal, on_date: date) -> 
     return f"{format_date(on_date)} already has {logged}, so this would make {total}. A day holds {MAX_HOURS} at most."
 
 
+@CompiledQuery
+def select_other_hours(*, employee_id: UUID, on_date: date, entry_id: UUID) -> QuerySet[TimesheetEntry, Any]:
+    return TimesheetEntry.objects.filter(employee=employee_id, date=on_date).exclude(id=entry_id).values_list("hours")
+
+
 def check_daily_limit(entry: TimesheetEntry) -> None:
-    same_day_entries = TimesheetEntry.objects.filter(employee=entry.employee_id, date=entry.date).exclude(id=entry.id)
-    logged_hours = sum(same_day_entries.values_list("hours", flat=True), Decimal(0))
+    rows = select_other_hours.fetch_rows(employee_id=entry.employee_id, on_date=entry.date, entry_id=entry.id)
+    logged_hours = sum((hours for (hours,) in rows), Decimal(0))
     if logged_hours + entry.hours > MAX_HOURS:
         raise RuleError(
             "daily_limit_exceeded",
