@@ -85,6 +85,8 @@ export function Board<Item extends BoardItem, Stage extends string>(props: Board
       <Animated.ScrollView
         ref={scrollRef}
         horizontal
+        // A hardware keyboard can then scroll columns that hold no card.
+        tabIndex={0}
         snapToInterval={columnStride}
         decelerationRate="fast"
         showsHorizontalScrollIndicator={false}
