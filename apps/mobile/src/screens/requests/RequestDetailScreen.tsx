@@ -46,7 +46,7 @@ export function RequestDetailScreen({ route }: DomainScreenProps<RequestStackPar
     <Screen
       title="Request"
       onRefresh={query.refetch}
-      footer={query.data?.canDecide && <DecisionButtons request={query.data} decisions={decisions} />}
+      footer={query.data?.canDecide && <DecisionButtons {...decisions.getButtonProps(query.data)} />}
     >
       <QueryView query={query}>{(request) => <RequestContent request={request} />}</QueryView>
       <RefuseSheet decisions={decisions} />

@@ -18,7 +18,7 @@ function PendingRequestCard({ request, decisions }: { request: RequestSummary; d
   return (
     <Card>
       <Row isFlush icon={icon} accent={accent} title={title} subtitle={subtitle} />
-      {request.canDecide && <DecisionButtons request={request} decisions={decisions} />}
+      {request.canDecide && <DecisionButtons {...decisions.getButtonProps(request)} />}
     </Card>
   );
 }

@@ -53,6 +53,18 @@ it("approves in one tap, through the kind's own route", async () => {
   expect(await screen.findByText('Request approved')).toBeOnTheScreen();
 });
 
+it('does not re-render the other cards when one request is approved', async () => {
+  fakeServer.use(replyWith('post', '/leave/request-1/approve', {}));
+  const otherRequest = createRequest({ id: 'request-2', employeeName: 'Bilal Khan' });
+  const { user } = await renderApprovals([createRequest(), otherRequest]);
+  const expectedProps = (await screen.findByText('Bilal Khan')).props;
+
+  await user.press(screen.getByRole('button', APPROVE));
+
+  await screen.findByText('Request approved');
+  expect(screen.getByText('Bilal Khan').props).toBe(expectedProps);
+});
+
 it('lists an attendance correction with its times', async () => {
   const correction = { checkInTime: '07:00', checkOutTime: '16:30' };
   await renderApprovals([createRequest({ kind: 'correction', leave: null, correction })]);

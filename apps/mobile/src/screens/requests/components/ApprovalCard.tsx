@@ -6,8 +6,7 @@ import { spacing } from '../../../constants/theme';
 import { useFormat } from '../../../hooks';
 import { describeBalanceAfter } from '../../leave/leaveText';
 import { describeRequest } from '../requestKinds';
-import type { Decisions } from '../useDecisions';
-import { DecisionButtons } from './DecisionButtons';
+import { DecisionButtons, type DecisionButtonsProps } from './DecisionButtons';
 
 function describeImpact({ balanceAfter, awayNames }: RequestSummary): string {
   const phrases = balanceAfter === null ? [] : [describeBalanceAfter(balanceAfter)];
@@ -19,13 +18,12 @@ function describeImpact({ balanceAfter, awayNames }: RequestSummary): string {
   return phrases.join(' · ');
 }
 
-interface ApprovalCardProps {
-  request: RequestSummary;
-  decisions: Decisions;
+interface ApprovalCardProps extends DecisionButtonsProps {
   onPress: () => void;
 }
 
-export function ApprovalCard({ request, decisions, onPress }: ApprovalCardProps) {
+export function ApprovalCard({ onPress, ...buttonProps }: ApprovalCardProps) {
+  const { request } = buttonProps;
   const { title, accent, summary } = describeRequest(request, useFormat());
   const impact = describeImpact(request);
   return (
@@ -52,7 +50,7 @@ export function ApprovalCard({ request, decisions, onPress }: ApprovalCardProps)
           ) : null}
         </View>
       </Touchable>
-      <DecisionButtons request={request} decisions={decisions} />
+      <DecisionButtons {...buttonProps} />
     </Card>
   );
 }

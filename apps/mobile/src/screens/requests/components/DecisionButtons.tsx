@@ -1,10 +1,15 @@
 import type { RequestSummary } from '@crewfold/api-client';
 
 import { Button, Columns } from '../../../components';
-import type { Decisions } from '../useDecisions';
 
-export function DecisionButtons({ request, decisions }: { request: RequestSummary; decisions: Decisions }) {
-  const isApproving = decisions.approvingId === request.id;
+export interface DecisionButtonsProps {
+  request: RequestSummary;
+  isApproving: boolean;
+  onApprove: () => void;
+  onRefuse: () => void;
+}
+
+export function DecisionButtons({ request, isApproving, onApprove, onRefuse }: DecisionButtonsProps) {
   return (
     <Columns>
       <Button
@@ -12,14 +17,14 @@ export function DecisionButtons({ request, decisions }: { request: RequestSummar
         label="Refuse"
         accessibilityLabel={`Refuse ${request.employeeName}'s request`}
         isDisabled={isApproving}
-        onPress={() => decisions.startRefusal(request)}
+        onPress={onRefuse}
       />
       <Button
         variant="solid"
         label="Approve"
         accessibilityLabel={`Approve ${request.employeeName}'s request`}
         isLoading={isApproving}
-        onPress={() => decisions.approve(request)}
+        onPress={onApprove}
       />
     </Columns>
   );

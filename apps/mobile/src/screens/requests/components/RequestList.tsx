@@ -37,7 +37,7 @@ export function RequestList({ params: filters, ...listProps }: RequestListProps)
         getGroupTitle={isQueue ? undefined : ({ createdAt }) => `Sent in ${format.month(format.dateOf(createdAt))}`}
         renderItem={(request) =>
           isQueue ? (
-            <ApprovalCard request={request} decisions={decisions} onPress={() => openRequest(request.id)} />
+            <ApprovalCard {...decisions.getButtonProps(request)} onPress={() => openRequest(request.id)} />
           ) : (
             <RequestRow request={request} hasEmployee={isTeam} onPress={() => openRequest(request.id)} />
           )
