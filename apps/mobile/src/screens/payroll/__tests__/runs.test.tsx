@@ -10,6 +10,7 @@ import {
   replyWithPage,
 } from '@crewfold/fake-server';
 import { screen, waitFor, within } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { renderRoute } from '../../../__tests__/renderApp';
 import { getDateInTimezone } from '../../../utils/dates';
@@ -109,11 +110,16 @@ it('warns before posting a month that is not over', async () => {
   expect(await screen.findByText(/isn't over yet/)).toBeOnTheScreen();
 });
 
-it("scrolls a run's totals with its payslips", async () => {
+it.each([
+  { height: 640, expectedScrollingCount: 1 },
+  { height: 844, expectedScrollingCount: 0 },
+])("shows a run's totals once on a phone of $height dp", async ({ height, expectedScrollingCount }) => {
+  Dimensions.set({ window: { width: 360, height, scale: 2, fontScale: 1 } });
   await renderRun();
   await screen.findByRole('button', { name: /^Omar Saleh/ });
 
   const list = within(screen.UNSAFE_getByType(RunPayslipList));
 
-  expect(list.getByText(/^Net pay · /)).toBeOnTheScreen();
+  expect(screen.getAllByText(/^Net pay · /)).toHaveLength(1);
+  expect(list.queryAllByText(/^Net pay · /)).toHaveLength(expectedScrollingCount);
 });

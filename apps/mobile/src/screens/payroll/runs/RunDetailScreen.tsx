@@ -14,10 +14,12 @@ import {
 import { useDisclosure, useFormat, useShareDownload } from '../../../hooks';
 import type { PayrollStackParamList } from '../../../navigation/PayrollStack';
 import type { DomainScreenProps } from '../../../navigation/types';
-import { RUN_STATUS } from '../payrollText';
+import { formatEmployeeCount, RUN_STATUS } from '../payrollText';
 import { GratuitySheet } from './GratuitySheet';
 import { RunActionSheet, type RunExport } from './RunActionSheet';
+import { buildRunHero } from './runHero';
 import { RunPayslipList } from './RunPayslipList';
+import { useHasPinnedTotals } from './RunTotals';
 import { useRunActions } from './useRunActions';
 
 type Segment = 'payslips' | 'gratuity' | 'review';
@@ -25,6 +27,7 @@ type Segment = 'payslips' | 'gratuity' | 'review';
 export function RunDetailScreen({ navigation, route }: DomainScreenProps<PayrollStackParamList, 'RunDetail'>) {
   const { id } = route.params;
   const format = useFormat();
+  const hasHero = useHasPinnedTotals();
   const query = useGetPayrollRun(id);
   const { recalculate, confirmPosting, isRecalculating, isPosting } = useRunActions();
   const share = useShareDownload();
@@ -35,7 +38,7 @@ export function RunDetailScreen({ navigation, route }: DomainScreenProps<Payroll
 
   if (!run) {
     return (
-      <Screen title="Payroll">
+      <Screen title="Payroll" hero={hasHero ? buildRunHero('Net pay', undefined, format) : undefined}>
         <QueryView query={query}>{() => null}</QueryView>
       </Screen>
     );
@@ -57,11 +60,17 @@ export function RunDetailScreen({ navigation, route }: DomainScreenProps<Payroll
   return (
     <Screen
       title={format.month(run.month)}
+      hero={hasHero ? buildRunHero(`Net pay · ${formatEmployeeCount(run.payslipCount)}`, run, format) : undefined}
       isScrollable={false}
       actions={
         <>
           <StatusPill {...RUN_STATUS[run.status]} />
-          <IconButton icon="dots-horizontal" label="More actions" onPress={actionSheet.open} />
+          <IconButton
+            icon="dots-horizontal"
+            label="More actions"
+            variant={hasHero ? 'onGradient' : undefined}
+            onPress={actionSheet.open}
+          />
         </>
       }
       toolbar={

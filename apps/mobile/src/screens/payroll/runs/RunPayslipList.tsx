@@ -4,7 +4,7 @@ import { PagedList, Row, type EmptyStateProps } from '../../../components';
 import { useFormat, usePagedQuery } from '../../../hooks';
 import { describeReviewReasons, summarisePayslip } from '../payrollText';
 import { DraftNotices } from './DraftNotices';
-import { RunTotals } from './RunTotals';
+import { RunTotals, useHasPinnedTotals } from './RunTotals';
 
 const NO_PAYSLIPS: EmptyStateProps = {
   icon: 'account-off-outline',
@@ -26,6 +26,7 @@ export interface RunListProps {
 
 export function RunPayslipList({ run, search, needsReview, onOpenPayslip }: RunListProps & { needsReview: boolean }) {
   const format = useFormat();
+  const hasTotals = !useHasPinnedTotals() && !needsReview;
   const params = { search, needsReview };
   const query = usePagedQuery(getListRunPayslipsQueryKey(run.id, params), (cursor, signal) =>
     listRunPayslips(run.id, { ...params, cursor }, signal),
@@ -37,9 +38,10 @@ export function RunPayslipList({ run, search, needsReview, onOpenPayslip }: RunL
       query={query}
       isFiltered={search !== ''}
       header={
-        search === '' && (
+        search === '' &&
+        (hasTotals || run.status === 'draft') && (
           <>
-            {!needsReview && <RunTotals run={run} />}
+            {hasTotals && <RunTotals run={run} />}
             {run.status === 'draft' && <DraftNotices run={run} />}
           </>
         )
