@@ -16,7 +16,7 @@ def build_setup_figures(actor: User) -> Figures:
     figures: Figures = {}
     if actor.has_role(Role.HR) and organisation.has_module(Module.ATTENDANCE):
         figures["has_site"] = Exists(Geofence.objects.filter(organisation=organisation))
-    if actor.has_role(Role.HR) and any(organisation.has_module(module) for module in HOLIDAY_MODULES):
+    if actor.has_role(Role.HR) and organisation.has_module(*HOLIDAY_MODULES):
         figures["has_holidays"] = Exists(Holiday.objects.filter(organisation=organisation))
     if actor.has_role(Role.HR) and organisation.has_module(Module.HR):
         employees = Employee.objects.filter(organisation=organisation).exclude(status=EmployeeStatus.CANDIDATE)
