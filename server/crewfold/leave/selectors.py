@@ -1,4 +1,4 @@
-from collections.abc import Collection, Iterable
+from collections.abc import Collection
 from datetime import date
 from decimal import Decimal
 from typing import Any, TypeAlias, TypedDict, TypeVar
@@ -60,18 +60,18 @@ def select_balance(*, organisation_id: UUID, employee_id: UUID, type_code: str) 
     return get_balances(organisation_id=organisation_id, employee_id=employee_id).filter(code=type_code)
 
 
-def require_leave_type(matches: Iterable[LeaveTypeT], *, code: str) -> LeaveTypeT:
-    for leave_type in matches:
-        return leave_type
-    detail = f"no leave type has code {code!r}"
-    raise RuleError("unknown_leave_type", detail=detail, message="Choose a leave type.", field="type")
+def require_leave_type(leave_type: LeaveTypeT | None, *, code: str) -> LeaveTypeT:
+    if leave_type is None:
+        detail = f"no leave type has code {code!r}"
+        raise RuleError("unknown_leave_type", detail=detail, message="Choose a leave type.", field="type")
+    return leave_type
 
 
 def get_balance(*, employee: Employee, type_code: str) -> Balance:
-    balances = select_balance.fetch_records(
+    balance = select_balance.find_record(
         organisation_id=employee.organisation_id, employee_id=employee.id, type_code=type_code
     )
-    return require_leave_type(balances, code=type_code)
+    return require_leave_type(balance, code=type_code)
 
 
 def annotate_taken_days(leave_types: QuerySet[LeaveType], *, employee: Employee, year: int) -> QuerySet[LeaveType]:

@@ -230,7 +230,7 @@ def allocate_extra_days(
 ) -> LeaveAllocation:
     """Add `days` to the balance of each current employee, or of those in `employee_ids` and `department`."""
     leave_type = require_leave_type(
-        LeaveType.objects.filter(organisation=actor.organisation, code=type_code), code=type_code
+        LeaveType.objects.filter(organisation=actor.organisation, code=type_code).first(), code=type_code
     )
     check_has_balance(leave_type)
     open_leave_year(actor.organisation)
